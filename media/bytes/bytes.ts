@@ -1,0 +1,21 @@
+export const viewOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+/** A short signature or four-character code, one character a byte. */
+export const codeAt = (bytes: Uint8Array, offset: number, length = 4) =>
+  String.fromCharCode(...bytes.subarray(offset, offset + length));
+
+export const bytesOfCode = (code: string) =>
+  Uint8Array.from(code, character => character.charCodeAt(0));
+
+export const joinBytes = (pieces: readonly Uint8Array[]) => {
+  const joined = new Uint8Array(
+    pieces.reduce((sum, piece) => sum + piece.length, 0),
+  );
+  let offset = 0;
+  for (const piece of pieces) {
+    joined.set(piece, offset);
+    offset += piece.length;
+  }
+  return joined;
+};
