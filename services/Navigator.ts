@@ -1,5 +1,6 @@
 import type {Report} from '../media/model/report';
 import type {IncomingFile} from './Files';
+import type {ProFeature} from './proFeatures';
 
 type NoParams = Record<never, never>;
 
@@ -20,7 +21,7 @@ export interface ScreenParams {
   Batch: {itemIds?: string[]; files?: IncomingFile[]};
   Export: {itemId: string; report: Report};
   OpenUrl: NoParams;
-  Upgrade: {feature?: string};
+  Upgrade: {feature?: ProFeature};
   Settings: NoParams;
   About: NoParams;
 }

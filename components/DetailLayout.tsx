@@ -1,0 +1,48 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useRoom} from '../helpers/useRoom';
+import {Stage} from './Stage';
+import {Toolbar, type Tool} from './Toolbar';
+
+const MAX_SHARE_OF_HEIGHT = 0.36;
+const MIN_PICTURE_HEIGHT = 200;
+
+interface Props {
+  /** Fills the black area that it is given. */
+  picture: ReactNode;
+  /** Width over height, for when the picture stands above the tables. */
+  aspect?: number;
+  tools: Tool[];
+}
+
+/** A picture above its tables, or beside them where there is room. */
+export const DetailLayout = ({
+  picture,
+  aspect = 16 / 9,
+  tools,
+  children,
+}: PropsWithChildren<Props>) => {
+  const {width, height, isWide, isLandscape} = useRoom();
+  const isBeside = isWide || isLandscape;
+  const pictureHeight = Math.min(
+    Math.max(width / aspect, MIN_PICTURE_HEIGHT),
+    height * MAX_SHARE_OF_HEIGHT,
+  );
+  return (
+    <View style={[look.fill, isBeside && look.beside]}>
+      <Stage style={isBeside ? look.fill : {height: pictureHeight}}>
+        {picture}
+      </Stage>
+      <View style={isBeside ? look.column : look.fill}>
+        <View style={look.fill}>{children}</View>
+        <Toolbar tools={tools} />
+      </View>
+    </View>
+  );
+};
+
+const look = StyleSheet.create({
+  fill: {flex: 1},
+  beside: {flexDirection: 'row'},
+  column: {width: '48%', maxWidth: 600},
+});

@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {themedLook} from '../helpers/theme';
+import {useAction, type Action} from './Action';
+import {Icon, type IconName} from './icons/Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export type Tool = Action & {icon: IconName};
+
+const ToolButton = (tool: Tool) => {
+  const look = useLook();
+  const {isLocked, control} = useAction(tool);
+  return (
+    <Touchable {...control} style={look.tool}>
+      <View>
+        <Icon name={tool.icon} size={22} />
+        {isLocked && (
+          <View style={look.lock}>
+            <Icon name="lock" size={12} color="accent" />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" style={look.label}>
+        {tool.label}
+      </Text>
+    </Touchable>
+  );
+};
+
+/** A screen's main actions, each as an icon above its name. */
+export const Toolbar = ({tools}: {tools: Tool[]}) => {
+  const look = useLook();
+  return (
+    <View style={look.bar}>
+      {tools.map(tool => (
+        <ToolButton key={tool.label} {...tool} />
+      ))}
+    </View>
+  );
+};
+
+const useLook = themedLook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.ground,
+  },
+  tool: {
+    flexGrow: 1,
+    maxWidth: 180,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+  },
+  lock: {position: 'absolute', top: -2, right: -14},
+  label: {textAlign: 'center'},
+}));

@@ -1,0 +1,32 @@
+import {useState} from 'react';
+import {Icon} from '../icons/Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {ChoiceDialog} from './ChoiceDialog';
+import {useFieldLook} from './fieldLook';
+import {Labelled, type LabelledProps} from './Labelled';
+import type {ChoiceProps} from './Option';
+
+/** A labelled field whose choices open in a dialog. */
+export const Select = <Value,>({
+  hint,
+  error,
+  ...choice
+}: ChoiceProps<Value> & LabelledProps) => {
+  const look = useFieldLook();
+  const [isOpen, setOpen] = useState(false);
+  const shown =
+    choice.options.find(({value}) => value === choice.value)?.label ?? '';
+  return (
+    <Labelled label={choice.label} hint={hint} error={error}>
+      <Touchable
+        aria-label={`${choice.label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={[look.box, look.padded, error ? look.wrong : undefined]}>
+        <Text style={look.fill}>{shown}</Text>
+        <Icon name="down" size={14} color="muted" />
+      </Touchable>
+      {isOpen && <ChoiceDialog {...choice} onClose={() => setOpen(false)} />}
+    </Labelled>
+  );
+};
