@@ -1,0 +1,3 @@
+import type {KindReader} from '../inspect/KindReader';
+
+export const documentReaders: KindReader[] = [];

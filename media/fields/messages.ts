@@ -1,0 +1,3 @@
+import {phrases} from '../phrase';
+
+export const messages = phrases('field', {yes: 'Yes', no: 'No'});

@@ -1,0 +1,36 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {RecordFormat, Records} from './recordStorage';
+
+export const THEMES = ['auto', 'light', 'dark'] as const;
+export const SCOPES = ['waveform', 'vectorscope', 'histogram'] as const;
+
+export interface Settings {
+  theme: (typeof THEMES)[number];
+  defaultScope: (typeof SCOPES)[number];
+}
+
+const DEFAULTS: Settings = {theme: 'auto', defaultScope: 'waveform'};
+
+export const settingsFormat: RecordFormat<Settings> = {
+  version: 1,
+  revive: stored => ({
+    theme: THEMES.find(theme => theme === stored.theme) ?? DEFAULTS.theme,
+    defaultScope:
+      SCOPES.find(scope => scope === stored.defaultScope) ??
+      DEFAULTS.defaultScope,
+  }),
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {records: []} as Records<Settings>,
+  reducers: {
+    settingsSaved: (_, {payload}: PayloadAction<Settings>) => ({
+      records: [payload],
+    }),
+  },
+  selectors: {selectSettings: state => state.records[0] ?? DEFAULTS},
+});
+
+export const {settingsSaved} = settingsSlice.actions;
+export const {selectSettings} = settingsSlice.selectors;
