@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import {GUTTER, RADIUS, themedLook} from '../helpers/theme';
+import {useIsInFront} from '../helpers/useIsInFront';
 import {useTranslate} from '../helpers/useTranslate';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
@@ -25,8 +26,11 @@ export const Dialog = ({
 }: PropsWithChildren<Props>) => {
   const t = useTranslate();
   const look = useLook();
+  // It would otherwise cover a sheet that one of its own rows has opened.
+  const isInFront = useIsInFront();
   return (
     <Modal
+      visible={isInFront}
       transparent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}

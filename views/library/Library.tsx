@@ -1,3 +1,146 @@
+import {useCallback, useMemo, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/Screen';
+import {StateView} from '../../components/StateView';
+import {Toolbar, type Tool} from '../../components/Toolbar';
+import {useFilePicker} from '../../components/useFilePicker';
+import {matcherOf} from '../../helpers/search';
+import {GUTTER} from '../../helpers/theme';
+import {useRoom} from '../../helpers/useRoom';
+import {useTranslate} from '../../helpers/useTranslate';
+import type {MediaItem} from '../../media/model/item';
+import {useNavigator} from '../../services/context';
+import {useStoreDispatch, useStored} from '../../store/hooks';
+import {itemOpened, selectRecents} from '../../store/recents';
+import {removeItems} from '../../store/removeItems';
+import {showToast} from '../../store/toast';
+import {DropTarget} from './DropTarget';
+import {ImportStatus} from './ImportStatus';
+import {messages} from './messages';
+import {RecentRow} from './RecentRow';
+import {SelectionTools} from './SelectionTools';
+import {useImport} from './useImport';
+import {useNow} from './useNow';
+import {useSelection} from './useSelection';
+import {Welcome} from './Welcome';
 
-export const Library = () => <Screen title="Library" />;
+export const Library = () => {
+  const t = useTranslate();
+  const navigator = useNavigator();
+  const dispatch = useStoreDispatch();
+  const {isWide} = useRoom();
+  const now = useNow();
+  const recents = useStored(selectRecents);
+  const [query, setQuery] = useState('');
+  const listed = useMemo(() => {
+    const matches = matcherOf(query);
+    return recents.filter(item => matches(item.displayName));
+  }, [recents, query]);
+  const {topBar, selection} = useSelection(recents, listed);
+  const importing = useImport();
+  const picker = useFilePicker(importing.receive);
+
+  const open = useCallback(
+    (item: MediaItem) => {
+      dispatch(itemOpened({...item, lastOpenedAt: new Date().toISOString()}));
+      navigator.push('Detail', {itemId: item.id});
+    },
+    [dispatch, navigator],
+  );
+  const remove = useCallback(
+    (items: MediaItem[]) => {
+      dispatch(removeItems(items));
+      dispatch(showToast(messages.removed({count: items.length})));
+    },
+    [dispatch],
+  );
+
+  const tools: Tool[] = [
+    {icon: 'folder-open', label: t(messages.openFile()), onPress: picker.pick},
+    {
+      icon: 'link',
+      label: t(messages.openUrl()),
+      onPress: () => navigator.showSheet('OpenUrl', {}),
+    },
+    {
+      icon: 'diff',
+      label: t(messages.compare()),
+      onPress: () => navigator.push('Compare', {}),
+    },
+  ];
+  const buttons = tools.map((tool, index) => (
+    <Button
+      key={tool.label}
+      {...tool}
+      kind={index === 0 ? 'primary' : 'secondary'}
+    />
+  ));
+  const hasRecents = recents.length > 0;
+
+  return (
+    <Screen {...topBar}>
+      {hasRecents && (
+        <ButtonRow style={[look.column, look.head]}>
+          <SearchField
+            label={t(messages.search())}
+            value={query}
+            onChange={setQuery}
+            style={look.search}
+          />
+          {isWide && buttons}
+        </ButtonRow>
+      )}
+      <FlatList
+        data={listed}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={[look.column, look.list]}
+        ListHeaderComponent={<ImportStatus {...importing} />}
+        ListEmptyComponent={
+          hasRecents ? (
+            <StateView
+              icon="search"
+              title={t(messages.noMatchTitle())}
+              text={t(messages.noMatchText())}
+            />
+          ) : (
+            <Welcome>{buttons}</Welcome>
+          )
+        }
+        renderItem={({item}) => (
+          <RecentRow
+            item={item}
+            now={now}
+            isSelected={selection?.ids.has(item.id)}
+            onPress={selection?.toggle ?? open}
+            onRemove={remove}
+          />
+        )}
+      />
+      {selection ? (
+        <SelectionTools
+          items={selection.items}
+          onRemove={() => {
+            remove(selection.items);
+            selection.end();
+          }}
+        />
+      ) : (
+        hasRecents && !isWide && <Toolbar tools={tools} />
+      )}
+      {picker.dialog}
+      <DropTarget />
+    </Screen>
+  );
+};
+
+const look = StyleSheet.create({
+  column: {width: '100%', maxWidth: 960, alignSelf: 'center'},
+  head: {padding: GUTTER, paddingBottom: 8},
+  search: {flexGrow: 1, flexBasis: 200},
+  list: {flexGrow: 1},
+});

@@ -1,3 +1,91 @@
-import {Screen} from '../../components/Screen';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Logo} from '../../components/icons/Logo';
+import {ListRow} from '../../components/ListRow';
+import {Stage} from '../../components/Stage';
+import {Text} from '../../components/Text';
+import {GUTTER, themedLook} from '../../helpers/theme';
+import {useGate} from '../../helpers/useGate';
+import {useTranslate} from '../../helpers/useTranslate';
+import {useNavigator} from '../../services/context';
+import {messages} from './messages';
 
-export const Menu = () => <Screen title="Menu" />;
+const ENTRIES = [
+  {screen: 'Library', icon: 'folder-open', label: messages.library},
+  {screen: 'Compare', icon: 'diff', label: messages.compare},
+  {screen: 'Batch', icon: 'table', label: messages.batch, pro: 'batch'},
+  {screen: 'Specs', icon: 'file-done', label: messages.specs, pro: 'checks'},
+  {screen: 'Settings', icon: 'setting', label: messages.settings},
+  {screen: 'About', icon: 'info-circle', label: messages.about},
+] as const;
+
+export const Menu = () => {
+  const t = useTranslate();
+  const look = useLook();
+  const navigator = useNavigator();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const {isLocked} = useGate('advancedFields');
+  return (
+    <ScrollView
+      style={look.menu}
+      contentContainerStyle={[look.content, {paddingBottom: bottom}]}>
+      <Stage style={{paddingTop: top, paddingLeft: left}}>
+        <View style={look.brand}>
+          <Logo size={48} />
+          <View style={look.fill}>
+            <Text variant="display" role="heading">
+              {t(messages.appName())}
+            </Text>
+            <Text variant="small" color="muted">
+              {t(messages.tagline())}
+            </Text>
+          </View>
+          <IconButton
+            icon="close"
+            size={18}
+            color="muted"
+            label={t(messages.close())}
+            onPress={() => navigator.closeMenu()}
+          />
+        </View>
+      </Stage>
+      <View style={[look.content, {paddingLeft: left}]}>
+        {ENTRIES.map(({screen, label, ...row}) => (
+          <ListRow
+            key={screen}
+            {...row}
+            label={t(label())}
+            onPress={() => navigator.showFromLibrary(screen, {})}
+          />
+        ))}
+        {isLocked && (
+          <View style={look.upgrade}>
+            <Button
+              kind="primary"
+              icon="unlock"
+              label={t(messages.upgrade())}
+              onPress={() => navigator.showSheet('Upgrade', {})}
+            />
+          </View>
+        )}
+      </View>
+    </ScrollView>
+  );
+};
+
+const useLook = themedLook(colors => ({
+  menu: {backgroundColor: colors.ground},
+  content: {flexGrow: 1},
+  fill: {flex: 1},
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 24,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+  },
+  upgrade: {flexGrow: 1, justifyContent: 'flex-end', padding: GUTTER},
+}));

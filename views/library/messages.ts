@@ -1,0 +1,35 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('library', {
+  title: 'Library',
+  search: 'Search recent files',
+  openFile: 'Open File',
+  openUrl: 'Open URL',
+  compare: 'Compare',
+  emptyTitle: 'Open a file to inspect it',
+  emptyText:
+    'Video, audio, photos, subtitles, archives and documents. Everything is read on this device. You can also drop files here.',
+  noMatchTitle: 'No file matches',
+  noMatchText: 'Try another part of its name.',
+  dropHere: 'Drop to open',
+  importing: 'Opening {name}',
+  importFailed: "{name} couldn't be opened. {reason}",
+  dismiss: 'Dismiss',
+  manyTitle: '{count, number} files',
+  addAll: 'Add to Library',
+  addAllDetail: 'Each gets a row among the recent files.',
+  batch: 'Batch',
+  batchDetail: 'Inspect or check them in one table.',
+  rowDetail: '{amount} · {opened}',
+  justNow: 'just now',
+  remove: 'Remove',
+  removeNamed: 'Remove {name}',
+  removed:
+    '{count, plural, one {Removed from the Library. The file itself is} other {# files removed from the Library. The files themselves are}} untouched.',
+  select: 'Select',
+  selected: '{count, number} selected',
+  selectAll: 'All',
+  selectNone: 'None',
+  endSelection: 'End selection',
+  strip: 'Strip Metadata',
+});
