@@ -1,0 +1,97 @@
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, useColors} from '../../helpers/theme';
+import {clamp} from '../../media/clamp';
+import {clockText, shortClockText} from '../../media/fields/units';
+import {Adjustable} from '../forms/Adjustable';
+import {Text} from '../Text';
+import {TimePlot, type Plot} from './TimePlot';
+
+const KEY_STEPS = 100;
+
+interface Props {
+  label: string;
+  /** Memoized, since the chart is rendered for each frame that plays. */
+  plot: Plot;
+  height?: number;
+  timeMs?: number;
+  onSeek(timeMs: number): void;
+}
+
+/** Values over the length of a clip, with a playhead. A tap or a drag seeks. */
+export const TimeChart = ({
+  label,
+  plot,
+  height = 120,
+  timeMs = 0,
+  onSeek,
+}: Props) => {
+  const colors = useColors();
+  const {durationMs, series, marks} = plot;
+  const percent = clamp(timeMs / durationMs, 0, 1) * 100;
+  return (
+    <View style={look.chart}>
+      <Adjustable
+        label={label}
+        value={timeMs}
+        max={durationMs}
+        step={durationMs / KEY_STEPS}
+        valueText={clockText(timeMs)}
+        onChange={onSeek}
+        style={{height}}>
+        <TimePlot plot={plot} />
+        <View
+          style={[
+            look.playhead,
+            {left: `${percent}%`, backgroundColor: colors.ink},
+          ]}
+        />
+      </Adjustable>
+      <View style={look.foot}>
+        <Text variant="caption" color="muted">
+          {shortClockText(0)}
+        </Text>
+        <View style={look.legend}>
+          {[...series, ...(marks ? [marks] : [])].map(entry => (
+            <View key={entry.name} style={look.entry}>
+              <View
+                style={[
+                  look['shape' in entry ? entry.shape : 'mark'],
+                  {backgroundColor: colors[entry.color]},
+                ]}
+              />
+              <Text variant="caption" color="muted">
+                {entry.name}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Text variant="caption" color="muted">
+          {shortClockText(durationMs)}
+        </Text>
+      </View>
+    </View>
+  );
+};
+
+const look = StyleSheet.create({
+  chart: {gap: 4, paddingHorizontal: GUTTER},
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    pointerEvents: 'none',
+  },
+  foot: {flexDirection: 'row', gap: 8},
+  legend: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 12,
+  },
+  entry: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  area: {width: 10, height: 10},
+  line: {width: 12, height: 2},
+  mark: {width: 2, height: 10},
+});

@@ -1,0 +1,116 @@
+import {Fragment, memo} from 'react';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {themedLook, useColors, type ColorToken} from '../../helpers/theme';
+import {useLayoutSize} from '../../helpers/useLayoutSize';
+import {clamp} from '../../media/clamp';
+import type {Size} from '../../media/model/picture';
+import {Text} from '../Text';
+import {columnsOf, stepsPath} from './plot';
+
+const MARK_HEIGHT = 8;
+
+export interface Plot {
+  durationMs: number;
+  series: {
+    name: string;
+    /** Spread evenly over the duration. */
+    values: ArrayLike<number>;
+    shape: 'area' | 'line';
+    color: ColorToken;
+  }[];
+  /** How high a value stands, from 0 to 1. */
+  heightOf(value: number): number;
+  /** Which value a crowded column shows. The highest, unless told. */
+  extreme?(a: number, b: number): number;
+  ticks: {value: number; label: string}[];
+  marks?: {name: string; timesMs: ArrayLike<number>; color: ColorToken};
+  /** Stretches to shade. */
+  spans?: {startMs: number; endMs: number}[];
+}
+
+const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
+  const colors = useColors();
+  const {width, height} = size;
+  const {series, ticks, marks, spans = [], extreme = Math.max} = plot;
+  const levelOf = (value: number) => clamp(plot.heightOf(value), 0, 1);
+  const xOf = (timeMs: number) =>
+    Math.floor(clamp((timeMs / plot.durationMs) * width, 0, width - 1));
+  const grid = ticks.map(({value}) => {
+    const y = Math.round((height - 1) * (1 - levelOf(value))) + 0.5;
+    return `M0 ${y}H${width}`;
+  });
+  const shades = spans.map(
+    span => `M${xOf(span.startMs)} 0V${height}H${xOf(span.endMs) + 1}V0Z`,
+  );
+  const markColumns = new Set(Array.from(marks?.timesMs ?? [], xOf));
+  return (
+    <Svg {...size}>
+      <Path d={shades.join('')} fill={colors.caution} fillOpacity={0.25} />
+      <Path d={grid.join('')} stroke={colors.rule} />
+      {series.map(({name, values, shape, color}) => {
+        const heights = columnsOf(values, width, extreme).map(levelOf);
+        const steps = stepsPath(heights, size);
+        return (
+          <Fragment key={name}>
+            {shape === 'area' && steps !== '' && (
+              <Path
+                d={`${steps}V${height}H0Z`}
+                fill={colors[color]}
+                fillOpacity={0.3}
+              />
+            )}
+            <Path
+              d={steps}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={1.5}
+            />
+          </Fragment>
+        );
+      })}
+      {marks && (
+        <Path
+          d={[...markColumns]
+            .map(x => `M${x + 1} ${height}v-${MARK_HEIGHT}`)
+            .join('')}
+          stroke={colors[marks.color]}
+          strokeWidth={2}
+        />
+      )}
+    </Svg>
+  );
+};
+
+export const TimePlot = memo(({plot}: {plot: Plot}) => {
+  const look = useLook();
+  const [size, onLayout] = useLayoutSize();
+  return (
+    <View aria-hidden style={look.plot} onLayout={onLayout}>
+      {size && <Drawing plot={plot} size={size} />}
+      {plot.ticks
+        .filter(({value}) => plot.heightOf(value) > 0)
+        .map(({value, label}) => (
+          <Text
+            key={value}
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={1.5}
+            style={[look.tick, {top: `${(1 - plot.heightOf(value)) * 100}%`}]}>
+            {label}
+          </Text>
+        ))}
+    </View>
+  );
+});
+
+const useLook = themedLook(colors => ({
+  plot: {flex: 1, pointerEvents: 'none'},
+  tick: {
+    position: 'absolute',
+    right: 0,
+    marginTop: 2,
+    paddingHorizontal: 2,
+    backgroundColor: colors.ground,
+  },
+}));

@@ -1,0 +1,118 @@
+import {useImperativeHandle, useRef, useState, type Ref} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Picture} from '../../media/model/picture';
+import {useServices} from '../../services/context';
+import type {PictureCanvas} from '../../services/Surfaces';
+import {
+  closeUpOf,
+  overviewOf,
+  type CloseUp,
+  type DrawPicture,
+  type Placement,
+} from './drawPlan';
+import {WHOLE, type Geometry, type Viewpoint} from './geometry';
+import type {Zoom} from './useZoom';
+import {ZoomLayer} from './ZoomLayer';
+
+export interface PictureTarget {
+  /**
+   * Fetches what the zoom needs, and gives the function that shows it, so that
+   * several pictures can change in the same instant.
+   */
+  prepare(draw: DrawPicture): Promise<() => void>;
+  clear(): void;
+}
+
+interface Props {
+  ref: Ref<PictureTarget>;
+  zoom: Zoom;
+  geometry: Geometry;
+  /** For a picture other than the one that the zoom was made for. */
+  placement?: Placement;
+  testID?: string;
+}
+
+/** A close-up's surface, which holds its picture until it is mounted. */
+const createSlot = (key: string, view: Viewpoint, closeUp: CloseUp) => {
+  let canvas: PictureCanvas | null = null;
+  let held: Picture | undefined;
+  return {
+    ...closeUp,
+    key,
+    view,
+    draw: (picture: Picture | undefined) => {
+      held = picture;
+      canvas?.draw(held);
+    },
+    attach: (mounted: PictureCanvas | null) => {
+      canvas = mounted;
+      canvas?.draw(held);
+    },
+  };
+};
+
+type Slot = ReturnType<typeof createSlot>;
+
+/** The whole picture at its fitted size and, over it, the part in view. */
+export const PictureLayers = ({
+  ref,
+  zoom: {live, view},
+  geometry,
+  placement = {size: geometry.picture, region: WHOLE},
+  testID = 'picture',
+}: Props) => {
+  const {PictureSurface} = useServices().surfaces;
+  const overview = useRef<PictureCanvas>(null);
+  const latestSlot = useRef<Slot>(undefined);
+  const [slot, setSlot] = useState<Slot>();
+
+  const show = (whole?: Picture, next?: Slot, part?: Picture) => {
+    overview.current?.draw(whole);
+    if (next?.key !== latestSlot.current?.key) {
+      latestSlot.current = next;
+      setSlot(next);
+    }
+    latestSlot.current?.draw(part);
+  };
+
+  useImperativeHandle(ref, () => ({
+    prepare: async draw => {
+      const closeUp = closeUpOf(geometry, view, placement);
+      const [whole, part] = await Promise.all([
+        draw(overviewOf(geometry, placement)),
+        closeUp && draw(closeUp.request),
+      ]);
+      const next =
+        closeUp && createSlot(JSON.stringify([view, closeUp]), view, closeUp);
+      return () => show(whole, next, part);
+    },
+    clear: () => show(),
+  }));
+
+  const shared = {geometry, live, region: placement.region};
+  return (
+    <>
+      <ZoomLayer {...shared} hiddenAt={slot?.view}>
+        <PictureSurface
+          ref={overview}
+          testID={testID}
+          style={StyleSheet.absoluteFill}
+        />
+      </ZoomLayer>
+      {slot && (
+        <ZoomLayer
+          key={slot.key}
+          {...shared}
+          part={slot.part}
+          sharpAt={slot.view}>
+          <PictureSurface
+            ref={slot.attach}
+            pixelated={slot.isPixelated}
+            testID={`${testID}-close-up`}
+            style={StyleSheet.absoluteFill}
+          />
+        </ZoomLayer>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,72 @@
+import {clamp} from '../../media/clamp';
+import type {Picture, Rectangle, Size} from '../../media/model/picture';
+import {FIT, placeOf, type Geometry, type Viewpoint} from './geometry';
+
+export interface PictureRequest {
+  /** Never more than the pixels that it shows. */
+  size: Size;
+  /** In the upright picture's own pixels. Without it, the whole picture. */
+  crop?: Rectangle;
+}
+
+export type DrawPicture = (request: PictureRequest) => Promise<Picture>;
+
+/** A picture of `size` pixels that covers a `region` of what is zoomed. */
+export interface Placement {
+  size: Size;
+  region: Rectangle;
+}
+
+/** The part of a picture that is in view, at the screen's full sharpness. */
+export interface CloseUp {
+  request: Required<PictureRequest>;
+  /** The fractions of its own picture that the crop covers. */
+  part: Rectangle;
+  isPixelated: boolean;
+}
+
+const drawnSize = (shown: Size, density: number, source: Size): Size => ({
+  width: clamp(Math.round(shown.width * density), 1, source.width),
+  height: clamp(Math.round(shown.height * density), 1, source.height),
+});
+
+export const overviewOf = (
+  geometry: Geometry,
+  {size, region}: Placement,
+): PictureRequest => ({
+  size: drawnSize(placeOf(geometry, FIT, region), geometry.density, size),
+});
+
+const visibleSpan = (start: number, step: number, room: number, of: number) => {
+  const first = clamp(Math.floor(-start / step), 0, of);
+  return [first, clamp(Math.ceil((room - start) / step), 0, of) - first];
+};
+
+export const closeUpOf = (
+  geometry: Geometry,
+  view: Viewpoint,
+  {size, region}: Placement,
+): CloseUp | undefined => {
+  const {frame, density} = geometry;
+  const place = placeOf(geometry, view, region);
+  const stepX = place.width / size.width;
+  const stepY = place.height / size.height;
+  const [x, width] = visibleSpan(place.x, stepX, frame.width, size.width);
+  const [y, height] = visibleSpan(place.y, stepY, frame.height, size.height);
+  if (view.scale === undefined || width === 0 || height === 0) {
+    return undefined;
+  }
+  const crop = {x, y, width, height};
+  const shown = {width: width * stepX, height: height * stepY};
+  const drawn = drawnSize(shown, density, crop);
+  return {
+    request: {crop, size: drawn},
+    part: {
+      x: x / size.width,
+      y: y / size.height,
+      width: width / size.width,
+      height: height / size.height,
+    },
+    isPixelated: drawn.height === height,
+  };
+};
