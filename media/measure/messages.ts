@@ -1,0 +1,19 @@
+import {phrases} from '../phrase';
+
+export const messages = phrases('measure', {
+  noSuchTrack: 'There is no audio track {track}. The file has {count}.',
+  oneOfSeveral:
+    'Only audio track {track} of {count}, which is mono. Choose the tracks if more belong to the programme.',
+  assumedOrder: 'The channels are assumed to be {order}.',
+  unknownLayout:
+    'The file does not say which loudspeakers these {count} channels are for.',
+  tooShort: 'The sound is shorter than the 0.4 s that a reading takes.',
+  notHdr: 'Only PQ and HLG pictures have light levels.',
+  notYcbcr: 'Dolby Vision profile 5 is not Y′CbCr, so its levels are unknown.',
+  notIso: 'Only MP4 and MOV files have this.',
+  noTimes: 'The frames have no timestamps.',
+  unsupported: 'This format cannot be measured.',
+  noFrames: 'Nothing in the stream could be decoded.',
+  apart: 'The chosen tracks do not run side by side.',
+  changes: 'The format changes in the middle of the stream.',
+});
