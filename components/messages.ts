@@ -23,6 +23,8 @@ export const messages = phrases('common', {
   unreadable: "Can't read this file",
   fileSize:
     'Size: {count, select, few {{bytes} bytes} other {{size} ({bytes} bytes)}}',
+  hiddenLocation:
+    "Android may have hidden this file's location. Allow Nitpick access to photos and videos in the system's settings, then open the file again.",
   discardTitle: 'Discard your changes?',
   discardText: "What you changed here hasn't been saved.",
   discard: 'Discard',

@@ -9,7 +9,7 @@ import {itemOpened, selectRecents} from './recents';
 export const importFile =
   (file: IncomingFile, options?: JobOptions): Thunk<Promise<MediaItem>> =>
   async (dispatch, getState) => {
-    const {localUri, bookmark} = await file.obtain(options);
+    const {localUri, bookmark, mayHideLocation} = await file.obtain(options);
     stopIfCancelled(options);
     const known = selectRecents(getState()).find(
       item => item.localUri === localUri,
@@ -22,6 +22,7 @@ export const importFile =
       sourceUrl: file.sourceUrl,
       localUri,
       bookmark: bookmark ?? known?.bookmark,
+      mayHideLocation,
       lastOpenedAt: new Date().toISOString(),
     };
     dispatch(itemOpened(item));

@@ -18,6 +18,8 @@ export interface FileLocation {
   /** Percent-encoded. */
   localUri: string;
   bookmark?: string;
+  /** The system may have blanked the place where the file was recorded. */
+  mayHideLocation?: boolean;
 }
 
 export interface MediaItem extends FileLocation {
