@@ -1,0 +1,12 @@
+import {phrases} from '../phrase';
+
+export const messages = phrases('document', {
+  tooLarge: 'Nitpick reads files of this kind up to {limit}.',
+  otherArchive: 'This is a {format} archive. Nitpick reads ZIP and CBZ.',
+  utf32: 'This is UTF-32 text. Save it as UTF-8 or UTF-16.',
+  badXml: 'The XML is malformed at line {line}: {detail}',
+  pdfDamaged: 'The PDF is damaged or cut off: {detail}',
+  pdfRebuilt:
+    "The PDF's index is damaged or cut off, so these values may be from an earlier revision.",
+  pdfPagesDiffer: 'The PDF declares {declared} pages but holds {found}.',
+});

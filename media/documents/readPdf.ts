@@ -1,0 +1,112 @@
+import {latin1toString} from '@exodus/bytes/single-byte.js';
+import {PDF, type PdfDict, type PdfRef} from '@libpdf/core';
+import type {ByteSource} from '../bytes/ByteSource';
+import {Failure, reasonOf} from '../failure';
+import type {JobOptions} from '../job';
+import type {PdfMeta, PdfPageSize, PdfRestriction} from '../model/documents';
+import {messages} from './messages';
+import {pdfInfoOf} from './pdfInfo';
+import {readWhole} from './readWhole';
+
+/** The library wants the whole file in memory. */
+const MAX_PDF_BYTES = 250e6;
+
+/** A trailer is at the file's end, or at the start of a linearized one. */
+const EDGE_BYTES = 256 * 1024;
+const MAX_PAGE_TREE_DEPTH = 64;
+
+const RESTRICTIONS: PdfRestriction[] = [
+  'print',
+  'modify',
+  'copy',
+  'annotate',
+  'fillForms',
+  'assemble',
+];
+
+/** For a page with no box, the library answers US Letter. */
+const hasMediaBox = (pdf: PDF, page: PdfDict) => {
+  let node: PdfDict | undefined = page;
+  for (let depth = 0; node && depth < MAX_PAGE_TREE_DEPTH; depth++) {
+    if (node.has('MediaBox')) {
+      return true;
+    }
+    node = node.getDict('Parent', ref => pdf.getObject(ref));
+  }
+  return false;
+};
+
+const pageSizesOf = (pdf: PDF) => {
+  const sizes = new Map<string, PdfPageSize>();
+  for (const {dict, width, height} of pdf.getPages()) {
+    if (hasMediaBox(pdf, dict)) {
+      const unit = dict.getNumber('UserUnit', ref => pdf.getObject(ref));
+      const [widthPt, heightPt] = [width, height].map(
+        side => Math.round(side * (unit?.value ?? 1) * 100) / 100,
+      );
+      const key = `${widthPt} ${heightPt}`;
+      const pageCount = (sizes.get(key)?.pageCount ?? 0) + 1;
+      sizes.set(key, {widthPt, heightPt, pageCount});
+    }
+  }
+  return [...sizes.values()].sort((a, b) => b.pageCount - a.pageCount);
+};
+
+const factsOf = (pdf: PDF, headerVersion = ''): PdfMeta => {
+  const resolve = (ref: PdfRef) => pdf.getObject(ref);
+  const catalog = pdf.getCatalog();
+  const needsPassword = pdf.isEncrypted && !pdf.isAuthenticated;
+  const {algorithm, permissions} = pdf.getSecurity();
+  // An incremental update can't change the header, so it says so here.
+  const updated = catalog.getName('Version', resolve)?.value ?? '';
+  const found = pdf.getPageCount();
+  const declared =
+    catalog.getDict('Pages', resolve)?.getNumber('Count', resolve)?.value ??
+    found;
+  const warnings = [
+    ...(pdf.recoveredViaBruteForce ? [messages.pdfRebuilt()] : []),
+    ...(declared === found || needsPassword
+      ? []
+      : [messages.pdfPagesDiffer({declared, found})]),
+  ];
+  const hasAllPages = found > 0 && found === declared;
+  return {
+    version: (updated > headerVersion ? updated : headerVersion) || undefined,
+    ...(hasAllPages && {pageCount: found, pageSizes: pageSizesOf(pdf)}),
+    encrypted: pdf.isEncrypted,
+    ...(pdf.isEncrypted && {needsPassword}),
+    ...(algorithm && {
+      encryption: algorithm,
+      restrictions: RESTRICTIONS.filter(action => !permissions[action]),
+    }),
+    // Without the password, strings are still ciphertext.
+    info: needsPassword ? {} : pdfInfoOf(pdf),
+    ...(warnings.length > 0 && {warnings}),
+  };
+};
+
+export const readPdf = async (
+  source: ByteSource,
+  options?: JobOptions,
+): Promise<PdfMeta> => {
+  const bytes = await readWhole(source, MAX_PDF_BYTES, options);
+  const edges = [bytes.subarray(0, EDGE_BYTES), bytes.subarray(-EDGE_BYTES)]
+    .map(latin1toString)
+    .join();
+  const version = /%PDF-(\d\.\d)/.exec(edges)?.[1];
+  const namesEncryption = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/.test(edges);
+  try {
+    const pdf = await PDF.load(bytes);
+    if (pdf.recoveredViaBruteForce && namesEncryption && !pdf.isEncrypted) {
+      // The key went with the damaged trailer.
+      return {...factsOf(pdf, version), encrypted: true, info: {}};
+    }
+    return factsOf(pdf, version);
+  } catch (error) {
+    if (namesEncryption && /%%EOF\s*$/.test(edges.slice(-64))) {
+      // Even the catalogue is inside an encrypted object stream.
+      return {version, encrypted: true, needsPassword: true, info: {}};
+    }
+    throw new Failure(messages.pdfDamaged({detail: reasonOf(error)}));
+  }
+};
