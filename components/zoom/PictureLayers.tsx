@@ -10,7 +10,7 @@ import {
   type DrawPicture,
   type Placement,
 } from './drawPlan';
-import {WHOLE, type Geometry, type Viewpoint} from './geometry';
+import {WHOLE, type Viewpoint} from './geometry';
 import type {Zoom} from './useZoom';
 import {ZoomLayer} from './ZoomLayer';
 
@@ -24,21 +24,21 @@ export interface PictureTarget {
 }
 
 interface Props {
+  /** It is given a new target whenever the picture needs drawing again. */
   ref: Ref<PictureTarget>;
   zoom: Zoom;
-  geometry: Geometry;
-  /** For a picture other than the one that the zoom was made for. */
+  /** Memoized. For a picture other than the zoom's own. */
   placement?: Placement;
   testID?: string;
 }
 
 /** A close-up's surface, which holds its picture until it is mounted. */
-const createSlot = (key: string, view: Viewpoint, closeUp: CloseUp) => {
+const createSlot = (view: Viewpoint, closeUp: CloseUp) => {
   let canvas: PictureCanvas | null = null;
   let held: Picture | undefined;
   return {
     ...closeUp,
-    key,
+    key: JSON.stringify([view, closeUp]),
     view,
     draw: (picture: Picture | undefined) => {
       held = picture;
@@ -56,9 +56,8 @@ type Slot = ReturnType<typeof createSlot>;
 /** The whole picture at its fitted size and, over it, the part in view. */
 export const PictureLayers = ({
   ref,
-  zoom: {live, view},
-  geometry,
-  placement = {size: geometry.picture, region: WHOLE},
+  zoom: {geometry, live, view},
+  placement,
   testID = 'picture',
 }: Props) => {
   const {PictureSurface} = useServices().surfaces;
@@ -66,30 +65,36 @@ export const PictureLayers = ({
   const latestSlot = useRef<Slot>(undefined);
   const [slot, setSlot] = useState<Slot>();
 
-  const show = (whole?: Picture, next?: Slot, part?: Picture) => {
-    overview.current?.draw(whole);
-    if (next?.key !== latestSlot.current?.key) {
-      latestSlot.current = next;
-      setSlot(next);
-    }
-    latestSlot.current?.draw(part);
-  };
+  useImperativeHandle(ref, () => {
+    const show = (whole?: Picture, next?: Slot, part?: Picture) => {
+      overview.current?.draw(whole);
+      if (next?.key !== latestSlot.current?.key) {
+        latestSlot.current = next;
+        setSlot(next);
+      }
+      latestSlot.current?.draw(part);
+    };
+    return {
+      prepare: async draw => {
+        if (!geometry) {
+          return () => {};
+        }
+        const placed = placement ?? {size: geometry.picture, region: WHOLE};
+        const closeUp = closeUpOf(geometry, view, placed);
+        const [whole, part] = await Promise.all([
+          draw(overviewOf(geometry, placed)),
+          closeUp && draw(closeUp.request),
+        ]);
+        return () => show(whole, closeUp && createSlot(view, closeUp), part);
+      },
+      clear: () => show(),
+    };
+  }, [geometry, view, placement]);
 
-  useImperativeHandle(ref, () => ({
-    prepare: async draw => {
-      const closeUp = closeUpOf(geometry, view, placement);
-      const [whole, part] = await Promise.all([
-        draw(overviewOf(geometry, placement)),
-        closeUp && draw(closeUp.request),
-      ]);
-      const next =
-        closeUp && createSlot(JSON.stringify([view, closeUp]), view, closeUp);
-      return () => show(whole, next, part);
-    },
-    clear: () => show(),
-  }));
-
-  const shared = {geometry, live, region: placement.region};
+  if (!geometry) {
+    return null;
+  }
+  const shared = {geometry, live, region: placement?.region};
   return (
     <>
       <ZoomLayer {...shared} hiddenAt={slot?.view}>

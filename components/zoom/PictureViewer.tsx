@@ -1,8 +1,6 @@
-import {useEffect, useRef, useState, type PropsWithChildren} from 'react';
-import {newestWins} from '../../helpers/newestWins';
+import {useCallback, useState} from 'react';
+import {useNewest} from '../../helpers/useNewest';
 import {useTranslate} from '../../helpers/useTranslate';
-import {Cancelled, reasonOf} from '../../media/failure';
-import type {Words} from '../../media/phrase';
 import {Notice} from '../Notice';
 import type {DrawPicture} from './drawPlan';
 import {PictureLayers, type PictureTarget} from './PictureLayers';
@@ -14,45 +12,17 @@ interface Props extends ZoomFrameProps {
 }
 
 /** A still picture to pinch and pan. It fills its parent. */
-export const PictureViewer = ({
-  draw,
-  children,
-  ...frame
-}: PropsWithChildren<Props>) => {
+export const PictureViewer = ({draw, ...frame}: Props) => {
   const t = useTranslate();
-  const {zoom} = frame;
-  const target = useRef<PictureTarget>(null);
-  const [request] = useState(newestWins);
-  const [failure, setFailure] = useState<Words>();
-
-  useEffect(() => {
-    let isCurrent = true;
-    request(async () => {
-      try {
-        const show = await target.current?.prepare(draw);
-        if (isCurrent) {
-          show?.();
-          setFailure(undefined);
-        }
-      } catch (error) {
-        if (isCurrent && !(error instanceof Cancelled)) {
-          target.current?.clear();
-          setFailure(reasonOf(error));
-        }
-      }
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [request, draw, zoom]);
-
+  const [target, setTarget] = useState<PictureTarget | null>(null);
+  const failure = useNewest(
+    useCallback(async () => target?.prepare(draw), [target, draw]),
+    show => (show ? show() : target?.clear()),
+  );
   return (
     <>
       <ZoomFrame {...frame}>
-        {zoom.geometry && (
-          <PictureLayers ref={target} zoom={zoom} geometry={zoom.geometry} />
-        )}
-        {children}
+        <PictureLayers ref={setTarget} zoom={frame.zoom} />
       </ZoomFrame>
       {failure !== undefined && <Notice tone="fail" text={t(failure)} />}
     </>

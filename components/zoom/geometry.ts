@@ -1,10 +1,6 @@
 import {clamp} from '../../media/clamp';
 import type {Rectangle, Size} from '../../media/model/picture';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type {Point} from '../../media/picture/PictureReader';
 
 export interface Geometry {
   /** The window on the picture, in points. */

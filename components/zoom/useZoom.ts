@@ -3,13 +3,13 @@ import {useWindowDimensions} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import type {Size} from '../../media/model/picture';
+import type {Point} from '../../media/picture/PictureReader';
 import {
   FIT,
   fitScaleOf,
   movedBy,
   scaledTo,
   type Geometry,
-  type Point,
   type Viewpoint,
 } from './geometry';
 

@@ -1,6 +1,7 @@
 import {Gesture} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
-import {fitScaleOf, movedBy, pixelAt, scaledTo, type Point} from './geometry';
+import type {Point} from '../../media/picture/PictureReader';
+import {fitScaleOf, movedBy, pixelAt, scaledTo} from './geometry';
 import type {Zoom} from './useZoom';
 
 const SWIPE_DISTANCE = 60;
