@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {RADIUS, type ColorToken} from '../helpers/theme';
 import {useAction, type Action} from './Action';
 import {Icon, type IconName} from './icons/Icon';
+import {OnMark} from './OnMark';
 import {Touchable} from './Touchable';
 
 interface Props extends Action {
@@ -14,7 +15,12 @@ export const IconButton = ({color, size = 22, ...action}: Props) => {
   const {isLocked, control} = useAction(action);
   return (
     <Touchable {...control} style={look.button}>
-      <Icon name={action.icon} size={size} color={color} />
+      <Icon
+        name={action.icon}
+        size={size}
+        color={action.isOn ? 'accent' : color}
+      />
+      {action.isOn && <OnMark />}
       {isLocked && (
         <View style={look.lock}>
           <Icon name="lock" size={12} color="muted" />

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {themedLook} from '../helpers/theme';
 import {useAction, type Action} from './Action';
 import {Icon, type IconName} from './icons/Icon';
+import {OnMark} from './OnMark';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -13,7 +14,7 @@ const ToolButton = (tool: Tool) => {
   return (
     <Touchable {...control} style={look.tool}>
       <View>
-        <Icon name={tool.icon} size={22} />
+        <Icon name={tool.icon} size={22} color={tool.isOn ? 'accent' : 'ink'} />
         {isLocked && (
           <View style={look.lock}>
             <Icon name="lock" size={12} color="accent" />
@@ -23,6 +24,7 @@ const ToolButton = (tool: Tool) => {
       <Text variant="caption" style={look.label}>
         {tool.label}
       </Text>
+      {tool.isOn && <OnMark />}
     </Touchable>
   );
 };

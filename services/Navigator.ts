@@ -9,7 +9,12 @@ export interface ScreenParams {
   Library: NoParams;
   /** Reads the file, then shows the detail screen of its kind. */
   Detail: {itemId: string};
-  Player: {itemId: string; timeMs?: number; showScopes?: boolean};
+  Player: {
+    itemId: string;
+    timeMs?: number;
+    showScopes?: boolean;
+    onLeave?(timeMs: number): void;
+  };
   Still: {stillId: string};
   ImageViewer: {itemId: string; showScopes?: boolean};
   Strip: {itemIds: string[]};
