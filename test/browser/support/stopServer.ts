@@ -1,1 +1,3 @@
-export default async () => {};
+import {stopOwnServer} from './server';
+
+export default async () => stopOwnServer();

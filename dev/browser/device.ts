@@ -1,0 +1,39 @@
+import {createListeners} from '../../helpers/listeners';
+import type {Device, KeyPress} from '../../services/Device';
+import {isDialogOpen} from '../host/dialogs';
+import {setup} from './setup';
+
+const TAKES_ALL_KEYS = 'input, textarea, select, .dev-bar *';
+const TAKES_PRESS_KEYS =
+  'button, a, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+
+const isUsedByControl = ({key, target}: KeyboardEvent) =>
+  target instanceof Element &&
+  (target.matches(TAKES_ALL_KEYS) ||
+    ((key === ' ' || key === 'Enter') && target.matches(TAKES_PRESS_KEYS)));
+
+const isShortcut = (event: KeyboardEvent) =>
+  !(event.defaultPrevented || event.ctrlKey || event.metaKey || event.altKey) &&
+  !isUsedByControl(event) &&
+  !isDialogOpen();
+
+const pressOf = ({key, shiftKey}: KeyboardEvent): KeyPress => ({
+  key: key.length === 1 ? key.toLowerCase() : key,
+  shift: shiftKey,
+});
+
+const keyListeners = createListeners<[KeyPress]>();
+document.addEventListener('keydown', event => {
+  if (isShortcut(event) && keyListeners.offer(pressOf(event))) {
+    event.preventDefault();
+  }
+});
+
+export const device: Device = {
+  // Android's own line between phones and tablets.
+  isTablet: Math.min(window.innerWidth, window.innerHeight) >= 600,
+  locale: new Intl.NumberFormat().resolvedOptions().locale,
+  appVersion: setup.appVersion,
+  copyText: text => navigator.clipboard.writeText(text),
+  onKey: keyListeners.add,
+};

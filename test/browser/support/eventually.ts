@@ -1,0 +1,15 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+/** Long enough for two slow cores. */
+export const PATIENCE_MS = 60_000;
+
+/** Waits for something that no locator can wait for. */
+export const eventually = async (isSo: () => unknown, what = String(isSo)) => {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!(await isSo())) {
+    if (Date.now() > deadline) {
+      throw new Error(`Gave up waiting for ${what}`);
+    }
+    await sleep(20);
+  }
+};
