@@ -121,7 +121,11 @@ export const unpackEntry = async (
     entry.offset + LOCAL_HEADER.length + nameAndExtras,
     entry.compressedBytes,
   );
-  return entry.method === 'Stored'
-    ? packed
-    : inflate(packed, entry.sizeBytes, options);
+  if (entry.method === 'Deflate') {
+    return inflate(packed, entry.sizeBytes, options);
+  }
+  if (packed.length !== entry.sizeBytes) {
+    throw new Failure(messages.entryDamaged());
+  }
+  return packed;
 };

@@ -6,7 +6,9 @@ const MAX_SHARE_OF_ODD_CONTROLS = 0.005;
 
 /** Only silence or a flat picture repeats a non-ASCII byte this often. */
 const MAX_REPEATS = 512;
-const MAX_BYTES_WITHOUT_ASCII = 12 * 1024;
+
+/** More of a code page than this with no space or line end is raw samples. */
+const MAX_BYTES_WITHOUT_SPACE = 4096;
 
 /** Pictures whose header is text, and whose pixels can pass for letters. */
 const RAW_PICTURE = /^(YUV4MPEG2 |P[4-7]\s+(#.*\s+)*\d+\s+\d)/;
@@ -17,23 +19,22 @@ const isOddControl = (unit: number) =>
 const isByteText = (head: Uint8Array) => {
   let oddControls = 0;
   let repeats = 0;
-  let sinceAscii = 0;
-  for (let at = 0; at < head.length; at++) {
+  let hasSpace = false;
+  let mayBeUtf8 = true;
+  for (let at = 0; at < head.length && repeats <= MAX_REPEATS; at++) {
     const byte = head[at];
-    if (byte >= 0x80) {
+    if (byte <= 0x20) {
+      hasSpace = true;
+      oddControls += isOddControl(byte) ? 1 : 0;
+    } else if (byte >= 0x80) {
+      mayBeUtf8 &&= byte < 0xc0 || !(head[at - 1] >= 0xc0);
       repeats = byte === head[at - 1] ? repeats + 1 : 0;
-      // The lead byte of a long UTF-8 character shows structure, as ASCII does.
-      sinceAscii = byte >= 0xe0 && head[at + 1] < 0xc0 ? 0 : sinceAscii + 1;
-      if (repeats > MAX_REPEATS || sinceAscii > MAX_BYTES_WITHOUT_ASCII) {
-        return false;
-      }
-    } else {
-      sinceAscii = 0;
-      oddControls += byte < 0x20 && isOddControl(byte) ? 1 : 0;
     }
   }
   return (
+    repeats <= MAX_REPEATS &&
     oddControls <= head.length * MAX_SHARE_OF_ODD_CONTROLS &&
+    (hasSpace || mayBeUtf8 || head.length <= MAX_BYTES_WITHOUT_SPACE) &&
     !RAW_PICTURE.test(codeAt(head, 0, 128))
   );
 };
