@@ -18,16 +18,20 @@ export const useNewest = <Value>(
     setFailure(reason);
   });
   useEffect(() => {
+    let isCurrent = true;
     request(() =>
       load().then(
         value => settle(value),
         error => {
-          if (!(error instanceof Cancelled)) {
+          if (isCurrent && !(error instanceof Cancelled)) {
             settle(undefined, reasonOf(error));
           }
         },
       ),
     );
+    return () => {
+      isCurrent = false;
+    };
   }, [request, load]);
   return failure;
 };

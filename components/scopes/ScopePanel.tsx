@@ -3,7 +3,11 @@ import type {Live} from '../../helpers/live';
 import {COLORS, GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {ColorDescription} from '../../media/color/ColorDescription';
-import {SCOPE_KINDS, type Scopes} from '../../media/scopes/Scopes';
+import {
+  SCOPE_KINDS,
+  type ScopeKind,
+  type Scopes,
+} from '../../media/scopes/Scopes';
 import {Segments} from '../forms/Segments';
 import {Slider} from '../forms/Slider';
 import {messages as common} from '../messages';
@@ -71,7 +75,7 @@ export const ScopePanel = ({choices, reading, color}: Props) => {
   );
   return (
     <Stage style={look.fill} onLayout={choices.onLayout}>
-      <Tabs
+      <Tabs<ScopeKind>
         tabs={SCOPE_KINDS.map(key => ({key, label: t(messages[key]())}))}
         selected={kinds[0]}
         onSelect={choices.setKind}
