@@ -10,6 +10,8 @@ export interface Switches {
   download: 'real' | DownloadEnding;
   /** Holds back each scan that starts from now on. */
   probeDelayMs: number;
+  /** 2 is text at 200%. */
+  textScale: number;
 }
 
 export const DEFAULT_SWITCHES: Switches = {
@@ -18,6 +20,7 @@ export const DEFAULT_SWITCHES: Switches = {
   store: 'succeeds',
   download: 'real',
   probeDelayMs: 0,
+  textScale: 1,
 };
 
 export const SWITCHES_KEY = 'nitpick-dev:switches';

@@ -29,6 +29,12 @@ export const SwitchPanel = ({values, controls}: Props) => (
         </label>
       ))}
       <Choice
+        label="Text size"
+        values={[1, 1.5, 2]}
+        value={values.textScale}
+        onChange={textScale => switches.set({textScale})}
+      />
+      <Choice
         label="Scan delay, ms"
         values={[0, 1000, 5000]}
         value={values.probeDelayMs}

@@ -44,10 +44,10 @@ const PRO: Entitlement = {
   verifiedAt: '2026-03-14T09:30:00.000Z',
 };
 
-const storageOf = ({pro, switches = {}, storage}: AppOptions) =>
+const storageOf = ({pro, textScale, switches, storage}: AppOptions) =>
   Object.entries({
     ...(pro && {[VAULT_KEY]: JSON.stringify(PRO)}),
-    [SWITCHES_KEY]: JSON.stringify(switches),
+    [SWITCHES_KEY]: JSON.stringify({textScale, ...switches}),
     ...storage,
   }).map(([name, value]) => ({name, value}));
 
@@ -62,7 +62,7 @@ const collectErrors = (page: Page, allowed: RegExp[] = []) => {
 
 /** A fresh install in a Chromium of its own, showing the Library. */
 export const openApp = async (options: AppOptions = {}) => {
-  const {size = 'phone', textScale, devBar, production} = options;
+  const {size = 'phone', devBar, production} = options;
   const origin = await serverAddress();
   const browser = await launchChromium();
   const page = await browser.newPage({
@@ -90,9 +90,6 @@ export const openApp = async (options: AppOptions = {}) => {
       timeout: BUNDLING_MS,
     });
     await actions.waitForScreen('Library');
-    if (textScale) {
-      await actions.setTextScale(textScale);
-    }
   };
 
   /** `failure` is what went wrong before, which the page's errors may explain. */
