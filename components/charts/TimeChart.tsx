@@ -1,43 +1,28 @@
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, useColors} from '../../helpers/theme';
 import {clamp} from '../../media/clamp';
-import {clockText, shortClockText} from '../../media/fields/units';
-import {Adjustable} from '../forms/Adjustable';
+import {shortClockText} from '../../media/fields/units';
+import {Adjustable, type Range} from '../forms/Adjustable';
 import {Text} from '../Text';
 import {TimePlot, type Plot} from './TimePlot';
 
-const KEY_STEPS = 100;
-
 interface Props {
   label: string;
-  /** Memoized, since the chart is rendered for each frame that plays. */
+  /** Memoized, since the chart is rendered whenever the playhead moves. */
   plot: Plot;
+  /** The clip's time, in milliseconds. */
+  range: Range;
   height?: number;
-  timeMs?: number;
-  onSeek(timeMs: number): void;
 }
 
 /** Values over the length of a clip, with a playhead. A tap or a drag seeks. */
-export const TimeChart = ({
-  label,
-  plot,
-  height = 120,
-  timeMs = 0,
-  onSeek,
-}: Props) => {
+export const TimeChart = ({label, plot, range, height = 120}: Props) => {
   const colors = useColors();
   const {durationMs, series, marks} = plot;
-  const percent = clamp(timeMs / durationMs, 0, 1) * 100;
+  const percent = clamp(range.value / durationMs, 0, 1) * 100;
   return (
     <View style={look.chart}>
-      <Adjustable
-        label={label}
-        value={timeMs}
-        max={durationMs}
-        step={durationMs / KEY_STEPS}
-        valueText={clockText(timeMs)}
-        onChange={onSeek}
-        style={{height}}>
+      <Adjustable {...range} label={label} max={durationMs} style={{height}}>
         <TimePlot plot={plot} />
         <View
           style={[

@@ -9,45 +9,47 @@ const DRAG_SLOP = 4;
 const STEPS_WITH_SHIFT = 10;
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-export interface AdjustableProps {
-  label: string;
+/** A value from 0 to `max`. */
+export interface Range {
   value: number;
-  min?: number;
   max: number;
-  /** How far an arrow key or a screen reader's swipe moves the value. */
-  step: number;
   /** The value as a screen reader should say it. */
   valueText: string;
   onChange(value: number): void;
+  /** From an arrow key or a screen reader's swipe. */
+  onStep(steps: number): void;
   onDragChange?(isDragging: boolean): void;
+}
+
+export interface AdjustableProps extends Range {
+  label: string;
   style?: StyleProp<ViewStyle>;
 }
 
+export const rangeKeys = ({
+  max,
+  onChange,
+  onStep,
+}: Pick<Range, 'max' | 'onChange' | 'onStep'>): Parameters<typeof useKeys>[0] => ({
+  ArrowLeft: ({shift}) => onStep(shift ? -STEPS_WITH_SHIFT : -1),
+  ArrowRight: ({shift}) => onStep(shift ? STEPS_WITH_SHIFT : 1),
+  Home: () => onChange(0),
+  End: () => onChange(max),
+});
+
 /** Mounted on focus, so that it hears the keys before the screen does. */
-const FocusedKeys = ({keys}: {keys: Parameters<typeof useKeys>[0]}) => {
-  useKeys(keys);
+const FocusedKeys = (range: Range) => {
+  useKeys(rangeKeys(range));
   return null;
 };
 
 /** Makes its width a range, set by a tap, a drag, keys or a screen reader. */
-export const Adjustable = ({
-  label,
-  value,
-  min = 0,
-  max,
-  step,
-  valueText,
-  onChange,
-  onDragChange,
-  style,
-  children,
-}: PropsWithChildren<AdjustableProps>) => {
+export const Adjustable = ({label, style, children, ...range}: PropsWithChildren<AdjustableProps>) => {
+  const {value, max, valueText, onChange, onStep, onDragChange} = range;
   const [size, onLayout] = useLayoutSize();
   const [isFocused, setFocused] = useState(false);
-  const moveBy = (steps: number) =>
-    onChange(clamp(value + steps * step, min, max));
   const moveTo = ({x}: {x: number}) =>
-    size && onChange(min + clamp(x / size.width, 0, 1) * (max - min));
+    size && onChange(clamp(x / size.width, 0, 1) * max);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -70,13 +72,13 @@ export const Adjustable = ({
         role="slider"
         tabIndex={0}
         aria-label={label}
-        aria-valuemin={Math.round(min)}
+        aria-valuemin={0}
         aria-valuemax={Math.round(max)}
         aria-valuenow={Math.round(value)}
         aria-valuetext={valueText}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) =>
-          moveBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -84,16 +86,7 @@ export const Adjustable = ({
         collapsable={false}
         style={style}>
         {children}
-        {isFocused && (
-          <FocusedKeys
-            keys={{
-              ArrowLeft: ({shift}) => moveBy(shift ? -STEPS_WITH_SHIFT : -1),
-              ArrowRight: ({shift}) => moveBy(shift ? STEPS_WITH_SHIFT : 1),
-              Home: () => onChange(min),
-              End: () => onChange(max),
-            }}
-          />
-        )}
+{isFocused && <FocusedKeys {...range} />}
       </View>
     </GestureDetector>
   );

@@ -14,8 +14,7 @@ export const Slider = ({
   ...range
 }: PropsWithChildren<AdjustableProps>) => {
   const look = useLook();
-  const {value, min = 0, max} = range;
-  const percent = clamp((value - min) / (max - min || 1), 0, 1) * 100;
+  const percent = clamp(range.value / (range.max || 1), 0, 1) * 100;
   return (
     <Adjustable {...range} style={[look.slider, style]}>
       <View style={look.track}>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Live} from '../../helpers/live';
 import {COLORS, GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
+import {clamp} from '../../media/clamp';
 import type {ColorDescription} from '../../media/color/ColorDescription';
 import {
   SCOPE_KINDS,
@@ -21,6 +22,8 @@ import {ScopeFigure} from './ScopeFigure';
 import {ScopeSummary} from './ScopeSummary';
 import type {Channels, ScopeChoices} from './useScopeChoices';
 
+const INTENSITY_STEP = 5;
+
 interface Props {
   choices: ScopeChoices;
   reading: Live<Scopes | undefined>;
@@ -31,6 +34,8 @@ const Controls = ({choices}: Pick<Props, 'choices'>) => {
   const t = useTranslate();
   const {kinds, channels, intensity} = choices.options;
   const percent = Math.round(intensity * 100);
+  const setPercent = (value: number) =>
+ choices.setIntensity(clamp(Math.round(value), 0, 100) / 100);
   const rgb = kinds.includes('waveform') ? messages.parade : messages.rgb;
   return (
     <View style={look.controls}>
@@ -53,9 +58,9 @@ const Controls = ({choices}: Pick<Props, 'choices'>) => {
           label={t(messages.intensity())}
           value={percent}
           max={100}
-          step={5}
+          onStep={steps => setPercent(percent + steps * INTENSITY_STEP)}
           valueText={t(common.percent({percent}))}
-          onChange={value => choices.setIntensity(Math.round(value) / 100)}
+          onChange={setPercent}
           style={look.slider}
         />
       </View>

@@ -1,0 +1,111 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Video, {
+  SelectedTrackType,
+  type OnLoadData,
+  type VideoRef,
+} from 'react-native-video';
+import {useLivePart} from '../../helpers/live';
+import {useIsInFront} from '../../helpers/useIsInFront';
+import {useServices} from '../../services/context';
+import {leadClock} from './leadClock';
+import {isRolling} from './transport';
+import type {Playback} from './usePlayback';
+
+/** Faster play, and play backwards, come from the core's frames. */
+const MAX_SYSTEM_RATE = 2;
+
+interface Props {
+  uri: string;
+  playback: Playback;
+  isHidden: boolean;
+}
+
+/** How the play that began at one epoch of the transport is going. */
+interface Run {
+  epoch: number;
+  state: 'rolling' | 'stalled' | 'ended';
+}
+
+const OpenPlayer = ({uri, playback, isHidden}: Props) => {
+  const {transport, setSystem, audioTrack} = playback;
+  const {files} = useServices();
+  const source = useMemo(() => ({uri: files.playbackUri(uri)}), [files, uri]);
+  const player = useRef<VideoRef>(null);
+  const [loaded, setLoaded] = useState<OnLoadData>();
+  const [isReady, setReady] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const [run, setRun] = useState<Run>();
+
+  const epoch = useLivePart(transport, state => state.epoch);
+  const {rate, timeMs} = transport.get();
+  const state = run?.epoch === epoch ? run.state : undefined;
+  const isRefused = hasFailed || state === 'stalled';
+  // Asked to play from past its end, a player would start over.
+  const isOver =
+    state === 'ended' || timeMs >= (loaded?.duration || Infinity) * 1000;
+  const leads =
+    loaded !== undefined &&
+    !isRefused &&
+    !isOver &&
+    isRolling(transport.get()) &&
+    rate > 0 &&
+    rate <= MAX_SYSTEM_RATE;
+  // A player that lacks only the video codec plays the sound without a word.
+  const hasPicture = isReady && Boolean(loaded?.naturalSize.width);
+  const showsPicture = leads && state === 'rolling' && hasPicture;
+  const audioTracks = loaded?.audioTracks;
+
+  useEffect(
+    () =>
+      leads && player.current
+        ? leadClock(player.current, transport, next =>
+            setRun({epoch, state: next}),
+          )
+        : undefined,
+    [leads, epoch, transport],
+  );
+  useEffect(() => {
+    setSystem({showsPicture, isRefused, audioTracks});
+    return () => setSystem({});
+  }, [setSystem, showsPicture, isRefused, audioTracks]);
+
+  return (
+    <View aria-hidden style={[look.fill, isHidden && look.hidden]}>
+      {!hasFailed && (
+        <Video
+          ref={player}
+          source={source}
+          paused={!leads}
+          rate={leads ? rate : 1}
+          muted={playback.isMuted}
+          selectedAudioTrack={
+            audioTrack === undefined
+              ? undefined
+              : {type: SelectedTrackType.INDEX, value: audioTrack}
+          }
+          resizeMode="contain"
+          ignoreSilentSwitch="ignore"
+          onLoad={setLoaded}
+          onReadyForDisplay={() => setReady(true)}
+          onError={() => setFailed(true)}
+          onEnd={() => setRun({epoch, state: 'ended'})}
+          onAudioBecomingNoisy={transport.pause}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+};
+
+/**
+ * The platform's player, following the transport and filling its parent. A
+ * covered screen gives it up, since a device has few hardware decoders.
+ */
+export const SystemPlayer = (props: Props) =>
+  useIsInFront() ? <OpenPlayer key={props.uri} {...props} /> : null;
+
+const look = StyleSheet.create({
+  fill: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  hidden: {opacity: 0},
+});

@@ -1,0 +1,66 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('player', {
+  play: 'Play',
+  pause: 'Pause',
+  back: '{unit, select, frame {Previous frame} other {Back {seconds} seconds}}',
+  forward:
+    '{unit, select, frame {Next frame} other {Forward {seconds} seconds}}',
+  position: 'Position',
+  frameOf: 'Frame {index} / {last}',
+  rate: '{rate}×',
+  mute: 'Mute',
+  audioTrack: 'Audio track',
+  track: 'Track {number}',
+  defaultTrackOnly:
+    "This device's player can't switch between the audio tracks of this file.",
+  fullScreen: 'Full screen',
+  leaveFullScreen: 'Leave full screen',
+  openPlayer: 'Open Player',
+
+  goTo: 'Go to',
+  goToLabel: '{time} {detail}, go to',
+  goToField: '{unit, select, frame {Timecode} other {Time}}',
+  goToRange: 'From {first} to {last}',
+  goToWrong:
+    'Enter a {unit, select, frame {timecode} other {time}} from {first} to {last}.',
+  go: 'Go',
+  chapters: 'Chapters',
+  nearChapters: 'Nearby chapters',
+  chapter: 'Chapter {number}',
+
+  picture: 'Picture of {name}',
+  opening: 'Opening the video…',
+  noPicture: "The picture can't be shown. {reason}",
+  noSound: "No sound: the system can't play this file",
+  toneMapped: 'HDR, tone-mapped',
+  notPlayable: 'This file has no video or sound to play.',
+
+  cover: 'Cover art',
+  audioWaveform: 'Audio waveform',
+  readingWaveform: 'Reading the waveform…',
+  noWaveform: "The waveform can't be drawn. {reason}",
+
+  scopes: 'Scopes',
+  falseColor: 'False Colour',
+  exposureKey: 'False colour key',
+  below: 'under {to}',
+  between: '{from}–{to}',
+  above: 'from {from}',
+
+  pixel: 'Pixel',
+  pixelPlace: 'x, y',
+  ycbcr: 'Y′CbCr {bitDepth}-bit',
+  rgb: 'RGB {bitDepth}-bit',
+  alpha: 'Alpha',
+  luma: 'Luma',
+  light: 'Luminance',
+  nudge:
+    'One pixel {side, select, left {left} right {right} up {up} other {down}}',
+
+  bitrate: 'Bitrate',
+  bitrateChart: 'Bitrate over time',
+  keyframes: 'Keyframes',
+  readingPackets: 'Reading the packets…',
+  noBitrate: "This video's frames have no times, so there is nothing to plot.",
+});

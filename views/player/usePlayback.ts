@@ -1,0 +1,67 @@
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import type {OnLoadData} from 'react-native-video';
+import {useLivePart} from '../../helpers/live';
+import {useIsInFront} from '../../helpers/useIsInFront';
+import type {Ruler} from './ruler';
+import {createTransport, isRolling} from './transport';
+
+export interface SystemStatus {
+  /** It is playing, with a picture of its own. */
+  showsPicture?: boolean;
+  /** It can't play this file, so there is no sound. */
+  isRefused?: boolean;
+  /** The tracks that it can switch between. */
+  audioTracks?: OnLoadData['audioTracks'];
+}
+
+/** A running clock, with the choices and the state of its system player. */
+export const usePlayback = (ruler: Ruler, firstMs = 0) => {
+  const [transport] = useState(() => createTransport(firstMs, ruler.endMs));
+  const [system, setSystem] = useState<SystemStatus>({});
+  const [isMuted, setMuted] = useState(false);
+  const [audioTrack, setAudioTrack] = useState<number>();
+  const isInFront = useIsInFront();
+  const isMoving = useLivePart(transport, isRolling);
+
+  useEffect(() => transport.setEnd(ruler.endMs), [transport, ruler]);
+
+  useEffect(() => {
+    if (!isInFront) {
+      transport.pause();
+    }
+  }, [transport, isInFront]);
+
+  useEffect(() => {
+    if (!isMoving) {
+      return undefined;
+    }
+    let last: number | undefined;
+    const tick = (now: number) => {
+      frame = requestAnimationFrame(tick);
+      transport.advance(now - (last ?? now));
+      last = now;
+    };
+    let frame = requestAnimationFrame(tick);
+    const watch = AppState.addEventListener('change', transport.pause);
+    return () => {
+      cancelAnimationFrame(frame);
+      watch.remove();
+    };
+  }, [transport, isMoving]);
+
+  return {
+    transport,
+    ruler,
+    step: (steps: number) =>
+      transport.stopAt(ruler.stepFrom(transport.get().timeMs, steps)),
+    system,
+    setSystem,
+    isMuted,
+    toggleMute: () => setMuted(!isMuted),
+    audioTrack,
+    setAudioTrack,
+  };
+};
+
+export type Playback = ReturnType<typeof usePlayback>;
