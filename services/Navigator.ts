@@ -18,7 +18,7 @@ export interface ScreenParams {
   Still: {stillId: string};
   ImageViewer: {itemId: string; showScopes?: boolean};
   Strip: {itemIds: string[]};
-  ComicPage: {itemId: string; page: number};
+  ComicPage: {itemId: string; page: number; nameEncoding?: string};
   Compare: {itemIdA?: string; itemIdB?: string};
   Specs: NoParams;
   SpecEditor: {specId?: string; fromItemId?: string};
