@@ -1,4 +1,5 @@
 import {useSyncExternalStore} from 'react';
+import {createListeners} from './listeners';
 
 /** A value that changes with each frame, so that only its readers render. */
 export interface Live<Value> {
@@ -8,21 +9,16 @@ export interface Live<Value> {
 
 export const createLive = <Value>(first: Value) => {
   let value = first;
-  const listeners = new Set<() => void>();
+  const listeners = createListeners<[]>();
   return {
     get: () => value,
     set: (next: Value) => {
       if (next !== value) {
         value = next;
-        listeners.forEach(listener => listener());
+        listeners.emit();
       }
     },
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: listeners.add,
   };
 };
 

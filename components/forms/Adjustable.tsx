@@ -30,7 +30,9 @@ export const rangeKeys = ({
   max,
   onChange,
   onStep,
-}: Pick<Range, 'max' | 'onChange' | 'onStep'>): Parameters<typeof useKeys>[0] => ({
+}: Pick<Range, 'max' | 'onChange' | 'onStep'>): Parameters<
+  typeof useKeys
+>[0] => ({
   ArrowLeft: ({shift}) => onStep(shift ? -STEPS_WITH_SHIFT : -1),
   ArrowRight: ({shift}) => onStep(shift ? STEPS_WITH_SHIFT : 1),
   Home: () => onChange(0),
@@ -44,7 +46,12 @@ const FocusedKeys = (range: Range) => {
 };
 
 /** Makes its width a range, set by a tap, a drag, keys or a screen reader. */
-export const Adjustable = ({label, style, children, ...range}: PropsWithChildren<AdjustableProps>) => {
+export const Adjustable = ({
+  label,
+  style,
+  children,
+  ...range
+}: PropsWithChildren<AdjustableProps>) => {
   const {value, max, valueText, onChange, onStep, onDragChange} = range;
   const [size, onLayout] = useLayoutSize();
   const [isFocused, setFocused] = useState(false);
@@ -86,7 +93,7 @@ export const Adjustable = ({label, style, children, ...range}: PropsWithChildren
         collapsable={false}
         style={style}>
         {children}
-{isFocused && <FocusedKeys {...range} />}
+        {isFocused && <FocusedKeys {...range} />}
       </View>
     </GestureDetector>
   );

@@ -35,7 +35,7 @@ const Controls = ({choices}: Pick<Props, 'choices'>) => {
   const {kinds, channels, intensity} = choices.options;
   const percent = Math.round(intensity * 100);
   const setPercent = (value: number) =>
- choices.setIntensity(clamp(Math.round(value), 0, 100) / 100);
+    choices.setIntensity(clamp(Math.round(value), 0, 100) / 100);
   const rgb = kinds.includes('waveform') ? messages.parade : messages.rgb;
   return (
     <View style={look.controls}>

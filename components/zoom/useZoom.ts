@@ -20,7 +20,10 @@ const PAN_STEP = 0.4;
  * The zoom and pan of a picture of this upright size. Any number of frames and
  * layers can share one.
  */
-export const useZoom = ({width, height}: Size, displayAspect = width / height) => {
+export const useZoom = (
+  {width, height}: Size,
+  displayAspect = width / height,
+) => {
   const pixelAspect = displayAspect / (width / height);
   const density = useWindowDimensions().scale;
   const [frame, onFrameLayout] = useLayoutSize();

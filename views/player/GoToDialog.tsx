@@ -72,7 +72,11 @@ export const GoToDialog = ({playback, chapters, onClose}: Props) => {
           onChangeText={form.handleChange('time')}
           onSubmitEditing={form.submitForm}
         />
-        <Button kind="primary" label={t(messages.go())} onPress={form.submitForm} />
+        <Button
+          kind="primary"
+          label={t(messages.go())}
+          onPress={form.submitForm}
+        />
       </View>
       {listed.length > 0 && <Heading title={t(heading())} />}
       {listed.map(({index, title, startMs}) => (

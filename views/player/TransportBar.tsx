@@ -63,8 +63,18 @@ export const TransportBar = ({
 };
 
 const look = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 4},
-  side: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+  },
+  side: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
   equal: {flexBasis: 0},
   buttons: {flexDirection: 'row'},
   end: {flexWrap: 'wrap', justifyContent: 'flex-end'},

@@ -40,5 +40,9 @@ export const TransportButton = ({
 };
 
 const look = StyleSheet.create({
-  button: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS},
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
 });

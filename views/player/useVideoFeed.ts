@@ -60,11 +60,14 @@ export const useVideoFeed = (
           drawsPicture
             ? target?.prepare(async request => {
                 const view = {...request, ...seek, falseColor};
-                return stamped(await probe.frameAt(itemId, timeMs, view)).picture;
+                return stamped(await probe.frameAt(itemId, timeMs, view))
+                  .picture;
               })
             : target?.clear,
           scopes &&
-            probe.scopeSample(itemId, timeMs, {...scopes, ...seek}).then(stamped),
+            probe
+              .scopeSample(itemId, timeMs, {...scopes, ...seek})
+              .then(stamped),
           pixel && !seek.keyframeOnly
             ? probe.pixelAt(itemId, timeMs, pixel).then(stamped)
             : undefined,
@@ -88,7 +91,18 @@ export const useVideoFeed = (
         }
       },
     };
-  }, [probe, transport, outputs, itemId, timeline, target, drawsPicture, falseColor, scopes, pixel]);
+  }, [
+    probe,
+    transport,
+    outputs,
+    itemId,
+    timeline,
+    target,
+    drawsPicture,
+    falseColor,
+    scopes,
+    pixel,
+  ]);
   useFramePump(transport, source);
 
   return {...outputs, setTarget, drawsPicture, falseColor};
