@@ -1,8 +1,5 @@
 import type {FieldValue} from '../fields/Field';
-
-export const OPERATORS = ['eq', 'in', 'min', 'max', 'range'] as const;
-
-export type Operator = (typeof OPERATORS)[number];
+import type {Words} from '../phrase';
 
 /** Numbers are in the report's units: bits a second, milliseconds, hertz. */
 export type Condition =
@@ -10,6 +7,8 @@ export type Condition =
   | {op: 'in'; value: FieldValue[]}
   | {op: 'min' | 'max'; value: number}
   | {op: 'range'; value: [number, number]};
+
+export type Operator = Condition['op'];
 
 export type SpecRule = Condition & {
   /** A key of the field table. */
@@ -24,9 +23,9 @@ export interface Spec {
   name: string;
   rules: SpecRule[];
   /** Where the figures come from. */
-  source?: string;
+  source?: Words;
   /** What the receiver also asks for, and no rule here can check. */
-  notChecked?: string;
+  notChecked?: Words;
 }
 
 export interface DeliverySpec extends Spec {

@@ -116,7 +116,7 @@ export const exactText = (
     ...scales
       .filter(scale => scale === base || Math.abs(value) >= scale.factor)
       .map(scale => write(scale, notation, 3)),
-    ...[1001, 9, 3].map(over => `${Math.round(value * over)}/${over}`),
+    ...[3, 9, 1001].map(over => `${Math.round(value * over)}/${over}`),
   ];
   return (
     candidates.find(text => parseNumber(text, unit)?.value === tidied(value)) ??

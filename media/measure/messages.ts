@@ -10,7 +10,6 @@ export const messages = phrases('measure', {
   tooShort: 'The sound is shorter than the 0.4 s that a reading takes.',
   notHdr: 'Only PQ and HLG pictures have light levels.',
   notYcbcr: 'Dolby Vision profile 5 is not Y′CbCr, so its levels are unknown.',
-  notIso: 'Only MP4 and MOV files have this.',
   noTimes: 'The frames have no timestamps.',
   unsupported: 'This format cannot be measured.',
   noFrames: 'Nothing in the stream could be decoded.',

@@ -2,7 +2,6 @@ import type {Words} from '../phrase';
 
 /** What can be measured apart from the rest. Any number share one decode. */
 export const MEASUREMENTS = [
-  'fastStart',
   'packets',
   'loudness',
   'truePeak',
@@ -34,8 +33,6 @@ export interface Measured {
   videoStream?: number;
   audioStreams?: number[];
 
-  /** Whether an MP4's or MOV's index comes before its media. */
-  fastStart?: boolean;
   longestGopFrames?: number;
   longestGopMs?: number;
   longestGopAtMs?: number;
