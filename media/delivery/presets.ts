@@ -28,8 +28,8 @@ const SECOND = 1000;
 const MINUTE = 60 * SECOND;
 
 /** Without these, a file of the wrong kind would pass on n/a lines alone. */
-const HAS_VIDEO = atLeast('videoStreams', 1);
-const HAS_AUDIO = atLeast('audioStreams', 1);
+const HAS_VIDEO = atLeast('videoTracks', 1);
+const HAS_AUDIO = atLeast('audioTracks', 1);
 
 export const PRESETS: Spec[] = [
   {

@@ -15,6 +15,15 @@ export const MEASUREMENTS = [
 
 export type Measurement = (typeof MEASUREMENTS)[number];
 
+export const SOUND_MEASUREMENTS: Measurement[] = [
+  'loudness',
+  'truePeak',
+  'silence',
+];
+
+/** BS.1770's absolute gate: sound below it does not count. */
+export const LOUDNESS_GATE_LUFS = -70;
+
 export interface Stretch {
   startMs: number;
   endMs: number;

@@ -1,0 +1,88 @@
+import type {Field, FieldValue} from '../fields/Field';
+import {momentOf} from '../fields/measuredFields';
+import {PLAIN} from '../fields/notation';
+import {fieldByKey} from '../fields/table';
+import type {CheckLine, CheckResult} from './CheckResult';
+import {meets} from './condition';
+import type {Condition, SpecRule} from './DeliverySpec';
+import {messages} from './messages';
+import {readingsOf, type Delivery, type Reading} from './readings';
+
+const MUST_BE_WHOLE: SpecRule = {field: 'cutOff', op: 'eq', value: false};
+
+const actualText = ({unit}: Field, value: FieldValue) => {
+  if (typeof value !== 'number') {
+    return String(value);
+  }
+  return unit === 'framesPerSecond'
+    ? PLAIN.number(value, 3)
+    : PLAIN.number(value, 0, 4);
+};
+
+const lineOf = (
+  field: Field,
+  wanted: Condition,
+  {value, note, judged}: Reading,
+): CheckLine =>
+  value === undefined
+    ? {
+        field: field.key,
+        status: 'na',
+        actual: '',
+        wanted,
+        judged,
+        note: note ?? messages.absent(),
+      }
+    : {
+        field: field.key,
+        status: meets(field, value, wanted) ? 'pass' : 'fail',
+        actual: actualText(field, value),
+        actualValue: value,
+        wanted,
+        judged,
+        note,
+      };
+
+/** For a key that was validated when its spec was read. */
+export const ruleField = (key: string) => {
+  const field = fieldByKey(key);
+  if (!field) {
+    throw new Error(`The field table has no "${key}"`);
+  }
+  return field;
+};
+
+const judgeRule = (rule: SpecRule, delivery: Delivery): CheckLine => {
+  const field = ruleField(rule.field);
+  const wanted = {op: rule.op, value: rule.value} as Condition;
+  const lines = readingsOf(field, delivery).map(reading =>
+    lineOf(field, wanted, reading),
+  );
+  const worst =
+    lines.find(({status}) => status === 'fail') ??
+    lines.find(({status}) => status === 'na') ??
+    lines[0];
+  return {...worst, atMs: momentOf(field.key, delivery.report.measured)};
+};
+
+export const judge = (
+  rules: SpecRule[],
+  delivery: Delivery,
+): Pick<CheckResult, 'verdict' | 'nothingChecked' | 'lines' | 'advice'> => {
+  const required = rules.filter(rule => !rule.advice);
+  const lines = (
+    delivery.report.info?.cutOff
+      ? [MUST_BE_WHOLE, ...required.filter(({field}) => field !== 'cutOff')]
+      : required
+  ).map(rule => judgeRule(rule, delivery));
+  const advice = rules
+    .filter(rule => rule.advice)
+    .map(rule => judgeRule(rule, delivery));
+  return {
+    verdict: lines.some(({status}) => status === 'fail') ? 'fail' : 'pass',
+    nothingChecked:
+      [...lines, ...advice].every(({status}) => status === 'na') || undefined,
+    lines,
+    advice,
+  };
+};

@@ -1,0 +1,102 @@
+import {Failure, reasonOf} from '../failure';
+import {fieldByKey} from '../fields/table';
+import type {Spec, SpecRule} from './DeliverySpec';
+import {ruleField} from './judge';
+import {problems} from './messages';
+import {readCondition} from './readRule';
+import {isNameOf, knownNames} from './typedName';
+
+export const MAX_RULES = 200;
+
+type Fields = Record<string, unknown>;
+
+const isObject = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const textIn = (value: unknown) =>
+  (typeof value === 'string' && value.trim()) || undefined;
+
+/** A report says `codec` of sound too, and no video could meet such a rule. */
+const namesAudioCodecs = ({field, value}: SpecRule) => {
+  const audioCodec = ruleField('audioCodec');
+  const isAudio = (typed: unknown) =>
+    /^pcm/i.test(String(typed)) ||
+    knownNames(audioCodec).some(name =>
+      isNameOf(audioCodec, name, String(typed)),
+    );
+  return field === 'codec' && [value].flat().every(isAudio);
+};
+
+const readRule = (stated: unknown, index: number): SpecRule => {
+  const number = index + 1;
+  if (!isObject(stated) || typeof stated.field !== 'string') {
+    throw new Failure(problems.notARule({number}));
+  }
+  try {
+    const field = fieldByKey(stated.field);
+    if (!field) {
+      throw new Failure(problems.unknownField());
+    }
+    if (typeof (stated.advice ?? false) !== 'boolean') {
+      throw new Failure(problems.adviceNotBoolean());
+    }
+    const rule = {
+      field: field.key,
+      ...readCondition(field, stated.op, stated.value),
+      ...(stated.advice ? {advice: true} : {}),
+    };
+    return namesAudioCodecs(rule)
+      ? readRule({...stated, field: 'audioCodec'}, index)
+      : rule;
+  } catch (error) {
+    throw new Failure(
+      problems.inRule({number, field: stated.field, problem: reasonOf(error)}),
+    );
+  }
+};
+
+/** Checks a spec from outside. It throws a `Failure` that names the field. */
+export const readSpec = (stated: unknown): Spec => {
+  if (!isObject(stated)) {
+    throw new Failure(problems.notJson());
+  }
+  const name = textIn(stated.name);
+  if (!name) {
+    throw new Failure(problems.noName());
+  }
+  if (!Array.isArray(stated.rules)) {
+    throw new Failure(problems.noRules());
+  }
+  if (stated.rules.length > MAX_RULES) {
+    throw new Failure(problems.tooManyRules({limit: MAX_RULES}));
+  }
+  return {
+    id: textIn(stated.id) ?? name,
+    name,
+    source: textIn(stated.source),
+    notChecked: textIn(stated.notChecked),
+    rules: stated.rules.map(readRule),
+  };
+};
+
+const parseJson = (text: string): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Failure(
+      text.startsWith('{')
+        ? problems.brokenJson({detail: reasonOf(error)})
+        : problems.notJson(),
+    );
+  }
+};
+
+/** `trim` also takes off a byte order mark. */
+export const parseSpec = (json: string) => readSpec(parseJson(json.trim()));
+
+/** One rule a line, so that the file is easy to edit and to compare. */
+export const specJson = ({name, source, notChecked, rules}: Spec) => {
+  const head = JSON.stringify({name, source, notChecked}, null, 2).slice(0, -2);
+  const lines = rules.map(rule => `\n    ${JSON.stringify(rule)}`).join(',');
+  return `${head},\n  "rules": [${lines}\n  ]\n}\n`;
+};
