@@ -1,13 +1,76 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {CheckResult} from '../media/delivery/CheckResult';
+import type {Spec, SpecRule} from '../media/delivery/DeliverySpec';
+import {markOfResult, markWord, resultRows} from '../media/delivery/verdict';
+import {PLAIN} from '../media/fields/notation';
+import type {MediaItem} from '../media/model/item';
+import {itemsRemoved} from './recents';
 import type {RecordFormat, Records} from './recordStorage';
 
-export const checkFormat: RecordFormat<object> = {
-  version: 1,
-  revive: stored => stored,
+const MAX_KEPT = 200;
+
+/** A result, with the rules and the state of the file that it speaks of. */
+export interface KeptCheck extends Pick<MediaItem, 'sizeBytes' | 'modifiedMs'> {
+  result: CheckResult;
+  rules: SpecRule[];
+  audioTracks?: number[];
+}
+
+export const whatChanged = (
+  kept: KeptCheck,
+  item: MediaItem,
+  spec: Spec | undefined,
+) => {
+  if (
+    kept.sizeBytes !== item.sizeBytes ||
+    kept.modifiedMs !== item.modifiedMs
+  ) {
+    return 'file';
+  }
+  return JSON.stringify(kept.rules) === JSON.stringify(spec?.rules)
+    ? undefined
+    : 'spec';
 };
 
+export const checkFormat: RecordFormat<KeptCheck> = {
+  version: 1,
+  revive: stored => {
+    const kept = stored as unknown as KeptCheck;
+    // Wording a damaged result throws here, and not later on a screen.
+    markWord(markOfResult(kept.result));
+    resultRows(kept.result, PLAIN).forEach(row => markWord(row.mark));
+    return kept;
+  },
+};
+
+/** The latest result of each file against each spec, newest first. */
 export const checksSlice = createSlice({
   name: 'checks',
-  initialState: {records: []} as Records<object>,
-  reducers: {},
+  initialState: {records: []} as Records<KeptCheck>,
+  reducers: {
+    checkKept: (state, {payload}: PayloadAction<KeptCheck>) => {
+      const {itemId, specId} = payload.result;
+      const others = state.records.filter(
+        ({result}) => result.itemId !== itemId || result.specId !== specId,
+      );
+      state.records = [payload, ...others].slice(0, MAX_KEPT);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(itemsRemoved, (state, {payload}) => {
+      const removed = new Set(payload);
+      state.records = state.records.filter(
+        ({result}) => !removed.has(result.itemId),
+      );
+    }),
+  selectors: {
+    selectChecks: state => state.records,
+    selectCheck: (state, itemId: string, specId: string) =>
+      state.records.find(
+        ({result}) => result.itemId === itemId && result.specId === specId,
+      ),
+  },
 });
+
+export const {checkKept} = checksSlice.actions;
+export const {selectChecks, selectCheck} = checksSlice.selectors;

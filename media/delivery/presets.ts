@@ -163,3 +163,6 @@ const slug = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
 /** By id or by name: `ebu-r128`, `EBU R 128`. */
 export const findPreset = (name: string) =>
   PRESETS.find(({id}) => slug(id) === slug(name));
+
+export const isPreset = (specId: string) =>
+  PRESETS.some(({id}) => id === specId);

@@ -1,0 +1,78 @@
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {VerdictMark} from '../../components/delivery/VerdictMark';
+import {Text} from '../../components/Text';
+import {GUTTER, themedLook} from '../../helpers/theme';
+import {useTranslate} from '../../helpers/useTranslate';
+import type {ResultRow} from '../../media/delivery/verdict';
+import {clockText} from '../../media/fields/units';
+import type {Words} from '../../media/phrase';
+import {useNavigator} from '../../services/context';
+import {messages} from './messages';
+
+const Value = ({label, words}: {label: Words; words: Words}) => {
+  const t = useTranslate();
+  return (
+    <View style={useLook().value}>
+      <Text variant="caption" color="muted">
+        {t(label)}
+      </Text>
+      <Text variant="value" selectable>
+        {t(words)}
+      </Text>
+    </View>
+  );
+};
+
+interface Props {
+  row: ResultRow;
+  index: number;
+  itemId: string;
+}
+
+export const ResultLine = ({row, index, itemId}: Props) => {
+  const t = useTranslate();
+  const look = useLook();
+  const navigator = useNavigator();
+  const {judged, note, atMs, status} = row.line;
+  const remarks = [judged, note].flatMap(words => (words ? t(words) : []));
+  return (
+    <View role="listitem" style={[look.line, index % 2 === 0 && look.stripe]}>
+      <View accessible style={look.facts}>
+        <View style={look.row}>
+          <Text variant="strong" style={look.label}>
+            {t(row.label)}
+          </Text>
+          <VerdictMark mark={row.mark} />
+        </View>
+        <View style={look.row}>
+          <Value label={messages.wanted()} words={row.wanted} />
+          <Value label={messages.actual()} words={row.actual ?? '–'} />
+        </View>
+        {remarks.length > 0 && (
+          <Text variant="caption" color="muted">
+            {remarks.join(' · ')}
+          </Text>
+        )}
+      </View>
+      {status === 'fail' && atMs !== undefined && (
+        <Button
+          icon="play-circle"
+          label={t(messages.showAt({time: clockText(atMs)}))}
+          style={look.moment}
+          onPress={() => navigator.push('Player', {itemId, timeMs: atMs})}
+        />
+      )}
+    </View>
+  );
+};
+
+const useLook = themedLook(colors => ({
+  line: {gap: 8, paddingVertical: 12, paddingHorizontal: GUTTER},
+  stripe: {backgroundColor: colors.stripe},
+  facts: {gap: 4},
+  row: {flexDirection: 'row', columnGap: 12},
+  label: {flex: 1},
+  value: {flex: 1},
+  moment: {alignSelf: 'flex-start'},
+}));

@@ -1,0 +1,23 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('specs', {
+  title: 'Delivery Specs',
+  create: 'New Spec',
+  import: 'Import Spec',
+  imported: '“{name}” imported',
+  notImported: '{name} was not imported. {reason}',
+  saved: 'Your specs',
+  presets: 'Presets',
+  empty: 'None yet. Type in a delivery sheet once, and check every file against it.',
+  more: 'More for {name}',
+  duplicate: 'Duplicate',
+  copyName: '{name} copy',
+  share: 'Share as JSON',
+  delete: 'Delete',
+  deleteTitle: 'Delete this spec?',
+  deleteText: '“{name}” will be gone for good. Results already made with it stay.',
+  requirements: 'Requirements',
+  recommendations: 'Recommendations',
+  source: 'Source',
+  notChecked: 'Not checked',
+});
