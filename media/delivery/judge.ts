@@ -1,12 +1,12 @@
 import type {Field, FieldValue} from '../fields/Field';
 import {momentOf} from '../fields/measuredFields';
 import {PLAIN} from '../fields/notation';
-import {fieldByKey} from '../fields/table';
 import type {CheckLine, CheckResult} from './CheckResult';
 import {meets} from './condition';
 import type {Condition, SpecRule} from './DeliverySpec';
 import {messages} from './messages';
 import {readingsOf, type Delivery, type Reading} from './readings';
+import {ruleField} from './ruleField';
 
 const MUST_BE_WHOLE: SpecRule = {field: 'cutOff', op: 'eq', value: false};
 
@@ -42,15 +42,6 @@ const lineOf = (
         judged,
         note,
       };
-
-/** For a key that was validated when its spec was read. */
-export const ruleField = (key: string) => {
-  const field = fieldByKey(key);
-  if (!field) {
-    throw new Error(`The field table has no "${key}"`);
-  }
-  return field;
-};
 
 const judgeRule = (rule: SpecRule, delivery: Delivery): CheckLine => {
   const field = ruleField(rule.field);

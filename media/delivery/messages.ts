@@ -36,6 +36,21 @@ export const messages = phrases('delivery', {
   upright: 'As shown upright.',
 });
 
+export const qualified = phrases('ruleLabel', {
+  video: '{label} (video)',
+  hdr: '{label} (HDR)',
+  audio: '{label} (audio)',
+  subtitleTrack: '{label} (subtitles)',
+  dataTrack: '{label} (data)',
+  measured: '{label} (measured)',
+  image: '{label} (image)',
+  subtitle: '{label} (subtitle file)',
+  archive: '{label} (archive)',
+  text: '{label} (text)',
+  pdf: '{label} (PDF)',
+  svg: '{label} (SVG)',
+});
+
 export const problems = phrases('specProblem', {
   noValue: 'Enter a value.',
   notANumber: '“{typed}” is not a number. Write it like {example}.',
@@ -56,7 +71,6 @@ export const problems = phrases('specProblem', {
   noName: '“name” is missing. Give the spec a name.',
   noRules: '“rules” must be a list.',
   tooManyRules: '“rules” can hold at most {limit} rules.',
-  tooLarge: 'This is too large to be a spec file. The limit is 1 MB.',
 });
 
 export const presetWords = phrases('preset', {

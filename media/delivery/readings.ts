@@ -1,13 +1,12 @@
-import type {Field, FieldGroup, FieldValue} from '../fields/Field';
-import {measurementOf} from '../fields/measuredFields';
+import type {Field, FieldValue} from '../fields/Field';
 import {PLAIN} from '../fields/notation';
 import {mainStream, streamsOf, uprightSize} from '../inspect/mainStream';
 import {channelCount} from '../measure/programme';
-import {SOUND_MEASUREMENTS} from '../model/measured';
 import type {Stream} from '../model/mediaInfo';
 import type {Report} from '../model/report';
 import type {Words} from '../phrase';
 import {messages} from './messages';
+import {streamTypeOf} from './ruleField';
 
 /** A file, with the audio streams that make its programme. */
 export interface Delivery {
@@ -21,28 +20,12 @@ export interface Reading {
   judged?: Words;
 }
 
-const STREAM_TYPES: Partial<Record<FieldGroup, Stream['type']>> = {
-  video: 'video',
-  hdr: 'video',
-  audio: 'audio',
-  subtitleTrack: 'subtitle',
-  dataTrack: 'data',
-};
-
 /** Tables leave these out when there is nothing to tell, yet they are known. */
 const WHEN_LEFT_OUT: Record<string, FieldValue | undefined> = {
   videoTracks: 0,
   audioTracks: 0,
   subtitleTracks: 0,
   cutOff: false,
-};
-
-export const streamTypeOf = (field: Field) => {
-  const measurement = measurementOf(field.key);
-  if (!measurement || measurement === 'errors') {
-    return STREAM_TYPES[field.group];
-  }
-  return SOUND_MEASUREMENTS.includes(measurement) ? 'audio' : 'video';
 };
 
 const upright = (stream: Stream): Stream => {

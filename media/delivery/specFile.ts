@@ -1,12 +1,14 @@
+import {withOpenFile, type OpenFile} from '../core/Core';
 import {Failure, reasonOf} from '../failure';
 import {fieldByKey} from '../fields/table';
 import type {Spec, SpecRule} from './DeliverySpec';
-import {ruleField} from './judge';
 import {problems} from './messages';
-import {readCondition} from './readRule';
+import {readCondition} from './readCondition';
+import {ruleField} from './ruleField';
 import {isNameOf, knownNames} from './typedName';
 
 export const MAX_RULES = 200;
+const MAX_FILE_BYTES = 1e6;
 
 type Fields = Record<string, unknown>;
 
@@ -93,6 +95,12 @@ const parseJson = (text: string): unknown => {
 
 /** `trim` also takes off a byte order mark. */
 export const parseSpec = (json: string) => readSpec(parseJson(json.trim()));
+
+export const readSpecFile = (opening: Promise<OpenFile>) =>
+  withOpenFile(opening, async file => {
+    const {readWholeText} = await import('../documents/encoding');
+    return parseSpec((await readWholeText(file, MAX_FILE_BYTES)).text);
+  });
 
 /** One rule a line, so that the file is easy to edit and to compare. */
 export const specJson = ({name, source, notChecked, rules}: Spec) => {

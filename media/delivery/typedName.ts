@@ -110,7 +110,13 @@ const folded = (text: string) =>
 /** The report's names that a field is known to take, the usual ones first. */
 export const knownNames = ({key}: Field) => Object.keys(ALIASES[key] ?? {});
 
-export const isClosedSet = ({key}: Field) => CLOSED_SETS.includes(key);
+/** Every value of a field that has only a few. */
+export const choicesOf = (field: Field): FieldValue[] | undefined => {
+  if (field.type === 'boolean') {
+    return [true, false];
+  }
+  return CLOSED_SETS.includes(field.key) ? knownNames(field) : undefined;
+};
 
 /** Whether someone who typed this means the value. */
 export const isNameOf = (field: Field, value: FieldValue, typed: string) => {

@@ -1,8 +1,8 @@
 import type {Notation} from '../fields/Field';
 import type {CheckLine, CheckResult, LineStatus} from './CheckResult';
 import {actualWords, joinWords, wantedWords} from './conditionWords';
-import {ruleField} from './judge';
 import {messages} from './messages';
+import {ruleField, ruleLabel} from './ruleField';
 
 /** What is shown for a line or a whole result. Each names its word. */
 export type Mark = LineStatus | 'advice' | 'unchecked' | 'error';
@@ -45,7 +45,7 @@ const rowOf = (line: CheckLine, isAdvice: boolean, notation: Notation) => {
     line,
     isAdvice,
     mark,
-    field,
+    label: ruleLabel(field),
     wanted: wantedWords(field, wanted, notation),
     actual:
       actualValue === undefined

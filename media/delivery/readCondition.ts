@@ -6,7 +6,7 @@ import {operatorsOf} from './condition';
 import {listWords} from './conditionWords';
 import type {Condition} from './DeliverySpec';
 import {problems} from './messages';
-import {isClosedSet, isNameOf, knownNames} from './typedName';
+import {choicesOf, isNameOf, knownNames} from './typedName';
 import {parseNumber} from './typedNumber';
 
 const EXAMPLES: Record<Unit | 'none', string> = {
@@ -26,7 +26,7 @@ const EXAMPLES: Record<Unit | 'none', string> = {
   none: '2',
 };
 
-export const exampleOf = ({key, unit}: Field) =>
+const exampleOf = ({key, unit}: Field) =>
   key.endsWith('Aspect') ? '16:9' : EXAMPLES[unit ?? 'none'];
 
 /** Below these, a bare number may well be meant in a larger unit. */
@@ -54,7 +54,7 @@ const readTypedNumber = (field: Field, typed: string) => {
   return isKilohertz ? Math.round(value * 1000) : value;
 };
 
-export const readNumber = (field: Field, typed: unknown) => {
+const readNumber = (field: Field, typed: unknown) => {
   if (!textOf(typed ?? '')) {
     throw new Failure(problems.noValue());
   }
@@ -79,24 +79,18 @@ const readValue = (field: Field, typed: unknown): FieldValue => {
     return readNumber(field, typed);
   }
   const text = textOf(typed ?? '');
-  const refuse = (values: FieldValue[]) => {
-    const names = values.map(value => valueText(field, value, PLAIN));
-    return new Failure(
-      problems.notAChoice({typed: text, choices: listWords(names)}),
-    );
-  };
   if (!text) {
     throw new Failure(problems.noValue());
   }
-  if (field.type === 'boolean') {
-    if (!/^(true|yes|false|no)$/i.test(text)) {
-      throw refuse([true, false]);
-    }
-    return /^[ty]/i.test(text);
-  }
-  const meant = knownNames(field).filter(name => isNameOf(field, name, text));
-  if (meant.length === 0 && isClosedSet(field)) {
-    throw refuse(knownNames(field));
+  const choices = choicesOf(field);
+  const meant = (choices ?? knownNames(field)).filter(value =>
+    isNameOf(field, value, text),
+  );
+  if (choices && meant.length === 0) {
+    const names = choices.map(value => valueText(field, value, PLAIN));
+    throw new Failure(
+      problems.notAChoice({typed: text, choices: listWords(names)}),
+    );
   }
   // BT.601 stands for two of the report's names, so it stays as typed.
   return meant.length === 1 ? meant[0] : text;

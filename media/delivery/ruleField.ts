@@ -1,0 +1,49 @@
+import type {Field, FieldGroup} from '../fields/Field';
+import {measurementOf} from '../fields/measuredFields';
+import {fieldByKey, FIELDS} from '../fields/table';
+import {SOUND_MEASUREMENTS} from '../model/measured';
+import type {Stream} from '../model/mediaInfo';
+import {qualified} from './messages';
+
+/** For a key that was validated when its spec was read. */
+export const ruleField = (key: string) => {
+  const field = fieldByKey(key);
+  if (!field) {
+    throw new Error(`The field table has no "${key}"`);
+  }
+  return field;
+};
+
+const STREAM_TYPES: Partial<Record<FieldGroup, Stream['type']>> = {
+  video: 'video',
+  hdr: 'video',
+  audio: 'audio',
+  subtitleTrack: 'subtitle',
+  dataTrack: 'data',
+};
+
+/** Nothing for a field of the whole file. */
+export const streamTypeOf = (field: Field) => {
+  const measurement = measurementOf(field.key);
+  if (!measurement || measurement === 'errors') {
+    return STREAM_TYPES[field.group];
+  }
+  return SOUND_MEASUREMENTS.includes(measurement) ? 'audio' : 'video';
+};
+
+const isOfMedia = (field: Field) =>
+  /overview|measured/.test(field.group) || field.group in STREAM_TYPES;
+
+/** Away from its tab, "Codec" has to say whose. */
+export const ruleLabel = (field: Field) => {
+  const {label, group} = field;
+  const hasTwin = FIELDS.some(
+    other =>
+      other !== field &&
+      other.label.template === label.template &&
+      isOfMedia(other),
+  );
+  return group !== 'overview' && (hasTwin || !isOfMedia(field))
+    ? qualified[group]({label})
+    : label;
+};

@@ -1,0 +1,41 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('specEditor', {
+  newTitle: 'New Spec',
+  editTitle: 'Edit Spec',
+  about: 'Spec',
+  name: 'Name',
+  nameHint: 'Fill in the rules that you need, and leave the others empty.',
+  noName: 'Give the spec a name.',
+  video: 'Video',
+  audio: 'Audio',
+  file: 'File',
+  measured: 'Measured over the whole file',
+  eq: 'Exactly',
+  in: 'One of',
+  min: 'At least',
+  max: 'At most',
+  range: 'Between',
+  value: 'Value',
+  values: 'Values',
+  minimum: 'Minimum',
+  maximum: 'Maximum',
+  part: '{field}: {part}',
+  any: 'Any',
+  required: 'Required: {wanted}',
+  recommended: 'Recommended: {wanted}',
+  adviceOnly: 'Advice only',
+  remove: 'Remove the rule on {field}',
+  searchFields: 'Search fields',
+  noFields: 'No field has that name.',
+  delete: 'Delete Spec',
+  notSaved: 'Not saved. {problem}',
+  preset: 'This is a preset. Duplicate it to make changes.',
+});
+
+export const addRule = phrases('addRule', {
+  video: 'Add Video Rule',
+  audio: 'Add Audio Rule',
+  file: 'Add File Rule',
+  measured: 'Add Measured Rule',
+});

@@ -1,0 +1,14 @@
+import {streamTypeOf} from '../../media/delivery/ruleField';
+import type {Field} from '../../media/fields/Field';
+
+export const SECTIONS = ['video', 'audio', 'file', 'measured'] as const;
+
+export type Section = (typeof SECTIONS)[number];
+
+export const sectionOf = (field: Field): Section => {
+  const type = streamTypeOf(field);
+  if (field.group === 'measured') {
+    return 'measured';
+  }
+  return type === 'video' || type === 'audio' ? type : 'file';
+};
