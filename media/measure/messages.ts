@@ -11,7 +11,7 @@ export const messages = phrases('measure', {
   notHdr: 'Only PQ and HLG pictures have light levels.',
   silent: 'The sound is silent throughout.',
   assumedColor: 'The matrix or the range is not tagged, so the usual one is assumed.',
-  noTimes: 'The frames have no timestamps.',
+  noTimes: 'The timestamps are missing, or start again in mid-stream.',
   unsupported: 'This format cannot be measured.',
   noFrames: 'Nothing in the stream could be decoded.',
   apart: 'The chosen tracks do not run side by side.',
