@@ -21,44 +21,38 @@ export interface LumaCounts {
   aboveWhite: number;
 }
 
+export interface FrameAddress {
+  /** Microseconds on the player's clock or, when `isCounted`, a frame's index. */
+  place: number;
+  /** Known once the frames are listed, and then `place` is a frame's own. */
+  keyframeUs?: number;
+  isCounted?: boolean;
+  keyframeOnly?: boolean;
+}
+
 export interface DecodedFrame {
-  /** In the stream's own time base. */
-  ticks: number;
+  place: number;
   isKeyframe: boolean;
-  /** `missing` means that an earlier frame stands in for the wanted one. */
-  damage?: 'concealed' | 'missing';
+  isDamaged: boolean;
   tags: Pick<Stream, 'colorSpace' | 'colorRange' | 'transfer' | 'primaries'>;
-}
-
-/** A frame's time is `ticks * msPerTick - originMs`. */
-export interface VideoClock {
-  msPerTick: number;
-  originMs: number;
-}
-
-export interface VideoChoice {
-  stream: number;
-  /** Ignores the timestamps: the frames are counted, and last this long. */
-  countedFrameMs?: number;
 }
 
 /** Sizes and points are those of the upright picture. */
 export interface PictureOperations {
   /** Makes the first frame the current picture. */
   openVideo: {
-    params: VideoChoice;
-    result: VideoClock & {first: DecodedFrame; hasTimestamps: boolean};
-  };
-  /** Answers with a Float64Array of every frame's ticks, in display order. */
-  indexFrames: {
     params: {stream: number};
-    result: {hasTimestamps: boolean; lastDuration: number};
+    /** Without `isTimed`, timestamps can't tell the frames apart. */
+    result: {isTimed: boolean; first: DecodedFrame};
   };
-  /** Makes the frame that is showing at `ticks` the current picture. */
-  decodeFrame: {
-    params: {ticks: number; keyframeOnly?: boolean};
-    result: DecodedFrame;
+  /** Answers with two sorted Float64Arrays: the places of frames and of keyframes. */
+  listFrames: {
+    /** A packet this near to the one before is that frame's second field. */
+    params: {stream: number; fieldGapUs?: number};
+    result: {isTimed: boolean; count: number; endUs: number};
   };
+  /** Makes the frame that is showing there the current picture. */
+  decodeFrame: {params: FrameAddress; result: DecodedFrame};
   /** Says how the operations below are to read the handle's pictures. */
   interpretPicture: {
     params: {colors: ColorTables; orientation: number};

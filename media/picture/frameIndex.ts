@@ -1,65 +1,108 @@
 import type {OpenFile} from '../core/Core';
-import type {VideoClock} from '../core/pictureOperations';
+import type {FrameAddress} from '../core/pictureOperations';
 import type {MediaInfo, Stream} from '../model/mediaInfo';
-import {createTimeline} from './timeline';
+import {createTimeline, lastAtOrBefore, type Timeline} from './timeline';
 
-/** For a stream that states no rate and whose frames aren't yet listed. */
+/** A timeline, and how to ask the core for each of its frames. */
+export interface FrameIndex {
+  timeline: Timeline;
+  addressOf(index: number): FrameAddress;
+}
+
+/** For a stream that states no rate and has no times to show one. */
 const FALLBACK_FRAME_RATE = 25;
 
-export const statedRateOf = ({exactFrameRate, frameRate}: Stream) =>
+const GAPS_TO_SAMPLE = 101;
+
+const statedRateOf = ({exactFrameRate, frameRate}: Stream) =>
   (exactFrameRate ? exactFrameRate.num / exactFrameRate.den : frameRate) ||
   FALLBACK_FRAME_RATE;
 
-export const msOfTicks = ({msPerTick, originMs}: VideoClock, ticks: number) =>
-  ticks * msPerTick - originMs;
-
-export const ticksOfMs = ({msPerTick, originMs}: VideoClock, timeMs: number) =>
-  Math.round((timeMs + originMs) / msPerTick);
-
-/** Reads the packets of a whole stream, and decodes none. */
-export const listFrames = async (file: OpenFile, {index}: Stream) => {
-  const {result, buffers} = await file.run('indexFrames', {stream: index});
-  return {...result, ticks: new Float64Array(buffers[0])};
+/** Goes through the packets of a whole stream, and decodes none. */
+export const listFrames = async (file: OpenFile, stream: Stream) => {
+  const mayCodeFields =
+    stream.codec === 'h264' && stream.scanType === 'interlaced';
+  const {result, buffers} = await file.run('listFrames', {
+    stream: stream.index,
+    fieldGapUs: mayCodeFields ? 0.75e6 / statedRateOf(stream) : undefined,
+  });
+  const [timesUs, keyframesUs] = buffers.map(bytes => new Float64Array(bytes));
+  return {...result, timesUs, keyframesUs};
 };
 
-/** A stream as its decoder was opened. */
-export interface Track {
-  stream: Stream;
-  clock: VideoClock;
-  firstTicks: number;
-}
+type FrameList = Awaited<ReturnType<typeof listFrames>>;
 
-export const listedTimeline = (
-  {stream, clock, firstTicks}: Track,
-  list: Awaited<ReturnType<typeof listFrames>>,
-) => {
+/** The whole rate at which most frames of a variable stream come. */
+const usualRateOf = (timesUs: Float64Array) => {
+  const gaps = Float64Array.from({length: GAPS_TO_SAMPLE}, (_, sample) => {
+    const index = Math.floor((sample * (timesUs.length - 1)) / GAPS_TO_SAMPLE);
+    return timesUs[index + 1] - timesUs[index];
+  }).sort();
+  return Math.max(Math.round(1e6 / gaps[GAPS_TO_SAMPLE >> 1]), 1);
+};
+
+export const timedIndex = (
+  stream: Stream,
+  list: FrameList,
+  firstUs: number,
+): FrameIndex => {
+  const {keyframesUs, endUs} = list;
   // A stream can begin with frames that lean on others which it doesn't hold.
-  const ticks = list.ticks.subarray(
-    list.ticks.findIndex(value => value >= firstTicks),
+  const timesUs = list.timesUs.subarray(
+    list.timesUs.findIndex(timeUs => timeUs >= firstUs),
   );
+  const frameCount = timesUs.length;
+  const isVariable = stream.frameRateMode === 'variable' || !stream.frameRate;
+  const frameRate =
+    isVariable && frameCount > 1 ? usualRateOf(timesUs) : statedRateOf(stream);
+  const lastUs = timesUs[frameCount - 1];
+  const endMs = (endUs > lastUs ? endUs : lastUs + 1e6 / frameRate) / 1000;
+  const startOf = (index: number) => timesUs[index] / 1000;
+  const keyframeAt = (index: number) => keyframesUs[index];
+  return {
+    timeline: createTimeline(
+      {isExact: true, frameCount, frameRate, endMs, startOf},
+      stream.startTimecode,
+    ),
+    addressOf: index => {
+      const place = timesUs[index];
+      const key = lastAtOrBefore(place, keyframesUs.length, keyframeAt);
+      return {place, keyframeUs: Math.min(keyframesUs[key] ?? firstUs, place)};
+    },
+  };
+};
+
+const evenTimeline = (
+  stream: Stream,
+  isExact: boolean,
+  startMs: number,
+  frameCount: number,
+) => {
   const frameRate = statedRateOf(stream);
-  const startOf = (index: number) => msOfTicks(clock, ticks[index]);
-  const lastMs = list.lastDuration * clock.msPerTick || 1000 / frameRate;
-  const frameCount = ticks.length;
-  const endMs = startOf(frameCount - 1) + lastMs;
+  const startOf = (index: number) => startMs + (index * 1000) / frameRate;
   return createTimeline(
-    {isExact: true, frameCount, frameRate, endMs, startOf},
+    {isExact, frameCount, frameRate, endMs: startOf(frameCount), startOf},
     stream.startTimecode,
   );
 };
 
-export const estimatedTimeline = (
-  {stream, clock, firstTicks}: Track,
+/** Where timestamps are absent or wrong, only counting from the start is sure. */
+export const countedIndex = (stream: Stream, list: FrameList): FrameIndex => ({
+  timeline: evenTimeline(stream, true, 0, list.count),
+  addressOf: index => ({place: index, isCounted: true}),
+});
+
+/** Serves until the frames of a large file are listed. */
+export const estimatedIndex = (
+  stream: Stream,
   info: MediaInfo,
-) => {
-  const frameRate = statedRateOf(stream);
-  const startOf = (index: number) =>
-    msOfTicks(clock, firstTicks) + (index * 1000) / frameRate;
-  const durationMs = stream.durationMs ?? info.durationMs ?? 0;
-  const frameCount = Math.max(Math.round((durationMs * frameRate) / 1000), 1);
-  const endMs = startOf(frameCount);
-  return createTimeline(
-    {isExact: false, frameCount, frameRate, endMs, startOf},
-    stream.startTimecode,
-  );
+  firstUs: number,
+): FrameIndex => {
+  const seconds = (stream.durationMs ?? info.durationMs ?? 0) / 1000;
+  const count = Math.max(Math.round(seconds * statedRateOf(stream)), 1);
+  const timeline = evenTimeline(stream, false, firstUs / 1000, count);
+  return {
+    timeline,
+    addressOf: index => ({place: Math.round(1000 * timeline.middleOf(index))}),
+  };
 };

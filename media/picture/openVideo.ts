@@ -1,114 +1,154 @@
-import {colorOfStream} from '../color/ColorDescription';
 import type {Core, OpenFile} from '../core/Core';
-import type {DecodedFrame} from '../core/pictureOperations';
-import {Failure} from '../failure';
-import type {MediaInfo, Stream} from '../model/mediaInfo';
+import {Cancelled, Failure} from '../failure';
+import {mainStream} from '../inspect/mainStream';
+import type {MediaInfo} from '../model/mediaInfo';
 import {
-  estimatedTimeline,
-  listedTimeline,
+  countedIndex,
+  estimatedIndex,
   listFrames,
-  msOfTicks,
-  ticksOfMs,
+  timedIndex,
+  type FrameIndex,
 } from './frameIndex';
 import type {FrameStamp, SeekOptions, VideoFacts} from './FrameProbe';
+import {areTagsAlike, displayAspectOf, readFrames} from './frameReader';
 import {messages} from './messages';
-import {readCurrentPicture, type PictureReader} from './PictureReader';
-import type {Timeline} from './timeline';
+import type {PictureReader} from './PictureReader';
 
 export interface VideoFrame {
   stamp: FrameStamp;
   reader: PictureReader;
-  /** The picture is that of another frame. */
+  /** The frame can't be decoded, so the picture is that of another. */
   isMissing: boolean;
 }
 
+type FrameWork<Result> = (frame: VideoFrame) => Promise<Result>;
+
+/** The main video stream of a file, with a decoder of its own. */
 export interface Video {
   facts(): Promise<VideoFacts>;
-  exactTimeline(): Promise<Timeline>;
+  exactIndex(): Promise<FrameIndex>;
   /** The frame stays the current picture until `work` is done. */
   withFrame<Result>(
     timeMs: number,
-    work: (frame: VideoFrame) => Promise<Result>,
+    work: FrameWork<Result>,
     options?: SeekOptions,
   ): Promise<Result>;
   close(): Promise<void>;
 }
 
-const ORIENTATION_OF_TURNS = [1, 6, 3, 8];
+/** These list their frames; other containers must be read through for them. */
+const LISTING_CONTAINERS = ['mp4', 'mov'];
+const MAX_BYTES_TO_WAIT_FOR = 128 * 2 ** 20;
 
-const start = async (file: OpenFile, stream: Stream, info: MediaInfo) => {
-  const {result} = await file.run('openVideo', {stream: stream.index});
-  const track = {stream, clock: result, firstTicks: result.first.ticks};
-  const turns = Math.round((stream.rotation ?? 0) / 90) & 3;
-  const reader = await readCurrentPicture(
-    file,
-    colorOfStream({...result.first.tags, ...stream}),
-    ORIENTATION_OF_TURNS[turns],
-  );
-  const timeline = result.hasTimestamps
-    ? listedTimeline(track, await listFrames(file, stream))
-    : estimatedTimeline(track, info);
-  return {track, reader, timeline, turns};
-};
-
-export const openVideo = (core: Core, uri: string, info: MediaInfo): Video => {
+const startVideo = async (open: () => Promise<OpenFile>, info: MediaInfo) => {
   const {itemId} = info;
-  const stream = info.streams.find(({type}) => type === 'video');
+  const stream = mainStream(info, 'video');
   if (!stream) {
     throw new Failure(messages.noVideo());
   }
-  const opening = core.open(uri);
-  const starting = opening.then(file => start(file, stream, info));
-  let turn: Promise<unknown> = starting.catch(() => {});
+  const file = await open();
+  const decoding = file.run('openVideo', {stream: stream.index});
+  let exactIndex: FrameIndex | undefined;
+  let listing: Promise<FrameIndex> | undefined;
+
+  const list = async () => {
+    const listFile = await open();
+    const frames = await listFrames(listFile, stream).finally(listFile.close);
+    const {isTimed, first} = (await decoding).result;
+    exactIndex =
+      isTimed && frames.isTimed
+        ? timedIndex(stream, frames, first.place)
+        : countedIndex(stream, frames);
+    return exactIndex;
+  };
+  const listOnce = () => (listing ??= list());
+
+  const isQuickToList =
+    LISTING_CONTAINERS.includes(info.container) ||
+    file.sizeBytes <= MAX_BYTES_TO_WAIT_FOR;
+  const [{result}] = await Promise.all([decoding, isQuickToList && listOnce()]);
+  const {isTimed, first} = result;
+  const earlyIndex = isTimed
+    ? estimatedIndex(stream, info, first.place)
+    : await listOnce();
+  let {tags} = first;
+  let reader = await readFrames(file, stream, tags);
+
+  const decode = async (
+    timeMs: number,
+    {keyframeOnly, signal}: SeekOptions = {},
+  ): Promise<VideoFrame> => {
+    const {timeline, addressOf} = exactIndex ?? earlyIndex;
+    const {isExact, indexAt, frameRate} = timeline;
+    let index = indexAt(timeMs);
+    const {keyframeUs} = addressOf(index);
+    if (keyframeOnly && keyframeUs !== undefined) {
+      index = indexAt(keyframeUs / 1000);
+    }
+    const address = {
+      ...addressOf(index),
+      keyframeOnly: keyframeOnly && !isExact,
+    };
+    const {result: frame} = await file.run('decodeFrame', address, {signal});
+    if (address.keyframeOnly) {
+      index = indexAt(frame.place / 1000 + 500 / frameRate);
+    }
+    if (!areTagsAlike(frame.tags, tags)) {
+      reader = await readFrames(file, stream, first.tags, frame.tags);
+      tags = frame.tags;
+    }
+    const isMissing = isExact && frame.place !== address.place;
+    const damage = isMissing ? 'missing' : frame.isDamaged && 'concealed';
+    const stamp = {
+      itemId,
+      index,
+      timeMs: timeline.timeOf(index),
+      timecode: timeline.timecodeOf(index),
+      isKeyframe: frame.isKeyframe && !isMissing,
+      isEstimated: !isExact,
+      damage: damage ? messages[damage]() : undefined,
+    };
+    return {stamp, reader, isMissing};
+  };
+
+  const facts = (): VideoFacts => {
+    const {width, height, bitDepth} = reader.shape;
+    return {
+      itemId,
+      size: {width, height},
+      displayAspect: displayAspectOf(stream, reader.shape),
+      bitDepth,
+      color: reader.color,
+      timeline: (exactIndex ?? earlyIndex).timeline,
+    };
+  };
+  return {decode, facts, listOnce};
+};
+
+/** Returns at once, so that it can be closed while it is still opening. */
+export const openVideo = (core: Core, uri: string, info: MediaInfo): Video => {
+  const files: Promise<OpenFile>[] = [];
+  let isClosed = false;
+  const starting = startVideo(() => {
+    const file = isClosed ? Promise.reject(new Cancelled()) : core.open(uri);
+    files.push(file);
+    return file;
+  }, info);
+  let lastTurn: Promise<unknown> = starting.catch(() => {});
+
   return {
-    facts: async () => {
-      const {reader, timeline, turns} = await starting;
-      const {width, height, bitDepth} = reader.shape;
-      const {num, den} = stream.pixelAspect ?? {num: 1, den: 1};
-      const displayAspect =
-        (width / height) * (turns % 2 ? den / num : num / den);
-      return {
-        itemId,
-        size: {width, height},
-        displayAspect,
-        bitDepth,
-        color: reader.color,
-        timeline,
-      };
+    facts: async () => (await starting).facts(),
+    exactIndex: async () => (await starting).listOnce(),
+    withFrame: (timeMs, work, options) => {
+      const turn = lastTurn.then(async () =>
+        work(await (await starting).decode(timeMs, options)),
+      );
+      lastTurn = turn.catch(() => {});
+      return turn;
     },
-    exactTimeline: async () => (await starting).timeline,
-    withFrame: (timeMs, work, {keyframeOnly, signal} = {}) => {
-      const done = turn.then(async () => {
-        const {track, reader, timeline} = await starting;
-        const ticks = ticksOfMs(
-          track.clock,
-          timeline.timeOf(timeline.indexAt(timeMs)),
-        );
-        const frame: DecodedFrame = (
-          await reader.file.run('decodeFrame', {ticks, keyframeOnly}, {signal})
-        ).result;
-        const index = timeline.indexAt(msOfTicks(track.clock, frame.ticks));
-        return work({
-          reader,
-          isMissing: frame.damage === 'missing',
-          stamp: {
-            itemId,
-            index,
-            timeMs: timeline.timeOf(index),
-            timecode: timeline.timecodeOf(index),
-            isKeyframe: frame.isKeyframe,
-            isEstimated: !timeline.isExact,
-            damage: frame.damage && messages[frame.damage](),
-          },
-        });
-      });
-      turn = done.catch(() => {});
-      return done;
+    close: async () => {
+      isClosed = true;
+      await Promise.allSettled(files.map(async file => (await file).close()));
     },
-    close: () =>
-      opening.then(
-        file => file.close(),
-        () => {},
-      ),
   };
 };

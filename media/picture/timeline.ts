@@ -33,6 +33,24 @@ interface Frames extends Pick<Timeline, 'frameCount' | 'frameRate' | 'endMs'> {
 /** System players count in microseconds, and round a frame's start to them. */
 const CLOCK_TOLERANCE_MS = 0.001;
 
+/** Searches rising values, and gives 0 when all of them lie past `limit`. */
+export const lastAtOrBefore = (
+  limit: number,
+  count: number,
+  valueAt: (index: number) => number,
+) => {
+  let low = 0;
+  for (let high = count - 1; low < high;) {
+    const middle = Math.ceil((low + high) / 2);
+    if (valueAt(middle) <= limit) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+};
+
 export const createTimeline = (
   {startOf, ...frames}: Frames,
   startTimecode = '',
@@ -41,18 +59,8 @@ export const createTimeline = (
   const last = frameCount - 1;
   const within = (index: number) => Math.max(Math.min(index, last), 0);
   const timeOf = (index: number) => startOf(within(index));
-  const indexAt = (timeMs: number) => {
-    let low = 0;
-    for (let high = last; low < high;) {
-      const middle = Math.ceil((low + high) / 2);
-      if (startOf(middle) <= timeMs + CLOCK_TOLERANCE_MS) {
-        low = middle;
-      } else {
-        high = middle - 1;
-      }
-    }
-    return low;
-  };
+  const indexAt = (timeMs: number) =>
+    lastAtOrBefore(timeMs + CLOCK_TOLERANCE_MS, frameCount, startOf);
 
   const base = timecodeBase(frameRate, startTimecode);
   const firstLabel = frameOfTimecode(startTimecode, base) ?? 0;
