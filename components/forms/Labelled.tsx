@@ -9,19 +9,8 @@ export interface LabelledProps {
   error?: string;
 }
 
-/** Puts a label above a control, and its hint or error below. */
-export const Labelled = ({
-  label,
-  hint,
-  error,
-  children,
-}: PropsWithChildren<LabelledProps>) => (
-  <View style={look.field}>
-    <Text variant="small" color="muted">
-      {label}
-    </Text>
-    {children}
-    {error ? (
+export const Remark = ({hint, error}: Omit<LabelledProps, 'label'>) =>
+error ? (
       <View style={look.error}>
         <Icon name="exclamation-circle" size={16} color="fail" />
         <Text role="alert" variant="small" color="fail" style={look.errorText}>
@@ -34,7 +23,21 @@ export const Labelled = ({
           {hint}
         </Text>
       )
-    )}
+    );
+
+/** Puts a label above a control, and its hint or error below. */
+export const Labelled = ({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<LabelledProps>) => (
+  <View style={look.field}>
+    <Text variant="small" color="muted">
+      {label}
+    </Text>
+    {children}
+    <Remark hint={hint} error={error} />
   </View>
 );
 

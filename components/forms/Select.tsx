@@ -9,24 +9,26 @@ import type {ChoiceProps} from './Option';
 
 /** A labelled field whose choices open in a dialog. */
 export const Select = <Value,>({
+  label,
+  accessibilityLabel = label,
   hint,
   error,
   ...choice
-}: ChoiceProps<Value> & LabelledProps) => {
+}: ChoiceProps<Value> & LabelledProps & {accessibilityLabel?: string}) => {
   const look = useFieldLook();
   const [isOpen, setOpen] = useState(false);
   const shown =
     choice.options.find(({value}) => value === choice.value)?.label ?? '';
   return (
-    <Labelled label={choice.label} hint={hint} error={error}>
+    <Labelled label={label} hint={hint} error={error}>
       <Touchable
-        aria-label={`${choice.label}: ${shown}`}
+        aria-label={`${accessibilityLabel}: ${shown}`}
         onPress={() => setOpen(true)}
         style={[look.box, look.padded, error ? look.wrong : undefined]}>
         <Text style={look.fill}>{shown}</Text>
         <Icon name="down" size={14} color="muted" />
       </Touchable>
-      {isOpen && <ChoiceDialog {...choice} onClose={() => setOpen(false)} />}
+      {isOpen && <ChoiceDialog {...choice} label={accessibilityLabel} onClose={() => setOpen(false)} />}
     </Labelled>
   );
 };

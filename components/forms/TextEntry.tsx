@@ -6,21 +6,23 @@ import {useFieldLook} from './fieldLook';
 import {Labelled, type LabelledProps} from './Labelled';
 
 type Props = LabelledProps &
-  Omit<TextInputProps, 'style' | 'placeholderTextColor'>;
+  Omit<TextInputProps, 'style' | 'placeholderTextColor'> & {
+/** For a field whose error is shown elsewhere. */
+isWrong?: boolean};
 
-export const TextEntry = ({label, hint, error, ...input}: Props) => {
+export const TextEntry = ({label, hint, error, isWrong = Boolean(error), ...input}: Props) => {
   const look = useFieldLook();
   const colors = useColors();
   return (
     <Labelled label={label} hint={hint} error={error}>
       <TextField
         accessibilityLabel={label}
-        aria-invalid={Boolean(error)}
+        aria-invalid={isWrong}
         autoCapitalize="none"
         autoCorrect={false}
         placeholderTextColor={colors.muted}
         {...input}
-        fieldStyle={[look.box, error ? look.wrong : undefined]}
+        fieldStyle={[look.box, isWrong ? look.wrong : undefined]}
         style={[TYPE.body, look.input]}
       />
     </Labelled>

@@ -52,7 +52,7 @@ export const RuleValue = ({draft, part, isWrong, onChange, onTyping}: Props) => 
   ) : (
     <TextEntry
       {...names}
-      aria-invalid={isWrong}
+      isWrong={isWrong}
       placeholder={t(messages.any())}
       value={draft[part]}
       onChangeText={onChange}
