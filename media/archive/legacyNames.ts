@@ -1,22 +1,10 @@
 import {joinBytes} from '../bytes/bytes';
 import {decodeText, guessEncodings, isUtf8} from '../documents/encoding';
 
-/** ZIP's own default, which the web's decoders leave out. */
-const CP437_UPPER_HALF =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
-  '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
-
 const EAST_ASIAN = ['shift_jis', 'euc-jp', 'gb18030', 'big5', 'euc-kr'];
 const MIN_CONFIDENCE = 30;
 const SAMPLE_NAMES = 64;
 const SPACE = Uint8Array.of(0x20);
-
-export const decodeName = (bytes: Uint8Array, encoding: string) =>
-  encoding === 'ibm437'
-    ? Array.from(bytes, byte =>
-        byte < 0x80 ? String.fromCharCode(byte) : CP437_UPPER_HALF[byte - 0x80],
-      ).join('')
-    : decodeText(bytes, encoding);
 
 /** Such names are in the code page of the computer that made the archive. */
 export const guessNameEncoding = async (names: Uint8Array[]) => {

@@ -1,12 +1,12 @@
 import type {ByteSource} from '../bytes/ByteSource';
-import {isUtf8, type ReadOptions} from '../documents/encoding';
+import {decodeText, isUtf8, type ReadOptions} from '../documents/encoding';
 import type {
   ArchiveEntry,
   ArchiveMeta,
   EncodingFacts,
 } from '../model/documents';
 import {readComicInfo} from './comicInfo';
-import {decodeName, guessNameEncoding} from './legacyNames';
+import {guessNameEncoding} from './legacyNames';
 import {pagesOf} from './pages';
 import {readDirectory} from './readDirectory';
 
@@ -19,7 +19,7 @@ const nameEntries = async (
   }
   const encoding = chosen ?? (await guessNameEncoding([...rawNames.values()]));
   rawNames.forEach((bytes, entry) => {
-    entry.name = decodeName(bytes, encoding);
+    entry.name = decodeText(bytes, encoding);
   });
   if (chosen) {
     return {encoding, encodingSource: 'chosen'};
@@ -32,7 +32,7 @@ const nameEntries = async (
 
 const commentOf = async (bytes: Uint8Array, encoding?: string) =>
   bytes.length > 0
-    ? decodeName(bytes, encoding ?? (await guessNameEncoding([bytes])))
+    ? decodeText(bytes, encoding ?? (await guessNameEncoding([bytes])))
     : undefined;
 
 export const readArchive = async (

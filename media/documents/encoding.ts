@@ -15,6 +15,11 @@ import {textLayoutOf} from './textLayout';
 const SAMPLE_BYTES = 8 * 1024;
 const CONTEXT_BYTES = 200;
 
+/** The code page of DOS and ZIP, which the web's decoders leave out. */
+const CP437_UPPER_HALF =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
+  '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
+
 export interface ReadOptions extends JobOptions {
   /** The person's choice, in place of detection. */
   encoding?: string;
@@ -25,7 +30,13 @@ export const decodeText = (
   bytes: Uint8Array,
   encoding: string,
   isCut = false,
-) => new TextDecoder(encoding).decode(bytes, {stream: isCut});
+) =>
+  encoding === 'ibm437'
+    ? latin1toString(bytes).replace(
+        /[\x80-\xff]/g,
+        byte => CP437_UPPER_HALF[byte.charCodeAt(0) - 0x80],
+      )
+    : new TextDecoder(encoding).decode(bytes, {stream: isCut});
 
 export const isUtf8 = (bytes: Uint8Array, isCut = false) => {
   try {

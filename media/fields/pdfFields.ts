@@ -19,11 +19,18 @@ const PAPERS = {
 const millimetresOf = ({widthPt, heightPt}: PdfPageSize) =>
   [widthPt, heightPt].map(side => side * MM_A_POINT);
 
-export const paperNameOf = (size: PdfPageSize) => {
+const paperNameOf = (size: PdfPageSize) => {
   const sides = millimetresOf(size).sort((a, b) => a - b);
   return Object.entries(PAPERS).find(([, paper]) =>
     paper.every((side, index) => Math.abs(side - sides[index]) < 0.5),
   )?.[0];
+};
+
+export const paperText = (size: PdfPageSize, notation: Notation) => {
+  const sides = millimetresOf(size).map(side => notation.number(side));
+  return [paperNameOf(size), `${sides.join(' × ')} mm`]
+    .filter(Boolean)
+    .join(', ');
 };
 
 const sizeValue = ({widthPt, heightPt}: PdfPageSize) =>
@@ -37,10 +44,7 @@ const sizeNote = ({pageSizes, pageCount = 0}: PdfMeta, notation: Notation) => {
   if (!usual) {
     return undefined;
   }
-  const sides = millimetresOf(usual).map(side => notation.number(side));
-  const size = [paperNameOf(usual), `${sides.join(' × ')} mm`]
-    .filter(Boolean)
-    .join(', ');
+  const size = paperText(usual, notation);
   return usual.pageCount === pageCount
     ? size
     : messages.pageShare({size, count: usual.pageCount, total: pageCount});

@@ -1,6 +1,46 @@
+import {DetailLayout} from '../../components/DetailLayout';
+import {FieldTable} from '../../components/FieldTable';
 import type {ItemProps} from '../../components/ItemScreen';
-import {Screen} from '../../components/Screen';
+import {Notice} from '../../components/Notice';
+import {Page} from '../../components/Page';
+import {StateView} from '../../components/StateView';
+import {useNotation} from '../../helpers/useNotation';
+import {useTranslate} from '../../helpers/useTranslate';
+import {DocumentBadges} from '../document-detail/DocumentBadges';
+import {DocumentScreen} from '../document-detail/DocumentScreen';
+import {messages} from './messages';
+import {PageOutline} from './PageOutline';
 
-export const PdfDetail = ({item}: ItemProps) => (
-  <Screen title={item.displayName} />
-);
+export const PdfDetail = ({item, report}: ItemProps) => {
+  const t = useTranslate();
+  const notation = useNotation();
+  const pdf = report.pdf!;
+  const count = pdf.pageCount;
+  const usualSize = pdf.pageSizes?.[0];
+  const facts = [
+    `PDF ${pdf.version ?? ''}`.trim(),
+    count ? messages.pages({count, number: notation.number(count)}) : undefined,
+    pdf.encrypted ? messages.encrypted() : undefined,
+  ];
+  const picture = usualSize ? (
+    <PageOutline size={usualSize} />
+  ) : (
+    <StateView icon="file-pdf" title={t(messages.unknownSize())} />
+  );
+  return (
+    <DocumentScreen item={item} report={report}>
+      <DetailLayout picture={picture} tools={[]}>
+        <Page fullWidth>
+          {pdf.needsPassword && (
+            <Notice tone="caution" text={t(messages.needsPassword())} />
+          )}
+          {pdf.warnings?.map(t).map(text => (
+            <Notice key={text} tone="caution" text={text} />
+          ))}
+          <DocumentBadges report={report} facts={facts} />
+          <FieldTable group="pdf" report={report} />
+        </Page>
+      </DetailLayout>
+    </DocumentScreen>
+  );
+};

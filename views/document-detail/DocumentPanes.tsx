@@ -1,0 +1,72 @@
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Page} from '../../components/Page';
+import {Tabs} from '../../components/Tabs';
+import {themedLook} from '../../helpers/theme';
+import {useRoom} from '../../helpers/useRoom';
+import {useTranslate} from '../../helpers/useTranslate';
+import {messages} from './messages';
+
+export interface Pane {
+  key: string;
+  label: string;
+  count?: number;
+  content: ReactNode;
+}
+
+interface Props {
+  badges: ReactNode;
+  panes: Pane[];
+}
+
+/** Its children are the details: a column where there is room, or else a tab. */
+export const DocumentPanes = ({
+  badges,
+  panes,
+  children,
+}: PropsWithChildren<Props>) => {
+  const t = useTranslate();
+  const look = useLook();
+  const {isWide, isLandscape} = useRoom();
+  const [chosen, choose] = useState<string>();
+  const isBeside = isWide || isLandscape;
+  const details = {
+    key: 'details',
+    label: t(messages.details()),
+    content: <Page fullWidth>{children}</Page>,
+  };
+  const tabs = isBeside ? panes : [...panes, details];
+  const shown = tabs.find(({key}) => key === chosen) ?? tabs[0];
+  return (
+    <View style={look.row}>
+      <View style={look.fill}>
+        {!isBeside && badges}
+        {tabs.length > 1 && (
+          <Tabs tabs={tabs} selected={shown.key} onSelect={choose} />
+        )}
+        <View key={shown.key} style={look.fill}>
+          {shown.content}
+        </View>
+      </View>
+      {isBeside && (
+        <View style={look.side}>
+          <Page fullWidth>
+            {badges}
+            {children}
+          </Page>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useLook = themedLook(colors => ({
+  row: {flex: 1, flexDirection: 'row'},
+  fill: {flex: 1},
+  side: {
+    width: '42%',
+    maxWidth: 480,
+    borderLeftWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

@@ -1,0 +1,14 @@
+import {StateView} from '../../components/StateView';
+import {useTranslate} from '../../helpers/useTranslate';
+import {messages} from './messages';
+
+export const NoMatch = () => {
+  const t = useTranslate();
+  return (
+    <StateView
+      icon="search"
+      title={t(messages.noMatchTitle())}
+      text={t(messages.noMatchText())}
+    />
+  );
+};

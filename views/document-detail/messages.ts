@@ -1,0 +1,28 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('documentDetail', {
+  export: 'Export',
+  details: 'Details',
+  noMatchTitle: 'Nothing matches',
+  noMatchText: 'Try fewer or other words.',
+  readAs: 'Read as',
+  readAsHint: 'If letters look wrong, choose another encoding.',
+  automatic: 'Automatic',
+  unicode: 'Unicode',
+  western: 'Western European',
+  westernMac: 'Western European, classic Mac',
+  westernDos: 'Western European, DOS',
+  centralEuropean: 'Central European',
+  cyrillic: 'Cyrillic',
+  greek: 'Greek',
+  turkish: 'Turkish',
+  hebrew: 'Hebrew',
+  arabic: 'Arabic',
+  baltic: 'Baltic',
+  vietnamese: 'Vietnamese',
+  thai: 'Thai',
+  japanese: 'Japanese',
+  simplifiedChinese: 'Simplified Chinese',
+  traditionalChinese: 'Traditional Chinese',
+  korean: 'Korean',
+});
