@@ -4,6 +4,7 @@ export const messages = phrases('document', {
   tooLarge: 'Nitpick reads files of this kind up to {limit}.',
   otherArchive: 'This is a {format} archive. Nitpick reads ZIP and CBZ.',
   utf32: 'This is UTF-32 text. Save it as UTF-8 or UTF-16.',
+  onlyStart: 'This report holds only the first megabyte of the text.',
   badXml: 'The XML is malformed at line {line}: {detail}',
   pdfDamaged: 'The PDF is damaged or cut off: {detail}',
   pdfRebuilt:

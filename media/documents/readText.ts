@@ -2,6 +2,7 @@ import {sourceOfBytes, type ByteSource} from '../bytes/ByteSource';
 import type {TextMeta} from '../model/documents';
 import {countLines} from './countLines';
 import {decodeText, encodingOf, type ReadOptions} from './encoding';
+import {messages} from './messages';
 
 const MAX_CONTENT_BYTES = 1e6;
 
@@ -23,7 +24,7 @@ export const readText = async (
   return {
     ...facts,
     ...counted?.facts,
-    ...(isCut && {truncated: true}),
+    ...(isCut && {truncated: true, warnings: [messages.onlyStart()]}),
     content: decodeText(bytes, facts.encoding, isCut),
   };
 };

@@ -66,6 +66,7 @@ export interface TextMeta extends EncodingFacts, Partial<LineFacts> {
   content: string;
   /** `content` is only the start of the file. */
   truncated?: boolean;
+  warnings?: Words[];
 }
 
 export interface PdfPageSize {

@@ -12,7 +12,7 @@ export const useReportIn = (
   {report, uri}: ItemProps,
 ) => {
   const {core} = useServices();
-  const {value, failure, isLoading} = useLoaded(
+  const {value, failure} = useLoaded(
     useCallback(
       async (options: JobOptions) =>
         encoding === undefined
@@ -23,5 +23,5 @@ export const useReportIn = (
       [core, encoding, report, uri],
     ),
   );
-  return {report: value ?? report, failure, isLoading};
+  return {report: value ?? report, failure};
 };
