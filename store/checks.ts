@@ -20,16 +20,19 @@ export const whatChanged = (
   kept: KeptCheck,
   item: MediaItem,
   spec: Spec | undefined,
-) => {
+): 'fileChanged' | 'specDeleted' | 'specChanged' | undefined => {
   if (
     kept.sizeBytes !== item.sizeBytes ||
     kept.modifiedMs !== item.modifiedMs
   ) {
-    return 'file';
+    return 'fileChanged';
   }
-  return JSON.stringify(kept.rules) === JSON.stringify(spec?.rules)
+  if (!spec) {
+    return 'specDeleted';
+  }
+  return JSON.stringify(kept.rules) === JSON.stringify(spec.rules)
     ? undefined
-    : 'spec';
+    : 'specChanged';
 };
 
 export const checkFormat: RecordFormat<KeptCheck> = {

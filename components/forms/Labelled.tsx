@@ -10,20 +10,20 @@ export interface LabelledProps {
 }
 
 export const Remark = ({hint, error}: Omit<LabelledProps, 'label'>) =>
-error ? (
-      <View style={look.error}>
-        <Icon name="exclamation-circle" size={16} color="fail" />
-        <Text role="alert" variant="small" color="fail" style={look.errorText}>
-          {error}
-        </Text>
-      </View>
-    ) : (
-      hint !== undefined && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )
-    );
+  error ? (
+    <View style={look.error}>
+      <Icon name="exclamation-circle" size={16} color="fail" />
+      <Text role="alert" variant="small" color="fail" style={look.errorText}>
+        {error}
+      </Text>
+    </View>
+  ) : (
+    hint !== undefined && (
+      <Text variant="caption" color="muted">
+        {hint}
+      </Text>
+    )
+  );
 
 /** Puts a label above a control, and its hint or error below. */
 export const Labelled = ({

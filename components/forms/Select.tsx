@@ -28,7 +28,13 @@ export const Select = <Value,>({
         <Text style={look.fill}>{shown}</Text>
         <Icon name="down" size={14} color="muted" />
       </Touchable>
-      {isOpen && <ChoiceDialog {...choice} label={accessibilityLabel} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <ChoiceDialog
+          {...choice}
+          label={accessibilityLabel}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Labelled>
   );
 };

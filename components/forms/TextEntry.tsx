@@ -7,10 +7,17 @@ import {Labelled, type LabelledProps} from './Labelled';
 
 type Props = LabelledProps &
   Omit<TextInputProps, 'style' | 'placeholderTextColor'> & {
-/** For a field whose error is shown elsewhere. */
-isWrong?: boolean};
+    /** For a field whose error is shown elsewhere. */
+    isWrong?: boolean;
+  };
 
-export const TextEntry = ({label, hint, error, isWrong = Boolean(error), ...input}: Props) => {
+export const TextEntry = ({
+  label,
+  hint,
+  error,
+  isWrong = Boolean(error),
+  ...input
+}: Props) => {
   const look = useFieldLook();
   const colors = useColors();
   return (

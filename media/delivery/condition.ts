@@ -30,7 +30,9 @@ export const meets = (
 ) => {
   const slack = toleranceOf(field) + ROUNDING;
   const isWithin = (min: number, max: number) =>
-    typeof actual === 'number' && actual >= min - slack && actual <= max + slack;
+    typeof actual === 'number' &&
+    actual >= min - slack &&
+    actual <= max + slack;
   const equals = (wanted: FieldValue) => {
     if (typeof wanted === 'number') {
       return isWithin(wanted, wanted);

@@ -66,7 +66,8 @@ export const problems = phrases('specProblem', {
   unknownField: 'There is no such field.',
   notARule: 'Rule {number} needs a “field”, an “op” and a “value”.',
   inRule: 'Rule {number} ({field}): {problem}',
-  notJson: 'This is not a spec file. It should be JSON with “name” and “rules”.',
+  notJson:
+    'This is not a spec file. It should be JSON with “name” and “rules”.',
   brokenJson: 'This is not valid JSON: {detail}',
   noName: '“name” is missing. Give the spec a name.',
   noRules: '“rules” must be a list.',

@@ -57,8 +57,7 @@ const SCALES: Record<Unit | 'none', Scale[]> = {
 
 const THOUSANDS = /^[1-9]\d{0,2}([.,\s'’])\d{3}(\1\d{3})*(?!\1)([.,]\d+)?$/;
 const CLOCK = /^(?:(\d+):)?(\d+):([0-5]\d(?:[.,]\d+)?)$/;
-const AMOUNT =
-  /^([-+]?)\s*([\d.,\s'’]*\d)(?:\s*[/:]\s*([\d.,]+))?\s*(\D.*)?$/;
+const AMOUNT = /^([-+]?)\s*([\d.,\s'’]*\d)(?:\s*[/:]\s*([\d.,]+))?\s*(\D.*)?$/;
 
 const numberOf = (digits: string, isFractional = true) => {
   const [, mark, more, decimals] = THOUSANDS.exec(digits) ?? [];

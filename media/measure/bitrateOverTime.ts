@@ -39,11 +39,14 @@ export const readBitrateOverTime = async (
     }
   }
   const step = Math.ceil(seconds.length / MAX_POINTS);
-  const points = Array.from({length: Math.ceil(seconds.length / step)}, (_, i) => ({
-    timeMs: seconds[i * step].timeMs,
-    bitrate: Math.max(
-      ...seconds.slice(i * step, (i + 1) * step).map(({bitrate}) => bitrate),
-    ),
-  }));
+  const points = Array.from(
+    {length: Math.ceil(seconds.length / step)},
+    (_, i) => ({
+      timeMs: seconds[i * step].timeMs,
+      bitrate: Math.max(
+        ...seconds.slice(i * step, (i + 1) * step).map(({bitrate}) => bitrate),
+      ),
+    }),
+  );
   return {points, keyframesMs: keyframes.map(index => edgesMs[index]), endMs};
 };

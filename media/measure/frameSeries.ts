@@ -91,7 +91,8 @@ export const bitrateBetween = (
   to: number,
 ) =>
   Math.round(
-    (1000 * (bitsBefore[to] - bitsBefore[from])) / (edgesMs[to] - edgesMs[from]),
+    (1000 * (bitsBefore[to] - bitsBefore[from])) /
+      (edgesMs[to] - edgesMs[from]),
   );
 
 /** A second, less the millisecond by which Matroska's times are rounded. */

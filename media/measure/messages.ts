@@ -10,7 +10,8 @@ export const messages = phrases('measure', {
   tooShort: 'The sound is shorter than the 0.4 s that a reading takes.',
   notHdr: 'Only PQ and HLG pictures have light levels.',
   silent: 'The sound is silent throughout.',
-  assumedColor: 'The matrix or the range is not tagged, so the usual one is assumed.',
+  assumedColor:
+    'The matrix or the range is not tagged, so the usual one is assumed.',
   noTimes: 'The timestamps are missing, or start again in mid-stream.',
   unsupported: 'This format cannot be measured.',
   noFrames: 'Nothing in the stream could be decoded.',

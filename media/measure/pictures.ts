@@ -60,7 +60,10 @@ const levelsOf = (frames: Float64Array): Measured => {
   const {value, atMs} = highest(frames, ILLEGAL);
   // Rounded up, so that a few stray pixels don't read as none.
   const illegalLevelsPercent = Math.ceil(value * 1e4 - 1e-6) / 100 + 0;
-  return {illegalLevelsPercent, illegalLevelsAtMs: value > 0 ? atMs : undefined};
+  return {
+    illegalLevelsPercent,
+    illegalLevelsAtMs: value > 0 ? atMs : undefined,
+  };
 };
 
 /** Measures light and video levels, from every pixel of every frame. */

@@ -21,7 +21,11 @@ const IGNORED_BITS = [3];
  */
 const weighedBits = (positions: string[]) => {
   const beside = positions.includes('SL') ? /^(SD?|W)[LR]$/ : /^B[LR]$/;
-  const [plain, surround, ignored] = [PLAIN_BITS, SURROUND_BITS, IGNORED_BITS].map(bits => [...bits]);
+  const [plain, surround, ignored] = [
+    PLAIN_BITS,
+    SURROUND_BITS,
+    IGNORED_BITS,
+  ].map(bits => [...bits]);
   const bits = positions.flatMap(position => {
     const heard = beside.test(position) ? surround : plain;
     return (position === 'LFE' ? ignored : heard).splice(0, 1);
@@ -54,7 +58,9 @@ export const routingOf = (streams: Stream[]) => {
   const bits = order ? weighedBits(order.split(' ')) : undefined;
   const isRouted = streams.length > 1 || (count > 2 && bits !== undefined);
   const assumption =
-    order && count > 2 && !isStated ? messages.assumedOrder({order}) : undefined;
+    order && count > 2 && !isStated
+      ? messages.assumedOrder({order})
+      : undefined;
   return {
     isRouted,
     filters: isRouted

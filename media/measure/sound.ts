@@ -41,7 +41,9 @@ const loudnessOf = ({summaries}: GraphReadings, lengthMs: number): Measured => {
     return {isSilent: true};
   }
   const loudnessLufs = tenths(integrated);
-  return lengthMs < SHORT_TERM_MS || range === undefined || highest === undefined
+  return lengthMs < SHORT_TERM_MS ||
+    range === undefined ||
+    highest === undefined
     ? {loudnessLufs}
     : {
         loudnessLufs,

@@ -24,7 +24,6 @@ export const CheckScreen = (subject: CheckSubject) => {
   const {spec, result, changed, job, run, chosenTracks} = useCheck(subject);
   const [isExporting, setExporting] = useState(false);
   const {report, specId} = subject;
-  const staleness = spec ? changed && `${changed}Changed` as const : 'specDeleted';
   const isMeasuring = spec && measurementsFor(spec).length > 0;
 
   return (
@@ -33,8 +32,8 @@ export const CheckScreen = (subject: CheckSubject) => {
         {job.failure !== undefined && (
           <Notice tone="fail" text={t(job.failure)} />
         )}
-        {result && staleness && (
-          <Notice tone="caution" text={t(messages[staleness]())} />
+        {result && changed && (
+          <Notice tone="caution" text={t(messages[changed]())} />
         )}
         {job.isRunning && (
           <JobProgress
@@ -88,7 +87,7 @@ export const CheckScreen = (subject: CheckSubject) => {
             label: t(messages.export()),
             pro: 'exports',
             // Whoever receives it could not see that the file has changed.
-            disabled: !result || changed === 'file',
+            disabled: !result || changed === 'fileChanged',
             onPress: () => setExporting(true),
           },
         ]}

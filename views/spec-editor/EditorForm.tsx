@@ -18,7 +18,13 @@ import {DeleteDialog} from '../specs/DeleteDialog';
 import {messages} from './messages';
 import {RuleSection} from './RuleSection';
 import {SECTIONS} from './sections';
-import {draftsOf, readDraft, rulesOf, specSchema, type SpecForm} from './specForm';
+import {
+  draftsOf,
+  readDraft,
+  rulesOf,
+  specSchema,
+  type SpecForm,
+} from './specForm';
 
 interface Props {
   start: Pick<Spec, 'name' | 'rules'>;

@@ -33,7 +33,8 @@ export const RuleRow = ({draft, wasSubmitted, onChange, onRemove}: Props) => {
   const {condition, problem} = readDraft(draft);
   const error = problem && (wasSubmitted || !isTyping) ? t(problem) : undefined;
   const wanted = condition && wantedWords(field, condition, notation);
-  const parts = op === 'range' ? (['value', 'max'] as const) : (['value'] as const);
+  const parts =
+    op === 'range' ? (['value', 'max'] as const) : (['value'] as const);
 
   return (
     <View>
@@ -68,13 +69,18 @@ export const RuleRow = ({draft, wasSubmitted, onChange, onRemove}: Props) => {
           <View style={look.reading}>
             <Remark
               error={error}
-              hint={wanted && t(messages[advice ? 'recommended' : 'required']({wanted}))}
+              hint={
+                wanted &&
+                t(messages[advice ? 'recommended' : 'required']({wanted}))
+              }
             />
           </View>
           <Touchable
             role="checkbox"
             aria-checked={advice}
-            aria-label={t(messages.part({field: label, part: messages.adviceOnly()}))}
+            aria-label={t(
+              messages.part({field: label, part: messages.adviceOnly()}),
+            )}
             style={look.advice}
             onPress={() => onChange({advice: !advice})}>
             <Icon
@@ -109,5 +115,10 @@ const look = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   reading: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
-  advice: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8},
+  advice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+  },
 });

@@ -19,7 +19,12 @@ interface Props {
   onChange(drafts: RuleDraft[]): void;
 }
 
-export const RuleSection = ({section, drafts, wasSubmitted, onChange}: Props) => {
+export const RuleSection = ({
+  section,
+  drafts,
+  wasSubmitted,
+  onChange,
+}: Props) => {
   const t = useTranslate();
   const [isAdding, setAdding] = useState(false);
   const replace = (old: RuleDraft, ...next: RuleDraft[]) =>

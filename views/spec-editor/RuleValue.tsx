@@ -26,14 +26,22 @@ interface Props {
 }
 
 /** A list where a field has few values, and else text, since units are typed. */
-export const RuleValue = ({draft, part, isWrong, onChange, onTyping}: Props) => {
+export const RuleValue = ({
+  draft,
+  part,
+  isWrong,
+  onChange,
+  onTyping,
+}: Props) => {
   const t = useTranslate();
   const notation = useNotation();
   const field = ruleField(draft.field);
   const label = LABELS[part === 'max' ? 'max' : draft.op]();
   const names = {
     label: t(label),
-    accessibilityLabel: t(messages.part({field: ruleLabel(field), part: label})),
+    accessibilityLabel: t(
+      messages.part({field: ruleLabel(field), part: label}),
+    ),
   };
   const choices = draft.op === 'eq' ? choicesOf(field) : undefined;
   return choices ? (

@@ -8,7 +8,10 @@ import {selectSpec} from '../../store/specs';
 import {EditorForm} from './EditorForm';
 import {PresetScreen} from './PresetScreen';
 
-export const SpecEditor = ({specId, fromItemId}: ScreenParams['SpecEditor']) => {
+export const SpecEditor = ({
+  specId,
+  fromItemId,
+}: ScreenParams['SpecEditor']) => {
   const saved = useStored(state => selectSpec(state, specId));
   if (fromItemId !== undefined) {
     return (

@@ -126,13 +126,11 @@ export const readDraft = (
 export const rulesOf = (drafts: RuleDraft[]) =>
   drafts
     .filter(draft => !isEmpty(draft))
-    .map(
-      (draft): SpecRule => ({
-        field: draft.field,
-        ...conditionOf(draft),
-        ...(draft.advice ? {advice: true} : {}),
-      }),
-    );
+    .map((draft): SpecRule => ({
+      field: draft.field,
+      ...conditionOf(draft),
+      ...(draft.advice ? {advice: true} : {}),
+    }));
 
 export const specSchema = (t: Translate) =>
   object({

@@ -8,14 +8,16 @@ export const messages = phrases('specs', {
   notImported: '{name} was not imported. {reason}',
   saved: 'Your specs',
   presets: 'Presets',
-  empty: 'None yet. Type in a delivery sheet once, and check every file against it.',
+  empty:
+    'None yet. Type in a delivery sheet once, and check every file against it.',
   more: 'More for {name}',
   duplicate: 'Duplicate',
   copyName: '{name} copy',
   share: 'Share as JSON',
   delete: 'Delete',
   deleteTitle: 'Delete this spec?',
-  deleteText: '“{name}” will be gone for good. Results already made with it stay.',
+  deleteText:
+    '“{name}” will be gone for good. Results already made with it stay.',
   requirements: 'Requirements',
   recommendations: 'Recommendations',
   source: 'Source',

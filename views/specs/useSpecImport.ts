@@ -38,13 +38,19 @@ export const useSpecImport = () => {
     for (const file of incoming) {
       await dispatch(importSpec(file)).catch(error => {
         const name = file.displayName;
-        throw new Failure(messages.notImported({name, reason: reasonOf(error)}));
+        throw new Failure(
+          messages.notImported({name, reason: reasonOf(error)}),
+        );
       });
     }
   };
-  useIncomingFiles(incoming => start(() => importAll(incoming)), useIsInFront());
+  useIncomingFiles(
+    incoming => start(() => importAll(incoming)),
+    useIsInFront(),
+  );
   return {
     failure,
-    pick: () => start(() => files.pick('files', {several: true}).then(importAll)),
+    pick: () =>
+      start(() => files.pick('files', {several: true}).then(importAll)),
   };
 };
