@@ -7,9 +7,6 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
-  <uses-permission
-    android:name="com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"
-    tools:node="remove" />
 
   <uses-feature android:name="android.hardware.touchscreen" android:required="false" />
 

@@ -1,0 +1,3 @@
+import type {startApp} from '../views/startApp';
+
+export type App = ReturnType<typeof startApp>;
