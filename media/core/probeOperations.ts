@@ -37,6 +37,7 @@ export interface CodingFacts extends ColorCodes {
   sampleRate?: number;
   /** Only where every sample takes the same number of bits. */
   storedBits?: number;
+  frameSamples?: number;
   channels?: number;
   layout?: string;
   positions?: string[];
@@ -88,8 +89,16 @@ export interface StreamFacts extends LightFacts {
   /** The start of the first packet that could be read. */
   firstPacket?: BufferIndex;
   attachedBytes: number;
-  /** The packets' total size and last offset, by an MP4's or a MOV's index. */
-  indexed?: {bytes: number; end: number};
+  /** The packets in an MP4's or a MOV's index. */
+  indexed?: {
+    count: number;
+    bytes: number;
+    /** The largest packet's size less the smallest's. */
+    sizeSpread: number;
+    endOffset: number;
+    firstMs: number;
+    lastMs: number;
+  };
 }
 
 export interface TableFacts {
@@ -104,6 +113,8 @@ export interface HeaderFacts {
   format: string;
   /** How sure FFmpeg is of the format, from 1 to 100. */
   probeScore: number;
+  /** False for a bare stream, whose packets' times FFmpeg makes up. */
+  hasTimestamps: boolean;
   durationMs?: number;
   tags: TagFacts;
   chapters: {startMs?: number; endMs?: number; tags: TagFacts}[];

@@ -151,6 +151,8 @@ export interface MediaInfo {
   fastStart?: boolean;
   isFragmented?: boolean;
   startTimecode?: string;
+  /** The time of day at which a Broadcast Wave file starts. */
+  timeReferenceMs?: number;
   title?: string;
   encoder?: string;
   /** The make and model of the camera or recorder. */

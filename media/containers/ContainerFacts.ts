@@ -1,0 +1,27 @@
+import type {ByteSource} from '../bytes/ByteSource';
+import type {TagFacts} from '../core/probeOperations';
+import type {MediaInfo} from '../model/mediaInfo';
+
+/** What a container's structure says that FFmpeg keeps to itself. */
+export interface ContainerFacts extends Partial<
+  Pick<
+    MediaInfo,
+    | 'container'
+    | 'containerProfile'
+    | 'durationMs'
+    | 'fastStart'
+    | 'isFragmented'
+    | 'encoder'
+    | 'cutOff'
+  >
+> {
+  /** How long the headers say that the file is. */
+  promisedBytes?: number;
+  tags?: TagFacts;
+}
+
+/** May throw a `RangeError` at damage. */
+export type ContainerReader = (
+  source: ByteSource,
+  head: Uint8Array,
+) => ContainerFacts | Promise<ContainerFacts>;

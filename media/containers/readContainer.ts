@@ -1,0 +1,43 @@
+import type {ByteSource} from '../bytes/ByteSource';
+import {cachedSource} from '../bytes/cachedSource';
+import {rethrowUnlessDamage} from '../bytes/damage';
+import type {ContainerFacts, ContainerReader} from './ContainerFacts';
+import {readIso} from './iso';
+import {readMatroska} from './matroska';
+import {readMxf} from './mxf';
+import {readAvi, readWave} from './riff';
+import {
+  readFlash,
+  readMpegAudio,
+  readOgg,
+  readTransportStream,
+} from './streamed';
+
+const READ_AHEAD_BYTES = 4096;
+
+const READERS: Record<string, ContainerReader | undefined> = {
+  mov: readIso,
+  matroska: readMatroska,
+  mxf: readMxf,
+  wav: readWave,
+  avi: readAvi,
+  mpegts: readTransportStream,
+  ogg: readOgg,
+  flv: readFlash,
+  mp3: readMpegAudio,
+};
+
+/** `demuxer` is FFmpeg's first name for the format. */
+export const readContainer = async (
+  demuxer: string,
+  file: ByteSource,
+  head: Uint8Array,
+): Promise<ContainerFacts> => {
+  try {
+    const source = cachedSource(file, head, READ_AHEAD_BYTES);
+    return (await READERS[demuxer]?.(source, head)) ?? {};
+  } catch (error) {
+    rethrowUnlessDamage(error);
+    return {};
+  }
+};
