@@ -1,0 +1,114 @@
+import {rounded, sumOf} from './known';
+import {
+  fixedBitrateOf,
+  isPictureOrSound,
+  tablesOf,
+  type Scan,
+  type Track,
+} from './Scan';
+import type {Tally} from './tally';
+
+/** Their headers give every stream the file's length, or none that is sure. */
+const TIMED_BY_PACKETS = ['matroska', 'asf', 'flv', 'nut', 'ivf', 'mpegts', 'mpeg'];
+/** How far the bitrate of a sample may be from that of the whole. */
+const MAX_SAMPLE_ERROR = 8;
+
+export interface Length {
+  durationMs?: number;
+  isSampled?: boolean;
+}
+
+/** How long the file is, if all of it is like the sample. */
+const extrapolate = (track: Track, tallies: (Tally | undefined)[], scan: Scan) => {
+  const tally = tallies[scan.tracks.indexOf(track)];
+  const tables = tablesOf(scan, track);
+  const start = Math.max(0, tables[0].positions[0]);
+  const last = tables[tables.length - 1];
+  const end = last.positions[last.positions.length - 1] + tables[0].sizes[0];
+  const bytes = (scan.reachedEnd && end > start ? end : scan.sizeBytes) - start;
+  const nominal = scan.tracks.length === 1 && track.bitstream.bitrate;
+  return tally?.isEven && nominal
+    ? (8000 * bytes) / nominal
+    : (bytes * (tally?.playMs ?? 0)) / sumOf(tallies.map(each => each?.bytes));
+};
+
+const lengthOfTrack = (
+  track: Track,
+  tally: Tally | undefined,
+  scan: Scan,
+  estimate: () => number,
+): Length => {
+  const isTimedByPackets = TIMED_BY_PACKETS.includes(scan.demuxer);
+  if (track.durationMs && !isTimedByPackets) {
+    // A fragment's clock need not start at 0, and FFmpeg gives where it ends.
+    const startMs = scan.structure.isFragmented ? (tally?.startMs ?? 0) : 0;
+    return {durationMs: track.durationMs - Math.max(0, startMs)};
+  }
+  if (!tally || !isPictureOrSound(track)) {
+    return {};
+  }
+  if (scan.isWhole) {
+    return {durationMs: tally.playMs};
+  }
+  if (!scan.reachedEnd) {
+    return {};
+  }
+  const clockMs = tally.endMs - tally.startMs;
+  const error = Math.max(clockMs / estimate(), estimate() / clockMs);
+  const hasClock = isTimedByPackets || scan.demuxer === 'flac';
+  return hasClock && (scan.durationMs || (error > 0 && error < MAX_SAMPLE_ERROR))
+    ? {durationMs: clockMs}
+    : {durationMs: estimate(), isSampled: true};
+};
+
+/** A stream's first shown moment. A codec's run-in before 0 is not heard. */
+const startOf = (track: Track, tally: Tally | undefined) => {
+  const startMs = track.indexed ? track.startMs : tally?.startMs;
+  return startMs !== undefined && isPictureOrSound(track)
+    ? Math.max(0, startMs)
+    : undefined;
+};
+
+/** When each stream starts and how long it lasts, and the file's own length. */
+export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
+  const starts = scan.tracks.map((track, i) => startOf(track, tallies[i]));
+  const firstMs = Math.min(...starts.map((ms = Infinity) => ms));
+  const tracks = scan.tracks.map((track, i) => ({
+    ...lengthOfTrack(track, tallies[i], scan, () =>
+      extrapolate(track, tallies, scan),
+    ),
+    delayMs: rounded((starts[i] ?? NaN) - firstMs, 3) || undefined,
+  }));
+  const playing = tracks.filter((_, i) => isPictureOrSound(scan.tracks[i]));
+  const lastEndMs = Math.max(
+    0,
+    ...playing.map(({durationMs, delayMs = 0}) =>
+      durationMs ? delayMs + durationMs : 0,
+    ),
+  );
+  const statedMs =
+    scan.demuxer === 'mov' ? scan.structure.durationMs : scan.durationMs;
+  const file: Length = statedMs
+    ? {durationMs: statedMs}
+    : {
+        durationMs: lastEndMs || scan.tracks[0].durationMs || undefined,
+        isSampled: playing.some(({isSampled}) => isSampled),
+      };
+  return {tracks, file};
+};
+
+/** Whether the packets stop short of the length that the headers promise. */
+export const endsEarly = (
+  tallies: (Tally | undefined)[],
+  {durationMs = 0}: Length,
+  scan: Scan,
+) => {
+  const {tracks, demuxer, sizeBytes} = scan;
+  if (tracks.every(fixedBitrateOf)) {
+    return (durationMs * (fixedBitrateOf(tracks[0]) ?? 0)) / 8000 > sizeBytes;
+  }
+  const endMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0));
+  return demuxer === 'flac'
+    ? scan.reachedEnd && endMs < durationMs - 1
+    : scan.isWhole && endMs < 0.98 * durationMs - 250;
+};

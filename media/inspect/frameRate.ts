@@ -1,0 +1,124 @@
+import type {Rational} from '../model/mediaInfo';
+import {quotientOf, ratioOf} from '../ratio';
+import {PACKET_FLAGS, type PacketTable} from './packets';
+
+const NTSC_RATES = [12, 15, 24, 30, 48, 60, 120, 240];
+/** How far a decoder may hold a frame back. */
+const MAX_REORDERED_FRAMES = 16;
+
+export interface Cadence {
+  isConstant: boolean;
+  /** Frames a second, on average. */
+  rate: number;
+  exactRate?: Rational;
+  minRate?: number;
+  maxRate?: number;
+}
+
+/** A cut or a sample's end can fall between a frame and those shown before it. */
+const inDisplayOrder = (times: Float64Array) => {
+  if (times.every((time, i) => i === 0 || time >= times[i - 1])) {
+    return times;
+  }
+  const tail = times.subarray(-MAX_REORDERED_FRAMES);
+  const lastGroup = tail.length - tail.indexOf(Math.max(...tail));
+  return times.slice(0, times.length - lastGroup).sort();
+};
+
+/** The times of a table's shown frames, in stretches that have no unknown in them. */
+export const frameRunsOf = (table: PacketTable, column: 'pts' | 'dts') => {
+  const {[column]: times, flags} = table;
+  const runs: Float64Array[] = [];
+  for (let start = 0, end = 0; end <= times.length; end++) {
+    if (!(times[end] > -Infinity) || flags[end] & PACKET_FLAGS.hidden) {
+      if (end - start > 1) {
+        runs.push(inDisplayOrder(times.subarray(start, end)));
+      }
+      start = end + 1;
+    }
+  }
+  return runs;
+};
+
+const gapsOf = (runs: Float64Array[]) => {
+  let [count, total, shortest, longest] = [0, 0, Infinity, 0];
+  for (const times of runs) {
+    count += times.length - 1;
+    total += times[times.length - 1] - times[0];
+    for (let i = 1; i < times.length; i++) {
+      const gap = times[i] - times[i - 1];
+      shortest = gap < shortest ? gap : shortest;
+      longest = gap > longest ? gap : longest;
+    }
+  }
+  return {count, total, shortest, longest};
+};
+
+const keepsStep = (runs: Float64Array[], step: number, slack: number) =>
+  runs.every(times =>
+    times.every((time, i) => Math.abs(time - times[0] - i * step) <= slack),
+  );
+
+/** The whole rate and the NTSC rate beside a measured one, the nearer first. */
+const usualRatesNear = (rate: number): Rational[] => {
+  const ntsc = Math.round(rate * 1.001);
+  const distance = (usual: Rational) => Math.abs(quotientOf(usual) - rate);
+  return [
+    {num: Math.round(rate), den: 1},
+    ...(NTSC_RATES.includes(ntsc) ? [{num: 1000 * ntsc, den: 1001}] : []),
+  ].sort((a, b) => distance(a) - distance(b));
+};
+
+/** Undoes the rounding of a rate that is stored as a length in nanoseconds. */
+export const tidyRate = (stated: Rational) => {
+  const [usual] = usualRatesNear(quotientOf(stated));
+  const error = Math.abs(quotientOf(usual) / quotientOf(stated) - 1);
+  return error < 5e-7 ? usual : stated;
+};
+
+/**
+ * Judges a frame rate by the frames' times. Gaps that differ only because the
+ * clock is coarse, or was once Matroska's milliseconds, are still constant.
+ */
+export const cadenceOf = (
+  runs: Float64Array[],
+  timeBase: Rational,
+  statedRates: Rational[] = [],
+): Cadence | undefined => {
+  const {count, total, shortest, longest} = gapsOf(runs);
+  if (!(total > 0)) {
+    return undefined;
+  }
+  const ticksPerSecond = 1 / quotientOf(timeBase);
+  const ticksPerMs = ticksPerSecond / 1000;
+  const rate = (count * ticksPerSecond) / total;
+  const wasInMs = [shortest, longest].every(
+    gap => Math.abs(gap - ticksPerMs * Math.round(gap / ticksPerMs)) < 1,
+  );
+  const grain = wasInMs && ticksPerMs > 1 ? Math.ceil(ticksPerMs) + 1 : 1;
+  const slack = grain <= shortest / 2 ? grain : 0;
+  const isEven = shortest === longest;
+  if (
+    !isEven &&
+    (longest - shortest > slack || !keepsStep(runs, total / count, 2 * slack))
+  ) {
+    return {
+      isConstant: false,
+      rate,
+      minRate: ticksPerSecond / longest,
+      maxRate: ticksPerSecond / shortest,
+    };
+  }
+  // Rounding shifts each end of a run by up to half the slack.
+  const fits = (candidate: Rational) =>
+    Math.abs((count * ticksPerSecond) / quotientOf(candidate) - total) <
+    slack * runs.length + 1e-6;
+  const exactRate =
+    [...statedRates.map(tidyRate), ...usualRatesNear(rate)].find(fits) ??
+    (isEven ? ratioOf(timeBase.den, timeBase.num * shortest) : undefined);
+  return {
+    isConstant: true,
+    rate: exactRate ? quotientOf(exactRate) : rate,
+    exactRate,
+  };
+};

@@ -1,0 +1,22 @@
+import {phrases} from '../phrase';
+
+export const messages = phrases('inspect', {
+  unreadable: "Can't read this file",
+  empty: 'The file is empty.',
+  zeros:
+    'The file starts with nothing but zeros, as after a copy or a download that did not finish.',
+  unknownFormat: 'It is not in a format that Nitpick knows.',
+  noIndex:
+    'The file is incomplete: its index (the moov box) is missing, as when a recording or a copy is interrupted.',
+  loneSegment:
+    'This is one segment of a stream. It can only be read joined to its initialisation segment.',
+  damagedHeaders:
+    'It starts as {format}, but its headers are damaged or cut off.',
+  cutOff: 'This file is cut off: its end is missing.',
+  cutOffAt:
+    'This file is cut off: {percent}% of what its headers describe is there.',
+  noDuration:
+    'The file states no duration, and is too large to be read through for one.',
+  guessedTags:
+    'Some tags are not in Unicode. They are read as {encoding}, which is a guess.',
+});

@@ -1,0 +1,81 @@
+import {readTopBoxes} from '../bytes/boxes';
+import {codeAt} from '../bytes/bytes';
+import type {OpenFile} from '../core/Core';
+import {CoreFailure} from '../core/CoreFailure';
+import type {HeaderFacts} from '../core/probeOperations';
+import {Failure} from '../failure';
+import type {JobOptions} from '../job';
+import {isAttachment} from './extras';
+import {messages} from './messages';
+
+/** Below this score, FFmpeg finds a format in almost any bytes. */
+const LIKELY_SCORE = 24;
+const SURE_SCORE = 75;
+/** Demuxers that draw text as a picture, or read one still picture. */
+const NOT_MEDIA = /^(tty|bin|idf|xbin|adf|image2|\w+_pipe)$/;
+
+const SIGNATURES: [name: string, start: RegExp][] = [
+  ['MP4 or MOV', /^[^]{4}(ftyp|moov|mdat|wide|styp|moof)/],
+  ['Matroska', /^.\x45\xdf\xa3/],
+  ['WAV', /^(RIFF|RF64|BW64)[^]{4}WAVE/],
+  ['AVI', /^RIFF[^]{4}AVI /],
+  ['AIFF', /^FORM[^]{4}AIF/],
+  ['MXF', /^..\+4/],
+  ['Ogg', /^OggS/],
+  ['FLAC', /^fLaC/],
+  ['MP3', /^(ID3|\xff[\xe2-\xfd])/],
+];
+
+const formatByStart = (head: Uint8Array) =>
+  SIGNATURES.find(([, start]) => start.test(codeAt(head, 0, 12)))?.[0];
+
+const whyUnreadable = async (file: OpenFile, head: Uint8Array) => {
+  const format = formatByStart(head);
+  if (format === SIGNATURES[0][0]) {
+    const types = (await readTopBoxes(file)).map(({type}) => type);
+    if (!types.includes('moov')) {
+      return types.includes('moof') ? messages.loneSegment() : messages.noIndex();
+    }
+  }
+  if (format) {
+    return messages.damagedHeaders({format});
+  }
+  if (head.length === 0) {
+    return messages.empty();
+  }
+  return head.some(Boolean) ? messages.unknownFormat() : messages.zeros();
+};
+
+const isBelievable = (
+  {format, probeScore, streams}: HeaderFacts,
+  head: Uint8Array,
+) => {
+  const hasReadableStream = streams.some(
+    ({bitstream, container}) => bitstream ?? container.storedBits,
+  );
+  return (
+    !NOT_MEDIA.test(format) &&
+    !streams.every(isAttachment) &&
+    (probeScore >= SURE_SCORE ||
+      (hasReadableStream && (probeScore >= LIKELY_SCORE || formatByStart(head))))
+  );
+};
+
+/** Rejects with a `Failure` that says why the file is not video or audio. */
+export const readHeaders = async (
+  file: OpenFile,
+  head: Uint8Array,
+  {signal}: JobOptions,
+) => {
+  try {
+    const reply = await file.run('headers', {}, {signal});
+    if (isBelievable(reply.result, head)) {
+      return reply;
+    }
+  } catch (error) {
+    if (!(error instanceof CoreFailure && error.code === 'invalid')) {
+      throw error;
+    }
+  }
+  throw new Failure(await whyUnreadable(file, head));
+};

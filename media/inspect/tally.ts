@@ -1,0 +1,91 @@
+import {sumOf} from './known';
+import {msPerTick, type PacketTable} from './packets';
+import {tablesOf, type Scan, type Track} from './Scan';
+
+/** Constant-rate audio pads some frames by a word. */
+const MAX_PADDING_BYTES = 2;
+/** A longer step in a broadcast's clock is a splice, and takes no time. */
+const MAX_STEP_MS = 10000;
+const MAX_STEP_BACK_MS = 1000;
+
+/** The sums over the packets of one stream that were looked at. */
+export interface Tally {
+  count: number;
+  bytes: number;
+  /** How long those packets play. */
+  playMs: number;
+  startMs: number;
+  endMs: number;
+  isEven: boolean;
+}
+
+/** A table's first and last packets can be parts of one, so they don't count. */
+export const hasEvenPackets = (tables: PacketTable[]) => {
+  const usual = tables[0]?.sizes[1];
+  return tables.every(({sizes}) =>
+    sizes
+      .subarray(2, -1)
+      .every(size => Math.abs(size - usual) <= MAX_PADDING_BYTES),
+  );
+};
+
+const tallyOfIndex = (index: NonNullable<Track['indexed']>): Tally => {
+  const {count, bytes, firstMs, lastMs, sizeSpread} = index;
+  const playMs = count > 1 ? ((lastMs - firstMs) * count) / (count - 1) : 0;
+  return {
+    count,
+    bytes,
+    playMs,
+    startMs: firstMs,
+    endMs: firstMs + playMs,
+    isEven: sizeSpread <= MAX_PADDING_BYTES,
+  };
+};
+
+/** The stretches of unbroken time that a table covers. */
+const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
+  const {pts, dts, durations} = table;
+  const tickMs = msPerTick(table);
+  const times = Number.isNaN(pts[0]) ? dts : pts;
+  const maySplice = scan.demuxer.startsWith('mpeg');
+  // Matroska rounds a packet's length, and FFmpeg guesses at a bare stream's.
+  const trustsLengths = scan.hasTimestamps && !maySplice;
+  let span = {startMs: Infinity, endMs: -Infinity};
+  const spans = [span];
+  for (let i = 0, nextMs = 0; i < times.length; i++) {
+    const isTimed = scan.hasTimestamps && !Number.isNaN(times[i]);
+    const timeMs = isTimed ? times[i] * tickMs : nextMs;
+    const step = timeMs - nextMs;
+    if (maySplice && i > 0 && (step > MAX_STEP_MS || -step > MAX_STEP_BACK_MS)) {
+      spans.push((span = {startMs: Infinity, endMs: -Infinity}));
+    }
+    const ownMs = durations[i] * tickMs;
+    nextMs = timeMs + (trustsLengths ? ownMs || packetMs : packetMs || ownMs);
+    span.startMs = Math.min(span.startMs, timeMs);
+    span.endMs = Math.max(span.endMs, nextMs);
+  }
+  return spans;
+};
+
+/** `packetMs` is a packet's length by its codec or frame rate, or 0. */
+export const tallyOf = (
+  track: Track,
+  packetMs: number,
+  scan: Scan,
+): Tally | undefined => {
+  if (track.indexed) {
+    return tallyOfIndex(track.indexed);
+  }
+  const tables = tablesOf(scan, track);
+  const spans = tables.flatMap(table => spansOf(table, packetMs, scan));
+  return (
+    tables[0] && {
+      count: sumOf(tables.map(({sizes}) => sizes.length)),
+      bytes: sumOf(tables.map(({sizes}) => sizes.reduce((a, b) => a + b, 0))),
+      playMs: sumOf(spans.map(({startMs, endMs}) => endMs - startMs)),
+      startMs: spans[0].startMs,
+      endMs: spans[spans.length - 1].endMs,
+      isEven: hasEvenPackets(tables),
+    }
+  );
+};
