@@ -8,8 +8,12 @@ const [SEI, SEQUENCE_SET, PICTURE_SET] = [6, 7, 8];
 const PROFILES_WITHOUT_CHROMA_FORMAT = [66, 77, 88];
 const CUSTOM_ASPECT = 255;
 /** Table E-1 of ITU-T H.264. */
-const ASPECT_WIDTHS = [0, 1, 12, 10, 16, 40, 24, 20, 32, 80, 18, 15, 64, 160, 4, 3, 2];
-const ASPECT_HEIGHTS = [0, 1, 11, 11, 11, 33, 11, 11, 11, 33, 11, 11, 33, 99, 3, 2, 1];
+const ASPECT_WIDTHS = [
+  0, 1, 12, 10, 16, 40, 24, 20, 32, 80, 18, 15, 64, 160, 4, 3, 2,
+];
+const ASPECT_HEIGHTS = [
+  0, 1, 11, 11, 11, 33, 11, 11, 11, 33, 11, 11, 33, 99, 3, 2, 1,
+];
 
 const skipScalingList = (bits: Bits, size: number) => {
   for (let i = 0, scale = 8; i < size && scale !== 0; i++) {
@@ -20,7 +24,10 @@ const skipScalingList = (bits: Bits, size: number) => {
 
 const skipChromaFormat = (bits: Bits) => {
   const is444 = bits.golomb() === 3;
-  bits.skip(is444 ? 1 : 0).skipGolombs(2).skip(1);
+  bits
+    .skip(is444 ? 1 : 0)
+    .skipGolombs(2)
+    .skip(1);
   const lists = bits.flag() ? (is444 ? 12 : 8) : 0;
   for (let i = 0; i < lists; i++) {
     if (bits.flag()) {

@@ -25,10 +25,7 @@ export const readLightLevels: MessageReader = (message, facts) => {
 
 /** SEI and AV1 lay a mastering display out alike, but order and scale it apart. */
 export const masteringReader =
-  (
-    order: number[],
-    [xyScale, maxScale, minScale]: number[],
-  ): MessageReader =>
+  (order: number[], [xyScale, maxScale, minScale]: number[]): MessageReader =>
   (message, facts) => {
     const view = viewOf(message);
     facts.mastering = {

@@ -32,7 +32,7 @@ const findElement = (
   [wanted, ...inner]: number[],
   parent: Element = {body: 0, end: Infinity},
 ): Element | undefined => {
-  for (let at = parent.body; at < Math.min(parent.end, bytes.length); ) {
+  for (let at = parent.body; at < Math.min(parent.end, bytes.length);) {
     const id = numberAt(bytes, at);
     const size = numberAt(bytes, id.next);
     const element = {body: size.next, end: size.next + size.value};

@@ -8,7 +8,11 @@ const MAX_CHUNKS = 256;
 const UNKNOWN_SIZES = [0, 0x7fffffff, 0x7ffff000, 0xffffffff];
 
 /** In RF64, the size of the `data` chunk stands apart from it. */
-const readChunks = async (source: ByteSource, at: number, dataSize?: number) => {
+const readChunks = async (
+  source: ByteSource,
+  at: number,
+  dataSize?: number,
+) => {
   const chunks: {id: string; body: number; size: number}[] = [];
   while (at + 8 <= source.sizeBytes && chunks.length < MAX_CHUNKS) {
     const header = await source.read(at, 8);

@@ -19,6 +19,14 @@ export type FieldGroup =
   | 'pdf'
   | 'svg';
 
+/** The groups that are read from each type of stream. */
+export const STREAM_GROUPS: Record<Stream['type'], FieldGroup[]> = {
+  video: ['video', 'hdr'],
+  audio: ['audio'],
+  subtitle: ['subtitleTrack'],
+  data: ['dataTrack'],
+};
+
 export type Unit =
   | 'bytes'
   | 'bitsPerSecond'
@@ -54,17 +62,22 @@ export interface Field {
   type: 'number' | 'text' | 'boolean';
   unit?: Unit;
   pro: boolean;
+  /** False when tables leave it out because another field shows it. */
+  isListed?: boolean;
   read(subject: Subject): FieldValue | undefined;
+  /** What convention puts in place of a missing value. No rule is judged by it. */
+  assumed?(subject: Subject): FieldValue | undefined;
   /** Without one, the value is written by its type and unit. */
   format?(value: FieldValue, notation: Notation): Words;
   /** Says how far to trust the value: assumed, or taken from a sample. */
   note?(subject: Subject, notation: Notation): Words | undefined;
 }
 
-/** A field that has a value, ready to show. */
+/** A field, ready to show. */
 export interface FieldRow {
   field: Field;
-  value: FieldValue;
+  /** Absent when the row only says what is assumed. */
+  value?: FieldValue;
   text: Words;
   note?: Words;
 }

@@ -52,4 +52,5 @@ export const MATRICES: Names = {
 };
 
 export const friendlyColorName = (names: Names, ffmpegName: string) =>
-  Object.values(names).find(pair => pair?.[0] === ffmpegName)?.[1] ?? ffmpegName;
+  Object.values(names).find(pair => pair?.[0] === ffmpegName)?.[1] ??
+  ffmpegName;

@@ -31,15 +31,21 @@ export const colorTexts = (
   statement: ColorStatement,
   notation: Notation,
 ): Record<keyof ColorStatement, Words | undefined> => {
-  const {colorRange, colorSpace, transfer, primaries, masteringDisplay} = statement;
+  const {colorRange, colorSpace, transfer, primaries, masteringDisplay} =
+    statement;
   const nits = (level?: number) =>
     level ? amountText(level, 'nits', notation) : undefined;
   return {
     transfer: transfer && friendlyColorName(TRANSFERS, transfer),
     primaries: primaries && friendlyColorName(PRIMARIES, primaries),
     colorSpace: colorSpace && friendlyColorName(MATRICES, colorSpace),
-    colorRange: colorRange && messages[colorRange](),
-    masteringDisplay: masteringDisplay && displayText(masteringDisplay, notation),
+    colorRange:
+      colorRange &&
+      (colorRange === 'full' || colorRange === 'limited'
+        ? messages[colorRange]()
+        : colorRange),
+    masteringDisplay:
+      masteringDisplay && displayText(masteringDisplay, notation),
     maxCLL: nits(statement.maxCLL),
     maxFALL: nits(statement.maxFALL),
   };

@@ -96,7 +96,11 @@ export const describeColor = (
     hdrFormat: formats[0] ?? 'none',
     hdrFormats: unlessEmpty(formats),
     dolbyVision: facts.dolbyVision,
-    colorSources: Object.keys(color).length > 0 ? {container, bitstream} : undefined,
+    colorSources:
+      Object.keys(color).length > 0 ? {container, bitstream} : undefined,
   };
-  return {...details, hdrWarnings: unlessEmpty(hdrWarningsOf(details, bitDepth))};
+  return {
+    ...details,
+    hdrWarnings: unlessEmpty(hdrWarningsOf(details, bitDepth)),
+  };
 };

@@ -7,7 +7,11 @@ import {messages} from './messages';
 /** No display is this dim, so such a peak was written in the wrong unit. */
 const LOWEST_PEAK_NITS = 5;
 /** The transfer that each kind of Dolby Vision base layer must have. */
-const BASE_LAYERS: Record<number, string | undefined> = {1: 'PQ', 4: 'HLG', 6: 'PQ'};
+const BASE_LAYERS: Record<number, string | undefined> = {
+  1: 'PQ',
+  4: 'HLG',
+  6: 'PQ',
+};
 
 const disagreementsOf = ({colorSources}: VideoDetails) => {
   const inContainer = colorTexts(colorSources?.container ?? {}, PLAIN);
@@ -29,7 +33,9 @@ export const hdrWarningsOf = (video: VideoDetails, bitDepth = Infinity) => {
   const peak = masteringDisplay?.maxLuminance;
   const baseLayer = BASE_LAYERS[dolbyVision?.compatibilityId ?? 0];
   const findings = [
-    hasHdrTransfer && bitDepth < 10 && messages.tooFewBits({transfer, bitDepth}),
+    hasHdrTransfer &&
+      bitDepth < 10 &&
+      messages.tooFewBits({transfer, bitDepth}),
     hasHdrTransfer &&
       video.primaries !== 'bt2020' &&
       (primaries
@@ -49,7 +55,9 @@ export const hdrWarningsOf = (video: VideoDetails, bitDepth = Infinity) => {
       peak >= LOWEST_PEAK_NITS &&
       maxCLL > 1.01 * peak &&
       messages.brighterThanDisplay({maxCLL, peak}),
-    video.hdrFormat === 'DolbyVision' && !dolbyVision && messages.noDolbyRecord(),
+    video.hdrFormat === 'DolbyVision' &&
+      !dolbyVision &&
+      messages.noDolbyRecord(),
     dolbyVision?.compatibilityId === 0 &&
       messages.noBaseLayer({profile: dolbyVision.profile}),
     baseLayer &&

@@ -20,7 +20,8 @@ const volumeOfTrack = (
   scan: Scan,
 ): Volume => {
   const sizeBytes = scan.isWhole ? tally?.bytes : undefined;
-  const isNominal = tally?.isEven && RATE_IN_EACH_FRAME.includes(track.codec ?? '');
+  const isNominal =
+    tally?.isEven && RATE_IN_EACH_FRAME.includes(track.codec ?? '');
   const exact = isNominal ? track.bitstream.bitrate : fixedBitrateOf(track);
   if (exact || !tally || !isPictureOrSound(track)) {
     return {bitrate: exact, sizeBytes};

@@ -41,7 +41,9 @@ export const describeAudio = (
   const coding = {...container, ...known(bitstream)};
   const {channels = 0, sampleRate} = coding;
   const {layout, positions} =
-    [bitstream, container].find(side => side.layout && side.channels === channels) ?? {};
+    [bitstream, container].find(
+      side => side.layout && side.channels === channels,
+    ) ?? {};
   // Newer FFmpeg names object audio in the profile.
   const [profile, extension = ''] = coding.profile?.split(' + ') ?? [];
   const isAtmos = extension.includes('Atmos');

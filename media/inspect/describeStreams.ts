@@ -15,7 +15,9 @@ const WITH_DEFAULT_FLAG = ['matroska', 'mov'];
 const OF_ONE_FRAME_RATE = ['mxf', 'dv', 'yuv4mpegpipe'];
 
 const codeOfTag = (tag: number) => {
-  const code = String.fromCharCode(...[0, 8, 16, 24].map(n => (tag >>> n) & 255));
+  const code = String.fromCharCode(
+    ...[0, 8, 16, 24].map(n => (tag >>> n) & 255),
+  );
   return /^[ -~]{4}$/.test(code) ? code.trim() : undefined;
 };
 
@@ -36,7 +38,9 @@ const identityOf = (track: Track, {demuxer}: Scan): Stream => {
     title: tagOf(tags, 'title', 'name', 'track_name'),
     isDefault: flag('default', WITH_DEFAULT_FLAG.includes(demuxer)),
     isForced: flag('forced', demuxer === 'matroska'),
-    roles: unlessEmpty(dispositions.filter(name => !/^(default|forced)$/.test(name))),
+    roles: unlessEmpty(
+      dispositions.filter(name => !/^(default|forced)$/.test(name)),
+    ),
     subtitleForm: track.isText ? 'text' : track.isBitmap ? 'bitmap' : undefined,
     encoder: track.bitstream.encoder ?? tagOf(tags, 'encoder'),
   };
@@ -50,7 +54,11 @@ const pacingOf = (track: Track, scan: Scan) => {
 };
 
 const sampledFrameKeys = (frames: Partial<Stream> | undefined, scan: Scan) => {
-  if (!frames?.frameRateMode || scan.isWhole || OF_ONE_FRAME_RATE.includes(scan.demuxer)) {
+  if (
+    !frames?.frameRateMode ||
+    scan.isWhole ||
+    OF_ONE_FRAME_RATE.includes(scan.demuxer)
+  ) {
     return [];
   }
   return frames.frameRateMode === 'constant'
@@ -62,7 +70,9 @@ const sampledFrameKeys = (frames: Partial<Stream> | undefined, scan: Scan) => {
 export const describeStreams = (scan: Scan, fileTags: Tags) => {
   const {tracks, structure, sizeBytes} = scan;
   const pacings = tracks.map(track => pacingOf(track, scan));
-  const tallies = tracks.map((track, i) => tallyOf(track, pacings[i].packetMs, scan));
+  const tallies = tracks.map((track, i) =>
+    tallyOf(track, pacings[i].packetMs, scan),
+  );
   const durations = durationsOf(tallies, scan);
   const promisedBytes = Math.max(
     structure.promisedBytes ?? 0,

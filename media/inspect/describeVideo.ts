@@ -22,7 +22,10 @@ const MPEG2_LEVELS: Record<number, string | undefined> = {
   8: 'Main',
   10: 'Low',
 };
-const LEVELS: Record<string, ((code: number) => string | undefined) | undefined> = {
+const LEVELS: Record<
+  string,
+  ((code: number) => string | undefined) | undefined
+> = {
   h264: code => (code === 9 ? '1b' : code > 0 ? String(code / 10) : undefined),
   hevc: code => (code > 0 ? String(Math.round(code / 3) / 10) : undefined),
   av1: code => (code < 24 ? `${2 + (code >> 2)}.${code & 3}` : undefined),
@@ -49,7 +52,9 @@ const scanOf = ({container, bitstream, codec = ''}: Track): Partial<Stream> => {
     return {scanType: 'interlaced', fieldOrder};
   }
   const isProgressive =
-    bitstream.fieldOrder || container.fieldOrder || NEVER_INTERLACED.includes(codec);
+    bitstream.fieldOrder ||
+    container.fieldOrder ||
+    NEVER_INTERLACED.includes(codec);
   return {
     scanType: bitstream.scanType ?? (isProgressive ? 'progressive' : undefined),
   };
@@ -104,7 +109,9 @@ export const describeVideo = (track: Track): Partial<Stream> => {
     referenceFrames: bitstream.referenceFrames,
     entropyCoding: bitstream.entropyCoding,
     hasClosedCaptions: bitstream.hasClosedCaptions,
-    stereoLayout: /^(2D|unspecified)$/.test(stereoLayout ?? '') ? undefined : stereoLayout,
+    stereoLayout: /^(2D|unspecified)$/.test(stereoLayout ?? '')
+      ? undefined
+      : stereoLayout,
     projection: track.projection,
     encoderSettings: bitstream.encoderSettings,
   };

@@ -9,7 +9,15 @@ import {
 import type {Tally} from './tally';
 
 /** Their headers give every stream the file's length, or none that is sure. */
-const TIMED_BY_PACKETS = ['matroska', 'asf', 'flv', 'nut', 'ivf', 'mpegts', 'mpeg'];
+const TIMED_BY_PACKETS = [
+  'matroska',
+  'asf',
+  'flv',
+  'nut',
+  'ivf',
+  'mpegts',
+  'mpeg',
+];
 /** How far the bitrate of a sample may be from that of the whole. */
 const MAX_SAMPLE_ERROR = 8;
 
@@ -19,7 +27,11 @@ export interface Length {
 }
 
 /** How long the file is, if all of it is like the sample. */
-const extrapolate = (track: Track, tallies: (Tally | undefined)[], scan: Scan) => {
+const extrapolate = (
+  track: Track,
+  tallies: (Tally | undefined)[],
+  scan: Scan,
+) => {
   const tally = tallies[scan.tracks.indexOf(track)];
   const tables = tablesOf(scan, track);
   const start = Math.max(0, tables[0].positions[0]);
@@ -56,7 +68,8 @@ const lengthOfTrack = (
   const clockMs = tally.endMs - tally.startMs;
   const error = Math.max(clockMs / estimate(), estimate() / clockMs);
   const hasClock = isTimedByPackets || scan.demuxer === 'flac';
-  return hasClock && (scan.durationMs || (error > 0 && error < MAX_SAMPLE_ERROR))
+  return hasClock &&
+    (scan.durationMs || (error > 0 && error < MAX_SAMPLE_ERROR))
     ? {durationMs: clockMs}
     : {durationMs: estimate(), isSampled: true};
 };

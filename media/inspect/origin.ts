@@ -38,14 +38,18 @@ const createdAtOf = (tags: Tags) => {
   // Broadcast Wave keeps the day apart, and allows any mark between the numbers.
   const text = time.length === 8 ? `${tagOf(tags, 'date')} ${time}` : time;
   const match =
-    /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)(?:\.\d+)?(Z|[+-]\d\d)?:?(\d\d)?$/.exec(text);
+    /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)(?:\.\d+)?(Z|[+-]\d\d)?:?(\d\d)?$/.exec(
+      text,
+    );
   if (!match) {
     return undefined;
   }
   const [zone = '', zoneMinutes = '00'] = match.slice(7);
   const offset = zone.length > 1 ? `${zone}:${zoneMinutes}` : zone;
   const iso = `${match.slice(1, 4).join('-')}T${match.slice(4, 7).join(':')}${offset}`;
-  return UNSET_CLOCK.test(iso) || Number.isNaN(Date.parse(iso)) ? undefined : iso;
+  return UNSET_CLOCK.test(iso) || Number.isNaN(Date.parse(iso))
+    ? undefined
+    : iso;
 };
 
 const deviceOf = (tags: Tags) => {
@@ -72,7 +76,9 @@ const soundClockOf = (tags: Tags, sampleRate = NaN) => {
   return {
     timeReferenceMs: rounded(1000 * seconds, 3),
     timecode:
-      num > 0 && Number.isFinite(frame) ? timecodeOfFrame(frame, base) : undefined,
+      num > 0 && Number.isFinite(frame)
+        ? timecodeOfFrame(frame, base)
+        : undefined,
   };
 };
 

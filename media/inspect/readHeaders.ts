@@ -34,7 +34,9 @@ const whyUnreadable = async (file: OpenFile, head: Uint8Array) => {
   if (format === SIGNATURES[0][0]) {
     const types = (await readTopBoxes(file)).map(({type}) => type);
     if (!types.includes('moov')) {
-      return types.includes('moof') ? messages.loneSegment() : messages.noIndex();
+      return types.includes('moof')
+        ? messages.loneSegment()
+        : messages.noIndex();
     }
   }
   if (format) {
@@ -57,7 +59,8 @@ const isBelievable = (
     !NOT_MEDIA.test(format) &&
     !streams.every(isAttachment) &&
     (probeScore >= SURE_SCORE ||
-      (hasReadableStream && (probeScore >= LIKELY_SCORE || formatByStart(head))))
+      (hasReadableStream &&
+        (probeScore >= LIKELY_SCORE || formatByStart(head))))
   );
 };
 

@@ -16,15 +16,22 @@ import type {Headers} from './Scan';
 import {chooseTagDecoding} from './tagEncoding';
 import {tagsOf} from './tags';
 
-const readScan = async (file: OpenFile, head: Uint8Array, options: JobOptions) => {
+const readScan = async (
+  file: OpenFile,
+  head: Uint8Array,
+  options: JobOptions,
+) => {
   const {result: facts, buffers} = await readHeaders(file, head, options);
   const [demuxer] = facts.format.split(',');
   const structure = await readContainer(demuxer, file, head);
   // Ogg has no tags of its own: those of its first stream stand for the file.
   const lent = demuxer === 'ogg' ? facts.streams.slice(0, 1) : [];
-  const fileTags = [facts, structure, ...facts.programs.slice(0, 1), ...lent].flatMap(
-    ({tags = []}) => tags,
-  );
+  const fileTags = [
+    facts,
+    structure,
+    ...facts.programs.slice(0, 1),
+    ...lent,
+  ].flatMap(({tags = []}) => tags);
   const {textOf, guessedEncoding} = await chooseTagDecoding(
     [{tags: fileTags}, ...facts.streams, ...facts.chapters].flatMap(({tags}) =>
       tags.map(([, value]) => value),
@@ -52,13 +59,18 @@ const readScan = async (file: OpenFile, head: Uint8Array, options: JobOptions) =
       })),
   };
   const index = packetTablesOf(facts.tables, buffers);
-  const scan = {...headers, ...(await readSample(file, headers, index, options))};
+  const scan = {
+    ...headers,
+    ...(await readSample(file, headers, index, options)),
+  };
   return {scan, facts, readTags, tags: readTags(fileTags), guessedEncoding};
 };
 
 const cutOffWarning = (sizeBytes: number, promisedBytes: number) =>
   promisedBytes > sizeBytes
-    ? messages.cutOffAt({percent: Math.floor((100 * sizeBytes) / promisedBytes)})
+    ? messages.cutOffAt({
+        percent: Math.floor((100 * sizeBytes) / promisedBytes),
+      })
     : messages.cutOff();
 
 /** Reads a video or audio file, of which `head` is the start. */
@@ -66,9 +78,16 @@ export const readMediaInfo = async (
   file: OpenFile,
   {itemId, head, ...options}: JobOptions & {itemId: string; head: Uint8Array},
 ): Promise<MediaInfo> => {
-  const {scan, facts, readTags, tags, guessedEncoding} = await readScan(file, head, options);
+  const {scan, facts, readTags, tags, guessedEncoding} = await readScan(
+    file,
+    head,
+    options,
+  );
   const {structure, sizeBytes} = scan;
-  const {streams, length, isCutOff, promisedBytes} = describeStreams(scan, tags);
+  const {streams, length, isCutOff, promisedBytes} = describeStreams(
+    scan,
+    tags,
+  );
   const durationMs = rounded(length.durationMs, 3);
   const origin = originOf(tags, streams);
   // A fragment promises only its own bytes, which says nothing of the whole.
@@ -84,7 +103,9 @@ export const readMediaInfo = async (
     containerProfile: structure.containerProfile,
     durationMs,
     overallBitrate:
-      durationMs && !isCutOff ? rounded((8000 * sizeBytes) / durationMs) : undefined,
+      durationMs && !isCutOff
+        ? rounded((8000 * sizeBytes) / durationMs)
+        : undefined,
     fastStart: structure.fastStart,
     isFragmented: structure.isFragmented,
     ...origin,

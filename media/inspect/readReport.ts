@@ -20,11 +20,9 @@ export const recognise = async (file: OpenFile) => {
   return {head, reader: KIND_READERS.find(each => each.recognises(head))};
 };
 
-export const reportOfInfo = (
-  item: Report['item'],
-  info: MediaInfo,
-): Report => {
-  const has = (wanted: string) => info.streams.some(({type}) => type === wanted);
+export const reportOfInfo = (item: Report['item'], info: MediaInfo): Report => {
+  const has = (wanted: string) =>
+    info.streams.some(({type}) => type === wanted);
   const kind = has('audio') && !has('video') ? 'audio' : 'video';
   return {item: {...item, kind}, info};
 };
@@ -45,7 +43,7 @@ export const readReport = async (
   return {item: {...item, kind}, ...parts};
 };
 
-interface InspectOptions extends JobOptions {
+export interface InspectOptions extends JobOptions {
   /** More work on the file while it is open, such as measuring. */
   extend?(file: OpenFile, report: Report): Promise<Report>;
 }

@@ -35,7 +35,8 @@ const readWindows = async (
     MIN_WINDOW_BYTES,
     MAX_WINDOW_BYTES,
   );
-  const isSmall = sizeBytes <= Math.max(4 * windowBytes, hasVideo ? SMALL_FILE_BYTES : 0);
+  const isSmall =
+    sizeBytes <= Math.max(4 * windowBytes, hasVideo ? SMALL_FILE_BYTES : 0);
   const [middle, end] = SELF_SYNCING.includes(demuxer)
     ? [{fromByte: sizeBytes / 2}, {fromByte: sizeBytes - windowBytes}]
     : [{fromMs: statedMs / 2}, {fromMs: statedMs}];

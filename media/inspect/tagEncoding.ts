@@ -26,12 +26,16 @@ export const chooseTagDecoding = async (values: Value[], isId3: boolean) => {
   if (!legacy) {
     return {textOf: latin1Of};
   }
-  const {decodeText, guessEncodings, isUtf8} = await import('../documents/encoding');
+  const {decodeText, guessEncodings, isUtf8} =
+    await import('../documents/encoding');
   // The text is repeated, since the detector won't judge a short one.
-  const sample = bytesOfCode(`${legacy} `.repeat(Math.ceil(SAMPLE_BYTES / legacy.length)));
+  const sample = bytesOfCode(
+    `${legacy} `.repeat(Math.ceil(SAMPLE_BYTES / legacy.length)),
+  );
   const isWestern = !/[\x80-\xff]{3}|([\x81-\x9f][^ ]){2}/.test(legacy);
   const guess = async () =>
-    (!isWestern && (await guessEncodings(sample))[0]?.encoding) || 'windows-1252';
+    (!isWestern && (await guessEncodings(sample))[0]?.encoding) ||
+    'windows-1252';
   const guessedEncoding = isUtf8(sample) ? undefined : await guess();
   return {
     guessedEncoding,

@@ -56,7 +56,11 @@ const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
     const isTimed = scan.hasTimestamps && !Number.isNaN(times[i]);
     const timeMs = isTimed ? times[i] * tickMs : nextMs;
     const step = timeMs - nextMs;
-    if (maySplice && i > 0 && (step > MAX_STEP_MS || -step > MAX_STEP_BACK_MS)) {
+    if (
+      maySplice &&
+      i > 0 &&
+      (step > MAX_STEP_MS || -step > MAX_STEP_BACK_MS)
+    ) {
       spans.push((span = {startMs: Infinity, endMs: -Infinity}));
     }
     const ownMs = durations[i] * tickMs;

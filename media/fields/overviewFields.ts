@@ -1,0 +1,47 @@
+import type {Field} from './Field';
+import {FLAG, infoFields, namedBy} from './mediaField';
+import {labels, messages} from './messages';
+import {containerName} from './names';
+
+/** Files of every kind have one. */
+const sizeField: Field = {
+  key: 'sizeBytes',
+  group: 'overview',
+  label: labels.sizeBytes(),
+  type: 'number',
+  unit: 'bytes',
+  pro: false,
+  read: ({report}) => report.item.sizeBytes,
+  note: ({report}, notation) => {
+    const {sizeBytes = 0} = report.item;
+    return sizeBytes >= 1000
+      ? messages.exactBytes({count: notation.number(sizeBytes)})
+      : undefined;
+  },
+};
+
+export const overviewFields = [
+  ...infoFields('overview', {
+    container: namedBy(containerName),
+    durationMs: {
+      unit: 'milliseconds',
+      note: info => (info.cutOff ? messages.promised() : undefined),
+    },
+  }),
+  sizeField,
+  ...infoFields('overview', {
+    overallBitrate: {unit: 'bitsPerSecond'},
+    containerProfile: {},
+    fastStart: FLAG,
+    isFragmented: FLAG,
+    startTimecode: {},
+    timeReferenceMs: {unit: 'milliseconds'},
+    title: {},
+    createdAt: {format: (iso, notation) => notation.date(String(iso))},
+    device: {},
+    location: {
+      read: ({location}) => location && `${location.lat}, ${location.lon}`,
+    },
+    encoder: {},
+  }),
+];
