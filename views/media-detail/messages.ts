@@ -1,0 +1,15 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('mediaDetail', {
+  overview: 'Overview',
+  video: 'Video',
+  audio: 'Audio',
+  subtitle: 'Subtitles',
+  chapters: 'Chapters',
+  attachments: 'Attachments',
+  hdr: 'HDR',
+  scopes: 'Scopes',
+  checkSpec: 'Check Spec',
+  export: 'Export',
+  compareWith: 'Compare with…',
+});

@@ -1,0 +1,37 @@
+import {FlatList} from 'react-native';
+import {ListRow} from '../../../components/ListRow';
+import {StateView} from '../../../components/StateView';
+import {useTranslate} from '../../../helpers/useTranslate';
+import {clockText} from '../../../media/fields/units';
+import type {Chapter} from '../../../media/model/mediaInfo';
+import {messages} from './messages';
+
+interface Props {
+  chapters: Chapter[];
+  onJump(timeMs: number): void;
+}
+
+export const ChaptersTab = ({chapters, onJump}: Props) => {
+  const t = useTranslate();
+  return chapters.length === 0 ? (
+    <StateView icon="ordered-list" title={t(messages.noChapters())} />
+  ) : (
+    <FlatList
+      data={chapters}
+      windowSize={7}
+      renderItem={({item: {title, startMs, endMs}, index}) => (
+        <ListRow
+          icon="play-circle"
+          label={title || t(messages.untitledChapter({number: index + 1}))}
+          detail={t(
+            messages.chapterSpan({
+              start: clockText(startMs),
+              end: clockText(endMs),
+            }),
+          )}
+          onPress={() => onJump(startMs)}
+        />
+      )}
+    />
+  );
+};
