@@ -2,6 +2,7 @@ import {statSync} from 'node:fs';
 import {homedir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {buildAddon} from '../../scripts/buildAddon';
+import {prepareSamples} from '../samples/samplePath';
 import {startDevServer} from './startDevServer';
 
 const DEFAULT_PORT = 8390;
@@ -30,6 +31,7 @@ const problemOfBuildingProbe = () => {
 
 const main = async () => {
   const folders = process.argv.slice(2).map(folderOf);
+  const probeProblem = problemOfBuildingProbe();
   const address = await startDevServer({
     port,
     dataFolder: join(
@@ -38,9 +40,12 @@ const main = async () => {
     ),
     folders,
     reloadsOnEdit: true,
-    probeProblem: problemOfBuildingProbe(),
+    probeProblem,
   });
   console.log(`Nitpick is at ${address}`);
+  if (!probeProblem) {
+    prepareSamples();
+  }
 };
 
 main().catch((error: NodeJS.ErrnoException) => {
