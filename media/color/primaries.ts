@@ -68,3 +68,6 @@ export const srgbMatrix = (source: string | Matrix) =>
 
 export const primariesCode = (name: string): number | undefined =>
   PRIMARIES[name]?.[0];
+
+export const primariesOfCode = (code: number) =>
+  Object.keys(PRIMARIES).find(name => primariesCode(name) === code);

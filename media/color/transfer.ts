@@ -95,3 +95,6 @@ export const TRANSFER_CODES: Record<string, number | undefined> = {
   smpte428: 17,
   [HLG]: 18,
 };
+
+export const transferOfCode = (code: number) =>
+  Object.keys(TRANSFER_CODES).find(name => TRANSFER_CODES[name] === code);
