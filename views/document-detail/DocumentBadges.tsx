@@ -3,23 +3,15 @@ import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import {amountText} from '../../media/fields/units';
 import type {Report} from '../../media/model/report';
-import type {Words} from '../../media/phrase';
+import {documentFactsOf} from './documentFacts';
 
-interface Props {
-  report: Report;
-  facts: (Words | undefined)[];
-}
-
-/** The facts that are known, and then the file's size. */
-export const DocumentBadges = ({report: {item}, facts}: Props) => {
+export const DocumentBadges = ({report}: {report: Report}) => {
   const t = useTranslate();
   const notation = useNotation();
-  const size =
-    item.sizeBytes === undefined
-      ? undefined
-      : amountText(item.sizeBytes, 'bytes', notation);
-  const badges = [...facts, size].flatMap(words =>
-    words ? [{label: t(words), value: t(words)}] : [],
-  );
-  return <BadgeRow badges={badges} />;
+  const {sizeBytes} = report.item;
+  const facts = [
+    ...documentFactsOf(report, notation).map(t),
+    ...(sizeBytes ? [amountText(sizeBytes, 'bytes', notation)] : []),
+  ];
+  return <BadgeRow badges={facts.map(value => ({label: value, value}))} />;
 };

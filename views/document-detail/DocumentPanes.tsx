@@ -5,6 +5,8 @@ import {Tabs} from '../../components/Tabs';
 import {themedLook} from '../../helpers/theme';
 import {useRoom} from '../../helpers/useRoom';
 import {useTranslate} from '../../helpers/useTranslate';
+import type {Report} from '../../media/model/report';
+import {DocumentBadges} from './DocumentBadges';
 import {messages} from './messages';
 
 export interface Pane {
@@ -15,13 +17,13 @@ export interface Pane {
 }
 
 interface Props {
-  badges: ReactNode;
+  report: Report;
   panes: Pane[];
 }
 
 /** Its children are the details: a column where there is room, or else a tab. */
 export const DocumentPanes = ({
-  badges,
+  report,
   panes,
   children,
 }: PropsWithChildren<Props>) => {
@@ -40,7 +42,7 @@ export const DocumentPanes = ({
   return (
     <View style={look.row}>
       <View style={look.fill}>
-        {!isBeside && badges}
+        {!isBeside && <DocumentBadges report={report} />}
         {tabs.length > 1 && (
           <Tabs tabs={tabs} selected={shown.key} onSelect={choose} />
         )}
@@ -51,7 +53,7 @@ export const DocumentPanes = ({
       {isBeside && (
         <View style={look.side}>
           <Page fullWidth>
-            {badges}
+            <DocumentBadges report={report} />
             {children}
           </Page>
         </View>

@@ -44,7 +44,7 @@ export const Pager = ({index, count, onChange, words}: Props) => {
           label={t(words.goTo())}
           value={index}
           max={count - 1}
-          step={1}
+          onStep={steps => goTo(index + steps)}
           valueText={position}
           onChange={goTo}
           style={look.slider}

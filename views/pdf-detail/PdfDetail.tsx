@@ -4,7 +4,6 @@ import type {ItemProps} from '../../components/ItemScreen';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {StateView} from '../../components/StateView';
-import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import {DocumentBadges} from '../document-detail/DocumentBadges';
 import {DocumentScreen} from '../document-detail/DocumentScreen';
@@ -13,15 +12,8 @@ import {PageOutline} from './PageOutline';
 
 export const PdfDetail = ({item, report}: ItemProps) => {
   const t = useTranslate();
-  const notation = useNotation();
   const pdf = report.pdf!;
-  const count = pdf.pageCount;
   const usualSize = pdf.pageSizes?.[0];
-  const facts = [
-    `PDF ${pdf.version ?? ''}`.trim(),
-    count ? messages.pages({count, number: notation.number(count)}) : undefined,
-    pdf.encrypted ? messages.encrypted() : undefined,
-  ];
   const picture = usualSize ? (
     <PageOutline size={usualSize} />
   ) : (
@@ -37,7 +29,7 @@ export const PdfDetail = ({item, report}: ItemProps) => {
           {pdf.warnings?.map(t).map(text => (
             <Notice key={text} tone="caution" text={text} />
           ))}
-          <DocumentBadges report={report} facts={facts} />
+          <DocumentBadges report={report} />
           <FieldTable group="pdf" report={report} />
         </Page>
       </DetailLayout>

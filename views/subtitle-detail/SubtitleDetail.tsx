@@ -5,9 +5,7 @@ import {Notice} from '../../components/Notice';
 import {StateView} from '../../components/StateView';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
-import {encodingName} from '../../media/fields/documentField';
 import {clockText} from '../../media/fields/units';
-import {DocumentBadges} from '../document-detail/DocumentBadges';
 import {DocumentPanes} from '../document-detail/DocumentPanes';
 import {DocumentScreen} from '../document-detail/DocumentScreen';
 import {EncodingSelect} from '../document-detail/EncodingSelect';
@@ -26,7 +24,7 @@ export const SubtitleDetail = (props: ItemProps) => {
   const notation = useNotation();
   const [chosen, choose] = useState<string>();
   const {report, failure} = useReportIn(chosen, props);
-  const {format, encoding, cues, faults} = report.subtitle!;
+  const {cues, faults} = report.subtitle!;
   const [numbered, problems] = useMemo(() => {
     const all = cues.map((cue, index) => ({...cue, number: index + 1}));
     return [all, [...faults, ...all.filter(cue => cue.flags)]];
@@ -76,12 +74,7 @@ export const SubtitleDetail = (props: ItemProps) => {
   return (
     <DocumentScreen item={props.item} report={report}>
       <DocumentPanes
-        badges={
-          <DocumentBadges
-            report={report}
-            facts={[format, encodingName(encoding)]}
-          />
-        }
+        report={report}
         panes={[
           {
             key: 'cues',

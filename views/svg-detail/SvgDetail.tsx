@@ -31,7 +31,7 @@ export const SvgDetail = ({item, report, uri}: ItemProps) => {
       [core, uri],
     ),
   );
-  const {width, height, fault = source.failure} = report.svg!;
+  const {fault = source.failure} = report.svg!;
   const label = t(messages.preview({name: item.displayName}));
   const preview = source.value ? (
     <surfaces.WebSurface
@@ -60,10 +60,7 @@ export const SvgDetail = ({item, report, uri}: ItemProps) => {
         }>
         <Page fullWidth>
           {fault !== undefined && <Notice tone="fail" text={t(fault)} />}
-          <DocumentBadges
-            report={report}
-            facts={['SVG', width && height && `${width} × ${height}`]}
-          />
+          <DocumentBadges report={report} />
           <FieldTable group="svg" report={report} />
           {fault === undefined && (
             <View style={look.field}>

@@ -3,17 +3,15 @@ import {StyleSheet} from 'react-native';
 import {FieldTable} from '../../components/FieldTable';
 import {SearchField} from '../../components/forms/SearchField';
 import type {ItemProps} from '../../components/ItemScreen';
+import {Notice} from '../../components/Notice';
 import {GUTTER} from '../../helpers/theme';
 import {useLoaded} from '../../helpers/useLoaded';
-import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import {withOpenFile} from '../../media/core/Core';
 import {countLines} from '../../media/documents/countLines';
 import {partCountOf} from '../../media/documents/textParts';
-import {encodingName} from '../../media/fields/documentField';
 import type {JobOptions} from '../../media/job';
 import {useServices} from '../../services/context';
-import {DocumentBadges} from '../document-detail/DocumentBadges';
 import {DocumentPanes} from '../document-detail/DocumentPanes';
 import {DocumentScreen} from '../document-detail/DocumentScreen';
 import {EncodingSelect} from '../document-detail/EncodingSelect';
@@ -24,7 +22,6 @@ import {TextParts} from './TextParts';
 
 export const TextDetail = (props: ItemProps) => {
   const t = useTranslate();
-  const notation = useNotation();
   const {core} = useServices();
   const [chosen, choose] = useState<string>();
   const [query, setQuery] = useState('');
@@ -44,13 +41,6 @@ export const TextDetail = (props: ItemProps) => {
   const text = {...read.report.text!, ...counted.value?.facts};
   const report = {...read.report, text};
 
-  const count = text.lineCount;
-  const pending = counted.isLoading ? messages.counting() : undefined;
-  const facts = [
-    encodingName(encoding),
-    text.lineEndings?.join(' + '),
-    count ? messages.lines({count, number: notation.number(count)}) : pending,
-  ];
   const content = (
     <>
       <SearchField
@@ -77,9 +67,15 @@ export const TextDetail = (props: ItemProps) => {
   return (
     <DocumentScreen item={props.item} report={report}>
       <DocumentPanes
-        badges={<DocumentBadges report={report} facts={facts} />}
+        report={report}
         panes={[{key: 'contents', label: t(messages.contents()), content}]}>
         <FieldTable group="text" report={report} />
+        {text.lineCount === undefined && (
+          <Notice
+            tone={counted.isLoading ? 'info' : 'fail'}
+            text={t(counted.failure ?? messages.counting())}
+          />
+        )}
         <EncodingSelect
           value={chosen}
           onChange={choose}

@@ -6,7 +6,6 @@ export const messages = phrases('textDetail', {
   searching: 'Searching the file…',
   found: '{number} matching {count, plural, one {line} other {lines}}',
   foundMore: 'The first {number} matching lines. Add a word to narrow them.',
-  lines: '{number} {count, plural, one {line} other {lines}}',
   counting: 'Counting lines…',
   previous: 'Previous part',
   next: 'Next part',
