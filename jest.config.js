@@ -14,6 +14,7 @@ const modulesToTransform = [
   'uilib-native',
 ];
 const common = {
+  transform: {'\\.m?[jt]sx?$': 'babel-jest'},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [`node_modules/(?!${modulesToTransform.join('|')})`],
 };

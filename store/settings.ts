@@ -1,12 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {SCOPE_KINDS, type ScopeKind} from '../media/scopes/Scopes';
 import type {RecordFormat, Records} from './recordStorage';
 
 export const THEMES = ['auto', 'light', 'dark'] as const;
-export const SCOPES = ['waveform', 'vectorscope', 'histogram'] as const;
 
 export interface Settings {
   theme: (typeof THEMES)[number];
-  defaultScope: (typeof SCOPES)[number];
+  defaultScope: ScopeKind;
 }
 
 const DEFAULTS: Settings = {theme: 'auto', defaultScope: 'waveform'};
@@ -16,7 +16,7 @@ export const settingsFormat: RecordFormat<Settings> = {
   revive: stored => ({
     theme: THEMES.find(theme => theme === stored.theme) ?? DEFAULTS.theme,
     defaultScope:
-      SCOPES.find(scope => scope === stored.defaultScope) ??
+      SCOPE_KINDS.find(scope => scope === stored.defaultScope) ??
       DEFAULTS.defaultScope,
   }),
 };
