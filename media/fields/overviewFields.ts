@@ -1,5 +1,7 @@
+import {streamsOf} from '../inspect/mainStream';
+import type {MediaInfo, Stream} from '../model/mediaInfo';
 import type {Field} from './Field';
-import {FLAG, infoFields, namedBy} from './mediaField';
+import {COUNT, FLAG, infoFields, namedBy} from './mediaField';
 import {labels, messages} from './messages';
 import {containerName} from './names';
 
@@ -20,6 +22,12 @@ const sizeField: Field = {
   },
 };
 
+const trackCount = (type: Stream['type']) => ({
+  ...COUNT,
+  isListed: false,
+  read: (info: MediaInfo) => streamsOf(info, type).length,
+});
+
 export const overviewFields = [
   ...infoFields('overview', {
     container: namedBy(containerName),
@@ -31,6 +39,10 @@ export const overviewFields = [
   sizeField,
   ...infoFields('overview', {
     overallBitrate: {unit: 'bitsPerSecond'},
+    cutOff: FLAG,
+    videoTracks: trackCount('video'),
+    audioTracks: trackCount('audio'),
+    subtitleTracks: trackCount('subtitle'),
     containerProfile: {},
     fastStart: FLAG,
     isFragmented: FLAG,

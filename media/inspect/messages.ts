@@ -12,6 +12,7 @@ export const messages = phrases('inspect', {
     'This is one segment of a stream. It can only be read joined to its initialisation segment.',
   damagedHeaders:
     'It starts as {format}, but its headers are damaged or cut off.',
+  changed: 'The file has changed since it was read. Open it again.',
   cutOff: 'This file is cut off: its end is missing.',
   cutOffAt:
     'This file is cut off: {percent}% of what its headers describe is there.',

@@ -1,6 +1,7 @@
 import {PLAIN} from '../fields/notation';
 import {amountText, clockText} from '../fields/units';
 import type {Report} from '../model/report';
+import {messages as subtitleMessages} from '../subtitles/messages';
 import {messages} from './messages';
 import {rowsOfRecord, type Row} from './Section';
 
@@ -9,12 +10,13 @@ const spanText = ({startMs, endMs}: {startMs: number; endMs: number}) =>
 
 /** The short lists, which fit one cell of a table of many files. */
 export const SHORT_LISTS = {
-  warnings: ({info, archive, pdf, svg}: Report): Row[] =>
+  warnings: ({info, archive, pdf, svg, text: document}: Report): Row[] =>
     [
       info?.warnings,
       ...(info?.streams.map(stream => stream.hdrWarnings) ?? []),
       archive?.warnings,
       pdf?.warnings,
+      document?.warnings,
       svg?.fault && [svg.fault],
     ].flatMap(texts => (texts || []).map(text => ({label: '', text}))),
   tags: ({info, image, archive}: Report) =>
@@ -43,14 +45,23 @@ const LONG_LISTS = {
       text: reason,
     })),
   cues: ({subtitle}: Report): Row[] =>
-    (subtitle?.cues ?? []).map(cue => ({label: spanText(cue), text: cue.text})),
-  entries: ({archive}: Report): Row[] =>
-    (archive?.entries ?? []).map(({name, sizeBytes, compressedBytes}) => ({
-      label: name,
-      text: messages.bytes({count: sizeBytes}),
-      value: sizeBytes,
-      note: messages.compressed({count: compressedBytes}),
+    (subtitle?.cues ?? []).map(cue => ({
+      label: spanText(cue),
+      text: cue.text,
+      note: cue.flags?.map(flag => subtitleMessages[flag]()).join(', '),
     })),
+  entries: ({archive}: Report): Row[] =>
+    (archive?.entries ?? []).map(
+      ({name, sizeBytes, compressedBytes, method, encrypted}) => ({
+        label: name,
+        text: messages.bytes({count: sizeBytes}),
+        value: sizeBytes,
+        note: messages[encrypted ? 'encrypted' : 'compressed']({
+          count: compressedBytes,
+          method,
+        }),
+      }),
+    ),
   content: ({text}: Report): Row[] =>
     (text?.content.trimEnd().split(/\r\n?|\n/) ?? []).map(line => ({
       label: '',

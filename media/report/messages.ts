@@ -19,5 +19,6 @@ export const messages = phrases('report', {
   kind: 'Kind',
   line: 'Line {line}',
   bytes: '{count} bytes',
-  compressed: '{count} compressed',
+  compressed: '{count} compressed, {method}',
+  encrypted: '{count} compressed, {method}, with a password',
 });

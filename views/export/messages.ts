@@ -1,0 +1,15 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('export', {
+  title: 'Export',
+  report: 'Report',
+  chapters: 'Chapters',
+  chapterCount: '{count, plural, one {# chapter} other {# chapters}}',
+  subtitles: 'Subtitles',
+  track: 'Track {number}',
+  pictures:
+    '{codec} subtitles are pictures, so they hold no text to export. Turning them into text takes a character recognition (OCR) tool.',
+  undecodable: 'Nitpick can’t turn {codec} into text.',
+  attachments: 'Attachments',
+  cutOff: 'This file is cut off, so its subtitles may end early.',
+});
