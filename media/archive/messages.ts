@@ -1,7 +1,8 @@
 import {phrases} from '../phrase';
 
 export const messages = phrases('archive', {
-  cutOff: 'The archive is cut off: its list of entries is missing.',
+  cutOff:
+    'The archive is cut off, or is one part of a split one. Its list of entries is missing.',
   damaged: "The archive's list of entries is damaged.",
   split: 'This is one part of a split archive. Join the parts first.',
   tooManyEntries:

@@ -15,6 +15,7 @@ describe('what is not text', () => {
     ['sine=d=1', 'adts', []],
     ['sine=d=1', 's16le', []],
     ['sine=d=1', 'mulaw', []],
+    ['sine=d=1', 'wav', ['-c:a', 'pcm_u8']],
     ['anullsrc=d=1', 'u8', []],
   ])('%s as %s', async (source, format, codec) => {
     const bytes = ffmpeg`-f lavfi -i ${source} ${codec} -f ${format} -`;

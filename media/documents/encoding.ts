@@ -100,7 +100,7 @@ export const encodingOf = async (
   }
   const head = bytes.subarray(0, HEAD_BYTES);
   const layout = head.includes(0) && textLayoutOf(head);
-  if (layout) {
+  if (layout && layout !== 'bytes') {
     return {encoding: layout, encodingSource: 'guessed'};
   }
   if (isUtf8(bytes, isCut)) {

@@ -8,6 +8,6 @@ export const messages = phrases('document', {
   badXml: 'The XML is malformed at line {line}: {detail}',
   pdfDamaged: 'The PDF is damaged or cut off: {detail}',
   pdfRebuilt:
-    "The PDF's index is damaged or cut off, so these values may be from an earlier revision.",
+    "The PDF's index is damaged or cut off, so values may be missing or out of date.",
   pdfPagesDiffer: 'The PDF declares {declared} pages but holds {found}.',
 });

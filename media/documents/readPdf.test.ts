@@ -23,10 +23,10 @@ const FACTS = {
 
 const read = async (bytes: Uint8Array) => (await readDocument(bytes))!.pdf!;
 
-const readProtected = async (protection: ProtectionOptions) => {
+const protectedPdf = async (protection: ProtectionOptions) => {
   const pdf = await PDF.load(pdfOf(THREE_PAGES));
   pdf.setProtection({ownerPassword: 'owner', ...protection});
-  return read(await pdf.save());
+  return pdf.save();
 };
 
 describe.each([
@@ -82,7 +82,7 @@ it('takes from XMP what the Info dictionary lacks', async () => {
 
 it('reads a file that only restricts permissions', async () => {
   const permissions = {print: false, copy: false};
-  expect(await readProtected({permissions})).toMatchObject({
+  expect(await read(await protectedPdf({permissions}))).toMatchObject({
     ...FACTS,
     encryption: 'AES-256',
     needsPassword: false,
@@ -91,9 +91,23 @@ it('reads a file that only restricts permissions', async () => {
 });
 
 it('shows no ciphertext for a file that needs a password', async () => {
-  const pdf = await readProtected({userPassword: 'secret'});
+  const pdf = await read(await protectedPdf({userPassword: 'secret'}));
   expect(pdf).toMatchObject({needsPassword: true, pageCount: 3});
   expect(pdf.info).toEqual({});
+});
+
+it('does not call a file unencrypted when its end is missing', async () => {
+  const bytes = await protectedPdf({});
+  const pdf = await read(bytes.subarray(0, Buffer.from(bytes).indexOf('xref')));
+  expect(pdf).toMatchObject({encrypted: undefined, pageCount: 3});
+  expect(String(pdf.warnings)).toContain('cut off');
+});
+
+it("reads past a server's lines before the header", async () => {
+  const lines = Buffer.from('HTTP/1.1 200 OK\r\n\r\n');
+  expect(await read(Buffer.concat([lines, pdfOf(THREE_PAGES)]))).toEqual(
+    await read(pdfOf(THREE_PAGES)),
+  );
 });
 
 it('gives no count or size that the file does not bear out', async () => {

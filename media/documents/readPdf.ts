@@ -13,6 +13,7 @@ const MAX_PDF_BYTES = 250e6;
 
 /** A trailer is at the file's end, or at the start of a linearized one. */
 const EDGE_BYTES = 256 * 1024;
+const END_MARK_WITHIN = 1024;
 const MAX_PAGE_TREE_DEPTH = 64;
 
 const RESTRICTIONS: PdfRestriction[] = [
@@ -93,17 +94,23 @@ export const readPdf = async (
   const edges = [bytes.subarray(0, EDGE_BYTES), bytes.subarray(-EDGE_BYTES)]
     .map(latin1toString)
     .join();
-  const version = /%PDF-(\d\.\d)/.exec(edges)?.[1];
+  const header = /%PDF-(\d\.\d)/.exec(edges.slice(0, EDGE_BYTES));
+  const version = header?.[1];
   const namesEncryption = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/.test(edges);
+  const hasEnd = edges.slice(-END_MARK_WITHIN).includes('%%EOF');
   try {
-    const pdf = await PDF.load(bytes);
-    if (pdf.recoveredViaBruteForce && namesEncryption && !pdf.isEncrypted) {
-      // The key went with the damaged trailer.
-      return {...factsOf(pdf, version), encrypted: true, info: {}};
-    }
-    return factsOf(pdf, version);
+    // Offsets count from the header, whatever stands before it.
+    const pdf = await PDF.load(bytes.subarray(header?.index));
+    const facts = factsOf(pdf, version);
+    const mayHaveLostKey =
+      pdf.recoveredViaBruteForce &&
+      !pdf.isEncrypted &&
+      (namesEncryption || !hasEnd);
+    return mayHaveLostKey
+      ? {...facts, encrypted: namesEncryption || undefined, info: {}}
+      : facts;
   } catch (error) {
-    if (namesEncryption && /%%EOF\s*$/.test(edges.slice(-64))) {
+    if (namesEncryption && hasEnd) {
       // Even the catalogue is inside an encrypted object stream.
       return {version, encrypted: true, needsPassword: true, info: {}};
     }

@@ -1,8 +1,12 @@
 import {codeAt, viewOf} from '../bytes/bytes';
+import {HEAD_BYTES} from '../inspect/KindReader';
 
 /** Bell to carriage return, end of file and escape all occur in logs. */
 const USUAL_CONTROLS = 0x0c003f80;
 const MAX_SHARE_OF_ODD_CONTROLS = 0.005;
+
+/** A stray control this early is a binary header, whatever follows it. */
+const CLEAN_START = 48;
 
 /** Only silence or a flat picture repeats a non-ASCII byte this often. */
 const MAX_REPEATS = 512;
@@ -16,27 +20,37 @@ const RAW_PICTURE = /^(YUV4MPEG2 |P[4-7]\s+(#.*\s+)*\d+\s+\d)/;
 const isOddControl = (unit: number) =>
   unit < 0x20 && ((USUAL_CONTROLS >> unit) & 1) === 0;
 
-const isByteText = (head: Uint8Array) => {
-  let oddControls = 0;
+/** Some programs pad a short text with zeros, up to a block's size. */
+const withoutPadding = (head: Uint8Array) => {
+  let end = head.length;
+  while (head.length < HEAD_BYTES && end > CLEAN_START && head[end - 1] === 0) {
+    end--;
+  }
+  return head.subarray(0, end);
+};
+
+const isByteText = (bytes: Uint8Array) => {
+  let spareControls = Math.ceil(bytes.length * MAX_SHARE_OF_ODD_CONTROLS);
   let repeats = 0;
-  let hasSpace = false;
+  let lastSpaceAt = 0;
   let mayBeUtf8 = true;
-  for (let at = 0; at < head.length && repeats <= MAX_REPEATS; at++) {
-    const byte = head[at];
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
     if (byte <= 0x20) {
-      hasSpace = true;
-      oddControls += isOddControl(byte) ? 1 : 0;
+      lastSpaceAt = at;
+      if (isOddControl(byte) && (at < CLEAN_START || spareControls-- === 0)) {
+        return false;
+      }
     } else if (byte >= 0x80) {
-      mayBeUtf8 &&= byte < 0xc0 || !(head[at - 1] >= 0xc0);
-      repeats = byte === head[at - 1] ? repeats + 1 : 0;
+      mayBeUtf8 &&= byte < 0xc0 || !(bytes[at - 1] >= 0xc0);
+      repeats = byte === bytes[at - 1] ? repeats + 1 : 0;
+      const isUnbroken = at - lastSpaceAt > MAX_BYTES_WITHOUT_SPACE;
+      if (repeats > MAX_REPEATS || (isUnbroken && !mayBeUtf8)) {
+        return false;
+      }
     }
   }
-  return (
-    repeats <= MAX_REPEATS &&
-    oddControls <= head.length * MAX_SHARE_OF_ODD_CONTROLS &&
-    (hasSpace || mayBeUtf8 || head.length <= MAX_BYTES_WITHOUT_SPACE) &&
-    !RAW_PICTURE.test(codeAt(head, 0, 128))
-  );
+  return bytes.length > 0 && !RAW_PICTURE.test(codeAt(bytes, 0, 128));
 };
 
 const isUtf16 = (head: Uint8Array, littleEndian: boolean) => {
@@ -72,7 +86,5 @@ export const textLayoutOf = (head: Uint8Array) => {
   if (isUtf16(head, false)) {
     return 'utf-16be';
   }
-  return head.length > 0 && !head.includes(0) && isByteText(head)
-    ? 'bytes'
-    : undefined;
+  return isByteText(withoutPadding(head)) ? 'bytes' : undefined;
 };

@@ -85,7 +85,8 @@ export const pdfFields = fieldsOfPart('pdf', {
   pdfVersion: {label: messages.pdfVersion(), read: pdf => pdf.version},
   pdfEncryption: {
     label: messages.pdfEncryption(),
-    read: pdf => (pdf.encrypted ? (pdf.encryption ?? 'encrypted') : NONE),
+    read: ({encrypted, encryption = 'encrypted'}) =>
+      encrypted === false ? NONE : encrypted && encryption,
     format: value => {
       if (value === 'encrypted') {
         return messages.unknownEncryption();

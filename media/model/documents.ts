@@ -84,7 +84,8 @@ export interface PdfMeta {
   pageCount?: number;
   /** The most common first. */
   pageSizes?: PdfPageSize[];
-  encrypted: boolean;
+  /** Unknown when the end of the file is missing. */
+  encrypted?: boolean;
   encryption?: string;
   needsPassword?: boolean;
   restrictions?: PdfRestriction[];

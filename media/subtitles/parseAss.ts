@@ -44,7 +44,7 @@ export const parseAss = (text: string) => {
       /^(?:(Format)|Dialogue)\s*:\s*([^]*)/i.exec(line) ?? [];
     if (format) {
       // The styles have a Format line too.
-      columns = columnsOf(value).includes('text') ? columnsOf(value) : columns;
+      columns = columnsOf(value).includes('start') ? columnsOf(value) : columns;
     } else if (value !== undefined) {
       readEvent(value, index + 1);
     }

@@ -23,6 +23,8 @@ const SAVINGS: Record<string, (text: string) => string | Uint8Array> = {
   'with CR CR LF': text => text.replaceAll('\n', '\r\r\n'),
   'with stray spaces': text => `\n\n${text.replaceAll('\n', ' \t\n')}\n\n`,
   'with no last line end': text => text.trimEnd(),
+  'with a stray NUL': text => text.replace('237', '237\0'),
+  'with zero padding': text => text.padEnd(1024, '\0'),
   'with a DOS end mark': text => `${text}\x1a`,
 };
 

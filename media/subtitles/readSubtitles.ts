@@ -7,8 +7,9 @@ import {parseCueBlocks} from './parseCueBlocks';
 
 const MAX_SUBTITLE_BYTES = 50e6;
 
-/** Old DOS tools end a file with this. */
-const END_OF_FILE = '\x1a';
+/** What old tools leave in a file: padding, and the DOS end mark. */
+const withoutLeftovers = (text: string) =>
+  text.replaceAll('\0', '').replaceAll('\x1a', '');
 
 const parse = async (text: string, format: SubtitleMeta['format']) => {
   switch (format) {
@@ -32,6 +33,6 @@ export const readSubtitles = async (
     MAX_SUBTITLE_BYTES,
     options,
   );
-  const {cues, faults} = await parse(text.replaceAll(END_OF_FILE, ''), format);
+  const {cues, faults} = await parse(withoutLeftovers(text), format);
   return {format, ...facts, cues: flagCues(cues), faults};
 };
