@@ -1,15 +1,12 @@
-import {withOpenFile, type OpenFile} from '../core/Core';
-import {Cancelled, reasonOf} from '../failure';
+import type {OpenFile} from '../core/Core';
 import {measurementOf} from '../fields/measuredFields';
-import {readReport} from '../inspect/readReport';
+import {inspectFile} from '../inspect/readReport';
 import type {JobOptions} from '../job';
-import {measure} from '../measure/measure';
 import {programmeOf} from '../measure/programme';
 import type {Report} from '../model/report';
 import type {CheckResult} from './CheckResult';
 import type {Spec} from './DeliverySpec';
 import {judge} from './judge';
-import {messages} from './messages';
 
 export interface CheckRequest {
   spec: Spec;
@@ -27,39 +24,34 @@ export const measurementsFor = ({rules}: Spec) =>
  */
 export const checkFile = async (
   opening: Promise<OpenFile>,
-  {spec, item: {id, ...named}, audioTracks}: CheckRequest,
+  {spec, item, audioTracks}: CheckRequest,
   options?: JobOptions,
 ): Promise<{result: CheckResult; report: Report}> => {
-  let report: Report = {item: named};
-  const outcome = await withOpenFile(opening, async file => {
-    report = {item: {...named, sizeBytes: file.sizeBytes}};
-    const read = await readReport(file, {id, ...named}, options);
-    report = {...read, item: {...read.item, ...named}};
-    const programme = programmeOf(report.info, audioTracks);
-    const measurements = measurementsFor(spec);
-    if (report.info && measurements.length > 0) {
+  const measurements = measurementsFor(spec);
+  let outcome: ReturnType<typeof judge> | undefined;
+  const extend = async (file: OpenFile, read: Report) => {
+    const programme = programmeOf(read.info, audioTracks);
+    const report = {...read};
+    if (read.info && measurements.length > 0) {
+      const {measure} = await import('../measure/measure');
       const request = {measurements, audioTracks};
-      report.measured = await measure(file, report.info, request, options);
+      report.measured = await measure(file, read.info, request, options);
     }
-    return judge(spec.rules, {report, programme});
-  }).catch(failure => {
-    if (failure instanceof Cancelled) {
-      throw failure;
-    }
-    const trouble = {
-      error: report.item.kind ? messages.cannotCheck() : messages.cannotRead(),
-      cause: reasonOf(failure),
-    };
-    report = {...report, ...trouble};
-    return {verdict: 'fail' as const, ...trouble, lines: [], advice: []};
+    outcome = judge(spec.rules, {report, programme});
+    return report;
+  };
+  const report = await inspectFile(opening, item, {
+    signal: options?.signal,
+    extend,
   });
-  const result = {
+  const {error, cause} = report;
+  const result: CheckResult = {
     specId: spec.id,
     specName: spec.name,
-    itemId: id,
-    item: report.item,
+    itemId: item.id,
+    item: {...report.item, path: item.path},
     ranAt: new Date().toISOString(),
-    ...outcome,
+    ...(outcome ?? {verdict: 'fail', error, cause, lines: [], advice: []}),
   };
   return {result, report};
 };

@@ -1,16 +1,95 @@
 import {PLAIN} from '../fields/notation';
+import {clockText} from '../fields/units';
 import {printable} from '../printable';
+import {csvHeader, csvRow, type Cell} from '../report/csv';
+import {JSON_ARRAY, type Format, type Writer} from '../report/Writer';
 import type {CheckResult} from './CheckResult';
-import {markOfResult, markWord, resultRows, summaryWords} from './verdict';
+import {messages} from './messages';
+import {
+  markOfResult,
+  markWord,
+  resultRows,
+  summaryWords,
+  type Mark,
+  type ResultRow,
+} from './verdict';
 
-export const resultText = (result: CheckResult) =>
-  [
-    `${markWord(markOfResult(result))}: ${result.item.displayName}`,
-    String(summaryWords(result)),
-    ...resultRows(result, PLAIN).map(
-      ({mark, label, actual = '-', wanted}) =>
-        `${markWord(mark)} ${label}: ${actual} (${wanted})`,
-    ),
+const nameOf = ({item}: CheckResult) => item.path ?? item.displayName;
+
+const shouted = (mark: Mark) => String(markWord(mark)).toUpperCase();
+
+const cellsOf = ({line, mark, label, actual = '-', ...row}: ResultRow) => {
+  const {judged, note, atMs, status} = line;
+  const moment =
+    status === 'fail' &&
+    atMs !== undefined &&
+    messages.at({time: clockText(atMs)});
+  const remarks = [moment, judged, note].filter(Boolean).join('; ');
+  const wanted = messages[row.isAdvice ? 'recommended' : 'wanted']({
+    value: row.wanted,
+  });
+  const last = remarks ? `${wanted} (${remarks})` : wanted;
+  return [shouted(mark), label, actual, last].map(String);
+};
+
+const resultText = (result: CheckResult) => {
+  const rows = resultRows(result, PLAIN).map(cellsOf);
+  const widths = [0, 1, 2].map(column =>
+    Math.max(...rows.map(cells => cells[column].length)),
+  );
+  const aligned = (cells: string[]) =>
+    cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ');
+  return [
+    `${shouted(markOfResult(result))}  ${nameOf(result)}`,
+    `  ${result.specName}: ${summaryWords(result)}`,
+    ...rows.map(cells => `  ${aligned(cells)}`),
+    '',
   ]
     .map(printable)
     .join('\n');
+};
+
+const LINE_COLUMNS: Record<string, (row: ResultRow) => Cell> = {
+  field: ({line}) => line.field,
+  status: ({line}) => line.status,
+  // As text, a negative number would be guarded like a formula.
+  actual: ({line: {actual, actualValue}}) =>
+    typeof actualValue === 'number' && actualValue < 0 ? actualValue : actual,
+  wanted: ({line: {wanted}, ...row}) =>
+    wanted.op === 'eq' ? wanted.value : row.wanted,
+  advice: ({isAdvice}) => isAdvice,
+  judged: ({line}) => line.judged,
+  atMs: ({line}) => line.atMs,
+  note: ({line}) => line.note,
+};
+
+/** A row for each rule; a file that has none still gets one. */
+const resultCsv = (result: CheckResult) => {
+  const {specName, verdict} = result;
+  const first = [nameOf(result), specName, verdict, summaryWords(result)];
+  const rows = resultRows(result, PLAIN);
+  const cells = Object.values(LINE_COLUMNS);
+  return (rows.length > 0 ? rows : [undefined])
+    .map(row => csvRow([...first, ...cells.map(cellOf => row && cellOf(row))]))
+    .join('');
+};
+
+export const RESULT_WRITERS: Record<Format, Writer<CheckResult>> = {
+  text: {
+    start: '',
+    item: (result, index) => (index > 0 ? '\n' : '') + resultText(result),
+    end: '',
+  },
+  json: JSON_ARRAY,
+  csv: {
+    start: csvHeader([
+      'file',
+      'spec',
+      'verdict',
+      'summary',
+      ...Object.keys(LINE_COLUMNS),
+    ]),
+    item: resultCsv,
+    end: '',
+  },
+};

@@ -1,4 +1,4 @@
-import type {Field, FieldGroup} from '../fields/Field';
+import {STREAM_GROUPS, type Field} from '../fields/Field';
 import {measurementOf} from '../fields/measuredFields';
 import {fieldByKey, FIELDS} from '../fields/table';
 import {SOUND_MEASUREMENTS} from '../model/measured';
@@ -14,25 +14,19 @@ export const ruleField = (key: string) => {
   return field;
 };
 
-const STREAM_TYPES: Partial<Record<FieldGroup, Stream['type']>> = {
-  video: 'video',
-  hdr: 'video',
-  audio: 'audio',
-  subtitleTrack: 'subtitle',
-  dataTrack: 'data',
-};
+const STREAM_TYPES = Object.keys(STREAM_GROUPS) as Stream['type'][];
 
 /** Nothing for a field of the whole file. */
 export const streamTypeOf = (field: Field) => {
   const measurement = measurementOf(field.key);
   if (!measurement || measurement === 'errors') {
-    return STREAM_TYPES[field.group];
+    return STREAM_TYPES.find(type => STREAM_GROUPS[type].includes(field.group));
   }
   return SOUND_MEASUREMENTS.includes(measurement) ? 'audio' : 'video';
 };
 
 const isOfMedia = (field: Field) =>
-  /overview|measured/.test(field.group) || field.group in STREAM_TYPES;
+  /overview|measured/.test(field.group) || streamTypeOf(field) !== undefined;
 
 /** Away from its tab, "Codec" has to say whose. */
 export const ruleLabel = (field: Field) => {

@@ -105,6 +105,7 @@ const folded = (text: string) =>
     .toLowerCase()
     .replace(/[\s._:/()-]/g, '')
     .replace('+', 'plus')
+    .replace('×', 'x')
     .replace(/^(itur)?(rec|bt)(?=\d)/, 'bt');
 
 /** The report's names that a field is known to take, the usual ones first. */

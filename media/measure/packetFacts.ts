@@ -1,5 +1,6 @@
 import type {OpenFile} from '../core/Core';
-import {readPackets} from '../inspect/packets';
+import {cadenceOf, frameRunsOf} from '../inspect/frameRate';
+import {readPackets, type PacketTable} from '../inspect/packets';
 import type {JobOptions} from '../job';
 import type {Measured} from '../model/measured';
 import type {MediaInfo, Stream} from '../model/mediaInfo';
@@ -55,6 +56,21 @@ const longestGopOf = ({edgesMs, keyframes}: FrameSeries, video: Stream) => {
   };
 };
 
+/** When the first frame starts whose length differs by more than rounding. */
+const firstChangeMs = ({edgesMs}: FrameSeries) => {
+  const firstMs = edgesMs[1] - edgesMs[0];
+  return edgesMs.find(
+    (edge, i) => Math.abs(edgesMs[i + 1] - edge - firstMs) > 1.5,
+  );
+};
+
+const constancyOf = (table: PacketTable, series: FrameSeries): Measured => {
+  const runs = frameRunsOf(table, table.pts.includes(NaN) ? 'dts' : 'pts');
+  const constantFrameRate = cadenceOf(runs, table.timeBase)?.isConstant;
+  const atMs = constantFrameRate === false ? firstChangeMs(series) : undefined;
+  return {constantFrameRate, frameRateChangeAtMs: atMs && tidyMs(atMs)};
+};
+
 /** What the sizes and times of all of a video's packets tell, with no decode. */
 export const measurePackets = async (
   file: OpenFile,
@@ -70,6 +86,7 @@ export const measurePackets = async (
   return {
     ...longestGopOf(series, video),
     ...peakOf(series),
+    ...constancyOf(tables[0], series),
     averageBitrate: bitrateBetween(series, 0, series.edgesMs.length - 1),
   };
 };

@@ -1,4 +1,5 @@
 import {Failure} from '../failure';
+import {sumOf} from '../inspect/known';
 import {mainStream, streamsOf} from '../inspect/mainStream';
 import type {MediaInfo} from '../model/mediaInfo';
 import {messages} from './messages';
@@ -22,4 +23,4 @@ export const programmeOf = (
 };
 
 export const channelCount = (streams: {channels?: number}[]) =>
-  streams.reduce((sum, {channels = 0}) => sum + channels, 0);
+  sumOf(streams.map(({channels}) => channels));
