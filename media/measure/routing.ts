@@ -38,7 +38,9 @@ const joiningFilters = (streams: Stream[], bits: number[]) => {
   const places = bits.map(bit => bits.filter(other => other < bit).length);
   const pans = streams.map(({channels = 0}, track) => {
     // With gains of 1, FFmpeg 5.1 remixes the channels. Polarity is not heard.
-    const routes = places.splice(0, channels).map((to, i) => `|c${to}=-1*c${i}`);
+    const routes = places
+      .splice(0, channels)
+      .map((to, i) => `|c${to}=-1*c${i}`);
     return `[in${track}]aformat=fltp,pan=0x${mask}${routes.join('')}[track${track}];`;
   });
   const tracks = streams.map((_, track) => `[track${track}]`);

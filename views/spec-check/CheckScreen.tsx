@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Button} from '../../components/Button';
+import {ExportDialog} from '../../components/export/ExportDialog';
 import {JobProgress} from '../../components/JobProgress';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
@@ -8,15 +9,25 @@ import {StateView} from '../../components/StateView';
 import {Toolbar} from '../../components/Toolbar';
 import {useTranslate} from '../../helpers/useTranslate';
 import {measurementsFor} from '../../media/delivery/checkFile';
+import type {CheckResult} from '../../media/delivery/CheckResult';
 import {isPreset} from '../../media/delivery/presets';
+import {RESULT_WRITERS} from '../../media/delivery/resultWriters';
+import {dataFormats} from '../../media/export/ExportFormat';
+import {splitExtension} from '../../media/fileName';
+import {writeAll} from '../../media/report/Writer';
 import {useNavigator} from '../../services/context';
 import {SpecNotes} from '../specs/SpecNotes';
-import {ExportDialog} from './ExportDialog';
 import {messages} from './messages';
 import {ProgrammeRow} from './ProgrammeRow';
 import {ResultTable} from './ResultTable';
 import {useCheck, type CheckSubject} from './useCheck';
 import {Verdict} from './Verdict';
+
+const formatsOf = (result: CheckResult) =>
+  dataFormats(
+    `${splitExtension(result.item.displayName).stem} - ${result.specName}`,
+    format => writeAll(RESULT_WRITERS[format], [result]),
+  );
 
 export const CheckScreen = (subject: CheckSubject) => {
   const t = useTranslate();
@@ -93,7 +104,11 @@ export const CheckScreen = (subject: CheckSubject) => {
         ]}
       />
       {isExporting && result && (
-        <ExportDialog result={result} onClose={() => setExporting(false)} />
+        <ExportDialog
+          title={t(messages.export())}
+          formats={formatsOf(result)}
+          onClose={() => setExporting(false)}
+        />
       )}
     </Screen>
   );

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {Dialog} from '../../components/Dialog';
+import {ExportPanel} from '../../components/export/ExportPanel';
 import {ListRow} from '../../components/ListRow';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
 import {isPreset} from '../../media/delivery/presets';
 import {specJson} from '../../media/delivery/specFile';
-import {useStoreDispatch} from '../../store/hooks';
-import {shareText} from '../../store/shareText';
+import {FORMATS} from '../../media/report/Writer';
 import {DeleteDialog} from './DeleteDialog';
 import {messages} from './messages';
 import {useDuplicate} from './useDuplicate';
@@ -18,9 +18,22 @@ interface Props {
 
 export const SpecMenu = ({spec, onClose}: Props) => {
   const t = useTranslate();
-  const dispatch = useStoreDispatch();
   const duplicate = useDuplicate(spec);
-  const [isDeleting, setDeleting] = useState(false);
+  const [step, setStep] = useState<'share' | 'delete'>();
+  if (step === 'share') {
+    const format = {
+      label: messages.json(),
+      detail: messages.jsonDetail(),
+      fileName: `${spec.name}.json`,
+      mimeType: FORMATS.json.mimeType,
+      content: () => specJson(spec),
+    };
+    return (
+      <Dialog title={spec.name} onClose={onClose}>
+        <ExportPanel formats={[format]} onDone={onClose} />
+      </Dialog>
+    );
+  }
   return (
     <Dialog title={spec.name} onClose={onClose}>
       <ListRow
@@ -36,18 +49,16 @@ export const SpecMenu = ({spec, onClose}: Props) => {
         icon="share-alt"
         label={t(messages.share())}
         pro="exports"
-        onPress={() =>
-          dispatch(shareText(spec.name, 'json', specJson(spec))).then(onClose)
-        }
+        onPress={() => setStep('share')}
       />
       {!isPreset(spec.id) && (
         <ListRow
           icon="delete"
           label={t(messages.delete())}
-          onPress={() => setDeleting(true)}
+          onPress={() => setStep('delete')}
         />
       )}
-      {isDeleting && (
+      {step === 'delete' && (
         <DeleteDialog spec={spec} onDeleted={onClose} onCancel={onClose} />
       )}
     </Dialog>

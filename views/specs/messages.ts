@@ -13,7 +13,9 @@ export const messages = phrases('specs', {
   more: 'More for {name}',
   duplicate: 'Duplicate',
   copyName: '{name} copy',
-  share: 'Share as JSON',
+  share: 'Share Spec',
+  json: 'JSON',
+  jsonDetail: 'For Import Spec on another device, and for automation.',
   delete: 'Delete',
   deleteTitle: 'Delete this spec?',
   deleteText:
