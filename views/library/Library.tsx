@@ -15,8 +15,6 @@ import type {MediaItem} from '../../media/model/item';
 import {useNavigator} from '../../services/context';
 import {useStoreDispatch, useStored} from '../../store/hooks';
 import {itemOpened, selectRecents} from '../../store/recents';
-import {removeItems} from '../../store/removeItems';
-import {showToast} from '../../store/toast';
 import {DropTarget} from './DropTarget';
 import {ImportStatus} from './ImportStatus';
 import {messages} from './messages';
@@ -24,6 +22,7 @@ import {RecentRow} from './RecentRow';
 import {SelectionTools} from './SelectionTools';
 import {useImport} from './useImport';
 import {useNow} from './useNow';
+import {useRemoval} from './useRemoval';
 import {useSelection} from './useSelection';
 import {Welcome} from './Welcome';
 
@@ -41,6 +40,7 @@ export const Library = () => {
   }, [recents, query]);
   const {topBar, selection} = useSelection(recents, listed);
   const importing = useImport();
+  const removal = useRemoval();
   const picker = useFilePicker(importing.receive);
 
   const open = useCallback(
@@ -49,13 +49,6 @@ export const Library = () => {
       navigator.push('Detail', {itemId: item.id});
     },
     [dispatch, navigator],
-  );
-  const remove = useCallback(
-    (items: MediaItem[]) => {
-      dispatch(removeItems(items));
-      dispatch(showToast(messages.removed({count: items.length})));
-    },
-    [dispatch],
   );
 
   const tools: Tool[] = [
@@ -117,7 +110,7 @@ export const Library = () => {
             now={now}
             isSelected={selection?.ids.has(item.id)}
             onPress={selection?.toggle ?? open}
-            onRemove={remove}
+            onRemove={removal.remove}
           />
         )}
       />
@@ -125,7 +118,7 @@ export const Library = () => {
         <SelectionTools
           items={selection.items}
           onRemove={() => {
-            remove(selection.items);
+            removal.remove(selection.items);
             selection.end();
           }}
         />
@@ -133,6 +126,7 @@ export const Library = () => {
         hasRecents && !isWide && <Toolbar tools={tools} />
       )}
       {picker.dialog}
+      {removal.dialog}
       <DropTarget />
     </Screen>
   );

@@ -24,6 +24,9 @@ export const messages = phrases('library', {
   justNow: 'just now',
   remove: 'Remove',
   removeNamed: 'Remove {name}',
+  removeTitle: 'Remove from the Library?',
+  removeStills:
+    'This also deletes {count, plural, one {the captured still} other {the # captured stills}}. Copies that you have exported stay.',
   removed:
     '{count, plural, one {Removed from the Library. The file itself is} other {# files removed from the Library. The files themselves are}} untouched.',
   select: 'Select',
