@@ -57,7 +57,7 @@ const layerRule = (folder, depth) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', '/android/', '/ios/'],
+  ignorePatterns: ['!.ci', 'build/', '/android/', '/ios/'],
   rules: {
     // File formats are made of bit fields.
     'no-bitwise': 'off',

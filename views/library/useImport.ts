@@ -8,6 +8,7 @@ import {useNavigator} from '../../services/context';
 import type {IncomingFile} from '../../services/Files';
 import {useStoreDispatch} from '../../store/hooks';
 import {importFile} from '../../store/importFile';
+import {readItem} from '../../store/readItem';
 import {messages} from './messages';
 
 /** From this many files on, the person may rather want a batch. */
@@ -30,6 +31,9 @@ export const useImport = () => {
         const {id} = await dispatch(importFile(file, options));
         if (files.length === 1) {
           navigator.showFromLibrary('Detail', {itemId: id});
+        } else {
+          // Fills in its row. An unreadable file tells why when it is opened.
+          await dispatch(readItem(id, options)).catch(() => {});
         }
       } catch (error) {
         stopIfCancelled(options);

@@ -22,7 +22,7 @@ export const TableList = ({
   <SectionList<ValueLine, Table>
     sections={tables.filter(({data}) => data.length > 0)}
     ListHeaderComponent={header}
-    initialNumToRender={40}
+    initialNumToRender={30}
     windowSize={7}
     stickySectionHeadersEnabled={false}
     renderSectionHeader={({section: {title}}) =>
