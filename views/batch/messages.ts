@@ -1,0 +1,30 @@
+import {phrases} from '../../media/phrase';
+
+export const messages = phrases('batch', {
+  title: 'Batch',
+  emptyTitle: 'Inspect many files at once',
+  emptyText:
+    "Pick or drop files for one table and one export. They aren't added to your recent files.",
+  lockedText:
+    'Inspect a whole delivery, or check it against a spec, and export one table.',
+  add: 'Add Files',
+  clear: 'Clear',
+  export: 'Export',
+  reading: 'Reading {done} of {total}…',
+  checking: 'Checking {done} of {total}…',
+  stopped: 'Stopped after {done} of {total} files.',
+  resume: 'Continue',
+  fileCount: '{number} {count, plural, one {file} other {files}}',
+  fail: '{number} failed',
+  error: '{number} unreadable',
+  unchecked: '{number} with nothing to check',
+  pass: '{number} passed',
+  file: 'File',
+  format: 'Format',
+  duration: 'Duration',
+  size: 'Size',
+  result: 'Result',
+  missed: '{label}: {actual} (wanted {wanted})',
+  exportAll: 'Export the batch',
+  exportSome: 'Export {done} of {total} files',
+});
