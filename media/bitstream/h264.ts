@@ -7,6 +7,7 @@ import {readSei} from './sei';
 const [SEI, SEQUENCE_SET, PICTURE_SET] = [6, 7, 8];
 const PROFILES_WITHOUT_CHROMA_FORMAT = [66, 77, 88];
 const CUSTOM_ASPECT = 255;
+const RGB_MATRIX = 0;
 /** Table E-1 of ITU-T H.264. */
 const ASPECT_WIDTHS = [
   0, 1, 12, 10, 16, 40, 24, 20, 32, 80, 18, 15, 64, 160, 4, 3, 2,
@@ -22,8 +23,12 @@ const skipScalingList = (bits: Bits, size: number) => {
   }
 };
 
-const skipChromaFormat = (bits: Bits) => {
-  const is444 = bits.golomb() === 3;
+const readChromaFormat = (bits: Bits, facts: BitstreamFacts) => {
+  const format = bits.golomb();
+  const is444 = format === 3;
+  if (format === 0 && facts.pixels) {
+    facts.pixels = {...facts.pixels, components: 1};
+  }
   bits
     .skip(is444 ? 1 : 0)
     .skipGolombs(2)
@@ -72,7 +77,7 @@ const readSequenceSet = (bits: Bits, facts: BitstreamFacts) => {
   const profile = bits.read(8);
   bits.skip(16).golomb();
   if (!PROFILES_WITHOUT_CHROMA_FORMAT.includes(profile)) {
-    skipChromaFormat(bits);
+    readChromaFormat(bits, facts);
   }
   skipPictureOrder(bits.skipGolombs(1));
   facts.referenceFrames = bits.golomb();
@@ -80,6 +85,10 @@ const readSequenceSet = (bits: Bits, facts: BitstreamFacts) => {
   const isCropped = bits.skip(hasOnlyFrames ? 1 : 2).flag();
   if (bits.skipGolombs(isCropped ? 4 : 0).flag()) {
     readUsability(bits, facts);
+  }
+  if (facts.matrix === RGB_MATRIX && facts.pixels?.name.startsWith('yuv444')) {
+    const name = facts.pixels.name.replace('yuv444', 'gbr');
+    facts.pixels = {...facts.pixels, name, isRgb: true};
   }
 };
 

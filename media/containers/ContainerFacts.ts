@@ -1,6 +1,6 @@
 import type {ByteSource} from '../bytes/ByteSource';
 import type {TagFacts} from '../core/probeOperations';
-import type {MediaInfo} from '../model/mediaInfo';
+import type {MediaInfo, Rational} from '../model/mediaInfo';
 
 /** What a container's structure says that FFmpeg keeps to itself. */
 export interface ContainerFacts extends Partial<
@@ -17,6 +17,7 @@ export interface ContainerFacts extends Partial<
 > {
   /** How long the headers say that the file is. */
   promisedBytes?: number;
+  displayAspect?: Rational;
   tags?: TagFacts;
 }
 

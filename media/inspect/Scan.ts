@@ -28,7 +28,10 @@ export interface Sample {
   /** In the file's order. A stream has one for each place that was read. */
   tables: PacketTable[];
   isWhole: boolean;
-  reachedEnd: boolean;
+  /** Only video has tables then, and each track has its `indexed` sums. */
+  isIndex?: boolean;
+  /** In a sample that is not whole, the streams whose last packets it has. */
+  streamsAtEnd: number[];
 }
 
 /** The raw facts from which every value is worked out. */

@@ -80,8 +80,15 @@ export const volumesOf = (
       scan.demuxer === 'mov' ? {share: 1, headBytes: 0} : payloadShareOf(scan);
     const mediaBytes = scan.sizeBytes - Math.max(headBytes, scan.attachedBytes);
     const total = (8000 * share * mediaBytes) / durations.file.durationMs;
-    const others = volumes.filter(volume => volume !== heaviest);
-    const rest = total - sumOf(others.map(({bitrate}) => bitrate));
+    // A stream that plays in only part of the file takes that much less of it.
+    const sampledMs = tallies[volumes.indexOf(heaviest)]?.playMs ?? 0;
+    const others = volumes.map((volume, i) => {
+      const presence = (tallies[i]?.playMs ?? 0) / sampledMs;
+      return volume === heaviest
+        ? 0
+        : (volume.bitrate ?? 0) * (presence < 0.75 ? presence : 1);
+    });
+    const rest = total - sumOf(others);
     heaviest.bitrate = rest > total / 10 ? rest : heaviest.bitrate;
   }
   return volumes;

@@ -3,16 +3,12 @@ import {volumesOf} from './bitrates';
 import {describeAudio} from './describeAudio';
 import {describeVideo} from './describeVideo';
 import {durationsOf, endsEarly} from './durations';
-import {framesOf} from './frames';
+import {framesOf, pacingOf} from './frames';
 import {known, rounded, unlessEmpty} from './known';
 import type {Scan, Track} from './Scan';
 import {tagOf, type Tags} from './tags';
 import {tallyOf} from './tally';
-
-/** Other containers have no place for these flags, so they are unknown there. */
-const WITH_DEFAULT_FLAG = ['matroska', 'mov'];
-/** Nothing in them could give one frame another length. */
-const OF_ONE_FRAME_RATE = ['mxf', 'dv', 'yuv4mpegpipe'];
+import {hasTrait} from './traits';
 
 const codeOfTag = (tag: number) => {
   const code = String.fromCharCode(
@@ -21,7 +17,7 @@ const codeOfTag = (tag: number) => {
   return /^[ -~]{4}$/.test(code) ? code.trim() : undefined;
 };
 
-const identityOf = (track: Track, {demuxer}: Scan): Stream => {
+const identityOf = (track: Track, scan: Scan): Stream => {
   const {index, type = 'data', tags, dispositions} = track;
   const codecTag = codeOfTag(track.codecTag);
   const language = tagOf(tags, 'language');
@@ -33,37 +29,17 @@ const identityOf = (track: Track, {demuxer}: Scan): Stream => {
     type: type === 'attachment' ? 'data' : type,
     codec: (isNamedByTag && codecTag) || track.codec || 'unknown',
     codecTag,
-    trackId: demuxer === 'mov' || demuxer === 'mpegts' ? track.id : undefined,
+    trackId: hasTrait(scan, 'trackIds') ? track.id : undefined,
     language: language === 'und' ? undefined : language,
     title: tagOf(tags, 'title', 'name', 'track_name'),
-    isDefault: flag('default', WITH_DEFAULT_FLAG.includes(demuxer)),
-    isForced: flag('forced', demuxer === 'matroska'),
+    isDefault: flag('default', hasTrait(scan, 'defaultFlags')),
+    isForced: flag('forced', hasTrait(scan, 'forcedFlags')),
     roles: unlessEmpty(
       dispositions.filter(name => !/^(default|forced)$/.test(name)),
     ),
     subtitleForm: track.isText ? 'text' : track.isBitmap ? 'bitmap' : undefined,
     encoder: track.bitstream.encoder ?? tagOf(tags, 'encoder'),
   };
-};
-
-const pacingOf = (track: Track, scan: Scan) => {
-  const {frameSamples = 0, sampleRate = 1} = track.bitstream;
-  return track.type === 'video'
-    ? framesOf(track, scan)
-    : {frames: undefined, packetMs: (1000 * frameSamples) / sampleRate};
-};
-
-const sampledFrameKeys = (frames: Partial<Stream> | undefined, scan: Scan) => {
-  if (
-    !frames?.frameRateMode ||
-    scan.isWhole ||
-    OF_ONE_FRAME_RATE.includes(scan.demuxer)
-  ) {
-    return [];
-  }
-  return frames.frameRateMode === 'constant'
-    ? (['frameRateMode'] as const)
-    : (['frameRateMode', 'frameRate', 'minFrameRate', 'maxFrameRate'] as const);
 };
 
 /** The streams, with the file's length and whether all of the file is there. */
@@ -89,32 +65,30 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     .find(Boolean);
 
   const streams = tracks.map((track, i): Stream => {
-    const {frames} = pacings[i];
     const [length, volume] = [durations.tracks[i], volumes[i]];
-    const countByLength =
-      OF_ONE_FRAME_RATE.includes(scan.demuxer) && length.durationMs
-        ? rounded(length.durationMs / pacings[i].packetMs)
+    const frames =
+      track.type === 'video'
+        ? framesOf(track, scan, pacings[i], {...length, ...volume})
         : undefined;
-    return known({
+    const stream: Stream = {
       ...identityOf(track, scan),
       ...(track.type === 'audio' && describeAudio(track, tallies[i])),
-      ...(frames && {
-        ...describeVideo(track),
-        ...frames,
-        frameCount: frames.frameCount ?? volume.frameCount ?? countByLength,
-      }),
+      ...(frames && describeVideo(track, structure.displayAspect)),
+      ...frames,
       startTimecode: tagOf(track.tags, 'timecode') ?? (frames && fileTimecode),
       durationMs: rounded(length.durationMs, 3) || undefined,
       delayMs: length.delayMs,
       bitrate: rounded(volume.bitrate) || undefined,
       sizeBytes: volume.sizeBytes,
       tags: Object.keys(track.tags).length > 0 ? track.tags : undefined,
-      sampled: unlessEmpty<keyof Stream>([
-        ...(length.isSampled ? (['durationMs'] as const) : []),
-        ...(volume.isSampled ? (['bitrate'] as const) : []),
-        ...sampledFrameKeys(frames, scan),
-      ]),
-    });
+    };
+    const sampled = (frames?.sampled ?? [])
+      .concat(
+        length.isSampled ? 'durationMs' : [],
+        volume.isSampled ? 'bitrate' : [],
+      )
+      .filter(key => stream[key] !== undefined);
+    return known({...stream, sampled: unlessEmpty(sampled)});
   });
   return {streams, length: durations.file, isCutOff, promisedBytes};
 };

@@ -1,6 +1,6 @@
 import type {CodingFacts} from '../core/probeOperations';
 import {describeColor} from '../hdr/describeColor';
-import type {Stream} from '../model/mediaInfo';
+import type {Rational, Stream} from '../model/mediaInfo';
 import {ratioOf} from '../ratio';
 import {known} from './known';
 import type {Track} from './Scan';
@@ -29,6 +29,8 @@ const LEVELS: Record<
   h264: code => (code === 9 ? '1b' : code > 0 ? String(code / 10) : undefined),
   hevc: code => (code > 0 ? String(Math.round(code / 3) / 10) : undefined),
   av1: code => (code < 24 ? `${2 + (code >> 2)}.${code & 3}` : undefined),
+  mpeg4: code =>
+    code === 8 ? '0' : code > 0 && code < 7 ? String(code) : undefined,
   mpeg2video: code => MPEG2_LEVELS[code],
 };
 const NEVER_INTERLACED = ['vp8', 'vp9', 'av1', 'theora', 'mpeg1video'];
@@ -48,7 +50,7 @@ const scanOf = ({container, bitstream, codec = ''}: Track): Partial<Stream> => {
   const fieldOrder =
     FIELD_ORDERS[bitstream.fieldOrder ?? 0] ??
     FIELD_ORDERS[container.fieldOrder ?? 0];
-  if (fieldOrder || bitstream.isFieldCoded) {
+  if (fieldOrder) {
     return {scanType: 'interlaced', fieldOrder};
   }
   const isProgressive =
@@ -85,11 +87,19 @@ const pixelsOf = ({pixels}: CodingFacts): Partial<Stream> | undefined => {
   };
 };
 
-export const describeVideo = (track: Track): Partial<Stream> => {
+/** `frameAspect` is the display aspect, where the container states that in place of the pixels'. */
+export const describeVideo = (
+  track: Track,
+  frameAspect?: Rational,
+): Partial<Stream> => {
   const {bitstream, codec = '', stereoLayout} = track;
   const coding = {...track.container, ...known(bitstream)};
   const {width = 0, height = 0, level} = coding;
-  const pixelAspect = track.pixelAspect ?? coding.pixelAspect;
+  const pixelAspect =
+    track.pixelAspect ??
+    (frameAspect &&
+      ratioOf(frameAspect.num * height, frameAspect.den * width)) ??
+    coding.pixelAspect;
   const {num, den} = pixelAspect ?? {num: 1, den: 1};
   const pixels = pixelsOf(coding);
   return {

@@ -7,17 +7,8 @@ import {
   type Track,
 } from './Scan';
 import type {Tally} from './tally';
+import {hasTrait} from './traits';
 
-/** Their headers give every stream the file's length, or none that is sure. */
-const TIMED_BY_PACKETS = [
-  'matroska',
-  'asf',
-  'flv',
-  'nut',
-  'ivf',
-  'mpegts',
-  'mpeg',
-];
 /** How far the bitrate of a sample may be from that of the whole. */
 const MAX_SAMPLE_ERROR = 8;
 
@@ -37,7 +28,7 @@ const extrapolate = (
   const start = Math.max(0, tables[0].positions[0]);
   const last = tables[tables.length - 1];
   const end = last.positions[last.positions.length - 1] + tables[0].sizes[0];
-  const bytes = (scan.reachedEnd && end > start ? end : scan.sizeBytes) - start;
+  const bytes = (end > start ? end : scan.sizeBytes) - start;
   const nominal = scan.tracks.length === 1 && track.bitstream.bitrate;
   return tally?.isEven && nominal
     ? (8000 * bytes) / nominal
@@ -50,11 +41,13 @@ const lengthOfTrack = (
   scan: Scan,
   estimate: () => number,
 ): Length => {
-  const isTimedByPackets = TIMED_BY_PACKETS.includes(scan.demuxer);
-  if (track.durationMs && !isTimedByPackets) {
+  if (tally && scan.structure.isFragmented) {
     // A fragment's clock need not start at 0, and FFmpeg gives where it ends.
-    const startMs = scan.structure.isFragmented ? (tally?.startMs ?? 0) : 0;
-    return {durationMs: track.durationMs - Math.max(0, startMs)};
+    const untilEndMs = (track.durationMs ?? 0) - Math.max(0, tally.startMs);
+    return {durationMs: scan.isWhole ? tally.playMs : untilEndMs};
+  }
+  if (track.durationMs && !hasTrait(scan, 'noStreamLengths')) {
+    return {durationMs: track.durationMs};
   }
   if (!tally || !isPictureOrSound(track)) {
     return {};
@@ -62,13 +55,12 @@ const lengthOfTrack = (
   if (scan.isWhole) {
     return {durationMs: tally.playMs};
   }
-  if (!scan.reachedEnd) {
+  if (!scan.streamsAtEnd.includes(track.index)) {
     return {};
   }
   const clockMs = tally.endMs - tally.startMs;
   const error = Math.max(clockMs / estimate(), estimate() / clockMs);
-  const hasClock = isTimedByPackets || scan.demuxer === 'flac';
-  return hasClock &&
+  return !hasTrait(scan, 'noClock') &&
     (scan.durationMs || (error > 0 && error < MAX_SAMPLE_ERROR))
     ? {durationMs: clockMs}
     : {durationMs: estimate(), isSampled: true};
@@ -122,6 +114,6 @@ export const endsEarly = (
   }
   const endMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0));
   return demuxer === 'flac'
-    ? scan.reachedEnd && endMs < durationMs - 1
+    ? (scan.isWhole || scan.streamsAtEnd.length > 0) && endMs < durationMs - 1
     : scan.isWhole && endMs < 0.98 * durationMs - 250;
 };

@@ -3,6 +3,7 @@ import {quotientOf, ratioOf} from '../ratio';
 import {PACKET_FLAGS, type PacketTable} from './packets';
 
 const NTSC_RATES = [12, 15, 24, 30, 48, 60, 120, 240];
+const FILM = {num: 24000, den: 1001};
 /** How far a decoder may hold a frame back. */
 const MAX_REORDERED_FRAMES = 16;
 
@@ -13,6 +14,8 @@ export interface Cadence {
   exactRate?: Rational;
   minRate?: number;
   maxRate?: number;
+  /** The time, in ticks, of the first frame whose length is not like the first's. */
+  firstChange?: number;
 }
 
 /** A cut or a sample's end can fall between a frame and those shown before it. */
@@ -59,6 +62,15 @@ const keepsStep = (runs: Float64Array[], step: number, slack: number) =>
     times.every((time, i) => Math.abs(time - times[0] - i * step) <= slack),
   );
 
+const firstChangeOf = (runs: Float64Array[], slack: number) => {
+  const firstGap = runs[0][1] - runs[0][0];
+  return runs
+    .map(times =>
+      times.find((time, i) => Math.abs(times[i + 1] - time - firstGap) > slack),
+    )
+    .find(time => time !== undefined);
+};
+
 /** The whole rate and the NTSC rate beside a measured one, the nearer first. */
 const usualRatesNear = (rate: number): Rational[] => {
   const ntsc = Math.round(rate * 1.001);
@@ -98,6 +110,14 @@ export const cadenceOf = (
   const grain = wasInMs && ticksPerMs > 1 ? Math.ceil(ticksPerMs) + 1 : 1;
   const slack = grain <= shortest / 2 ? grain : 0;
   const isEven = shortest === longest;
+  // Film on a DVD holds its frames for two and three fields in turn.
+  const field = (ticksPerSecond * 1001) / 60000;
+  const isPulldown =
+    Math.abs(shortest - 2 * field) + Math.abs(longest - 3 * field) <=
+      2 * slack && keepsStep(runs, 2.5 * field, field);
+  if (isPulldown) {
+    return {isConstant: true, rate: quotientOf(FILM), exactRate: FILM};
+  }
   if (
     !isEven &&
     (longest - shortest > slack || !keepsStep(runs, total / count, 2 * slack))
@@ -107,6 +127,7 @@ export const cadenceOf = (
       rate,
       minRate: ticksPerSecond / longest,
       maxRate: ticksPerSecond / shortest,
+      firstChange: firstChangeOf(runs, slack),
     };
   }
   // Rounding shifts each end of a run by up to half the slack.

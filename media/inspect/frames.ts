@@ -1,45 +1,116 @@
-import type {Stream} from '../model/mediaInfo';
+import type {Rational, Stream} from '../model/mediaInfo';
 import {quotientOf, ratioOf} from '../ratio';
-import {cadenceOf, frameRunsOf, tidyRate} from './frameRate';
+import {cadenceOf, frameRunsOf, tidyRate, type Cadence} from './frameRate';
 import {rounded} from './known';
 import {PACKET_FLAGS} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
+import {hasTrait} from './traits';
 
-/** They store display times alone, and FFmpeg's decoding times are guesses. */
-const ONLY_DISPLAY_TIMES = ['matroska', 'ivf', 'nut', 'ogg'];
-/** They hand over each field of a field-coded picture as a packet. */
-const FIELD_BY_FIELD = ['mpegts', 'mpeg', 'h264'];
+/** How a stream's packets follow each other in time. */
+export interface Pacing extends Partial<Cadence> {
+  packetsPerFrame: number;
+  /** A packet's usual length, or 0. */
+  packetMs: number;
+}
 
-/** How often a video's frames come, how many there are, and a packet's length. */
-export const framesOf = (track: Track, scan: Scan) => {
+const containerRateOf = (track: Track, scan: Scan) => {
+  // MXF states its rate as the length of a tick.
+  const tick = tablesOf(scan, track)[0]?.timeBase;
+  return scan.demuxer === 'mxf'
+    ? ratioOf(tick?.den, tick?.num)
+    : scan.hasTimestamps && track.frameRate;
+};
+
+const measureCadence = (
+  track: Track,
+  scan: Scan,
+  packetsPerFrame: number,
+  stated: Rational[],
+) => {
   const tables = tablesOf(scan, track);
-  const {bitstream, codec} = track;
-  const isFieldAPacket =
-    codec === 'h264' &&
-    bitstream.isFieldCoded &&
-    FIELD_BY_FIELD.includes(scan.demuxer);
-  const packetsPerFrame = isFieldAPacket ? 2 : 1;
-  const stated = [scan.hasTimestamps && track.frameRate, bitstream.frameRate]
+  const column = hasTrait(scan, 'onlyDisplayTimes') ? 'pts' : 'dts';
+  const runs = tables
+    .flatMap(table => frameRunsOf(table, column))
+    .map(run =>
+      packetsPerFrame > 1 ? run.filter((_, i) => i % 2 === 0) : run,
+    );
+  // An MP4's stated rate is only its frames over its length.
+  const hints = scan.demuxer === 'mov' ? [] : stated;
+  return tables[0] && cadenceOf(runs, tables[0].timeBase, hints);
+};
+
+export const pacingOf = (track: Track, scan: Scan): Pacing => {
+  const {
+    frameSamples = 0,
+    sampleRate = 1,
+    isFieldCoded,
+    frameRate,
+  } = track.bitstream;
+  if (track.type !== 'video') {
+    return {packetsPerFrame: 1, packetMs: (1000 * frameSamples) / sampleRate};
+  }
+  const packetsPerFrame =
+    track.codec === 'h264' && isFieldCoded && hasTrait(scan, 'fieldPackets')
+      ? 2
+      : 1;
+  const stated = [containerRateOf(track, scan), frameRate]
     .filter(rate => !!rate)
     .map(tidyRate);
-  const column = ONLY_DISPLAY_TIMES.includes(scan.demuxer) ? 'pts' : 'dts';
-  const runs = (scan.hasTimestamps ? tables : [])
-    .flatMap(table => frameRunsOf(table, column))
-    .map(run => (isFieldAPacket ? run.filter((_, i) => i % 2 === 0) : run));
-  // An MP4's stated rate is only its frames over its length.
-  const hints = track.indexed ? [] : stated;
-  const cadence = tables[0] && cadenceOf(runs, tables[0].timeBase, hints);
-  const rate = cadence?.rate ?? (stated[0] && quotientOf(stated[0]));
-  const shown = (scan.isWhole ? tables[0] : undefined)?.flags.filter(
-    flags => !(flags & PACKET_FLAGS.hidden),
-  );
-  const frames: Partial<Stream> = {
-    frameRate: rounded(rate, 3),
-    exactFrameRate: cadence ? cadence.exactRate : stated[0],
-    frameRateMode: cadence && (cadence.isConstant ? 'constant' : 'variable'),
-    minFrameRate: rounded(cadence?.minRate, 3),
-    maxFrameRate: rounded(cadence?.maxRate, 3),
-    frameCount: shown && Math.ceil(shown.length / packetsPerFrame),
+  const isFixed = hasTrait(scan, 'oneFrameRate');
+  const cadence: Partial<Cadence> = (scan.hasTimestamps &&
+    !isFixed &&
+    measureCadence(track, scan, packetsPerFrame, stated)) || {
+    isConstant: isFixed || undefined,
+    rate: stated[0] && quotientOf(stated[0]),
+    exactRate: stated[0],
   };
-  return {frames, packetMs: rate ? 1000 / rate / packetsPerFrame : 0};
+  const packetMs = cadence.rate ? 1000 / cadence.rate / packetsPerFrame : 0;
+  return {...cadence, packetsPerFrame, packetMs};
+};
+
+const countShown = (track: Track, scan: Scan) => {
+  const flags = tablesOf(scan, track)[0]?.flags ?? [];
+  let count = 0;
+  for (let i = 0; i < flags.length; i++) {
+    count += flags[i] & PACKET_FLAGS.hidden ? 0 : 1;
+  }
+  return count;
+};
+
+/** A video's rate and its number of frames, and which of them rest on a sample. */
+export const framesOf = (
+  track: Track,
+  scan: Scan,
+  pacing: Pacing,
+  {durationMs = NaN, frameCount}: Partial<Stream>,
+): Partial<Stream> => {
+  const {isConstant, rate = NaN} = pacing;
+  const count = scan.isWhole
+    ? Math.ceil(countShown(track, scan) / pacing.packetsPerFrame)
+    : frameCount;
+  const isVariable = isConstant === false;
+  const average = isVariable && count && (1000 * count) / durationMs;
+  const isSure =
+    scan.isWhole || hasTrait(scan, 'oneFrameRate') || isConstant === undefined;
+  const unsure: (keyof Stream)[] = isVariable
+    ? [
+        'minFrameRate',
+        'maxFrameRate',
+        ...(average ? [] : (['frameRate'] as const)),
+      ]
+    : ['frameRateMode', ...(count ? [] : (['frameCount'] as const))];
+  return {
+    frameRate: rounded(average || rate, 3),
+    exactFrameRate: pacing.exactRate,
+    frameRateMode: isConstant
+      ? 'constant'
+      : isVariable
+        ? 'variable'
+        : undefined,
+    minFrameRate: rounded(pacing.minRate, 3),
+    maxFrameRate: rounded(pacing.maxRate, 3),
+    frameCount:
+      count ?? (isConstant ? rounded((durationMs * rate) / 1000) : undefined),
+    sampled: isSure ? [] : unsure,
+  };
 };

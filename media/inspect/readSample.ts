@@ -4,6 +4,7 @@ import type {JobOptions} from '../job';
 import {packetTablesOf, readPackets, type PacketTable} from './packets';
 import {fixedBitrateOf, type Headers, type Sample} from './Scan';
 import {hasEvenPackets} from './tally';
+import {hasTrait} from './traits';
 
 const SMALL_FILE_BYTES = 4 * 2 ** 20;
 /** A file that states no length is read through for it, up to this size. */
@@ -11,11 +12,7 @@ const MAX_COUNTED_BYTES = 256 * 2 ** 20;
 const WINDOW_MS = 1500;
 const [MIN_WINDOW_BYTES, MAX_WINDOW_BYTES] = [2 ** 17, 2 ** 23];
 const BLIND_WINDOW_BYTES = 2 ** 20;
-
-/** Their packets carry a clock, so the last ones give the length. */
-const CLOCKED = ['mpegts', 'mpeg', 'flac'];
-/** They find their next packet from any byte. Others need their index. */
-const SELF_SYNCING = [...CLOCKED, 'mp3', 'aac', 'ac3', 'eac3', 'dts'];
+const FRAGMENTS_BYTES = 16 * 2 ** 20;
 
 const statedMsOf = ({durationMs, tracks}: Headers) =>
   durationMs || Math.max(0, ...tracks.map(track => track.durationMs ?? 0));
@@ -37,25 +34,40 @@ const readWindows = async (
   );
   const isSmall =
     sizeBytes <= Math.max(4 * windowBytes, hasVideo ? SMALL_FILE_BYTES : 0);
-  const [middle, end] = SELF_SYNCING.includes(demuxer)
+  const seeksBytes = hasTrait(headers, 'selfSyncing');
+  const [middle, end] = seeksBytes
     ? [{fromByte: sizeBytes / 2}, {fromByte: sizeBytes - windowBytes}]
-    : [{fromMs: statedMs / 2}, {fromMs: statedMs}];
+    : [{fromMs: statedMs / 2}, {fromMs: Math.max(0, statedMs - WINDOW_MS)}];
   const windows = [
     {maxBytes: isSmall ? sizeBytes : windowBytes},
     {...middle, maxBytes: windowBytes},
-    {...end, maxBytes: 2 * windowBytes},
+    // A seek by time lands on a key frame, which can be well before the end.
+    {...end, maxBytes: 2 * MAX_WINDOW_BYTES},
   ];
-  const canSeek = statedMs > 0 || SELF_SYNCING.includes(demuxer);
+  const seeks =
+    seeksBytes || (statedMs > 0 && !hasTrait(headers, 'oneFrameRate'));
   const tables: PacketTable[] = [];
-  for (const window of canSeek ? windows : windows.slice(0, 1)) {
+  for (const window of seeks ? windows : windows.slice(0, 1)) {
     const {result, buffers} = await file.run('samplePackets', window, options);
     tables.push(...packetTablesOf(result.tables, buffers));
     if (result.reachedEnd || result.tables.length === 0) {
-      const isWhole = result.reachedEnd && window === windows[0];
-      return {tables, isWhole, reachedEnd: isWhole || result.tables.length > 0};
+      return {
+        tables,
+        isWhole: result.reachedEnd && window === windows[0],
+        streamsAtEnd: result.tables.map(({streamIndex}) => streamIndex),
+      };
     }
   }
-  return {tables, isWhole: false, reachedEnd: false};
+  return {tables, isWhole: false, streamsAtEnd: []};
+};
+
+const readFromStart = async (
+  file: OpenFile,
+  maxBytes: number,
+  options: JobOptions,
+): Promise<Sample> => {
+  const {tables, reachedEnd} = await readPackets(file, {maxBytes}, options);
+  return {tables, isWhole: reachedEnd, streamsAtEnd: []};
 };
 
 /** With an index of its fragments, a file's later ones are left unread. */
@@ -73,22 +85,23 @@ export const readSample = async (
   options: JobOptions,
 ): Promise<Sample> => {
   if (headers.demuxer === 'mov') {
-    const isWhole = isIndexWhole(headers);
-    return {tables: indexTables, isWhole, reachedEnd: isWhole};
+    return isIndexWhole(headers)
+      ? {tables: indexTables, isWhole: true, isIndex: true, streamsAtEnd: []}
+      : readFromStart(file, FRAGMENTS_BYTES, {signal: options.signal});
   }
   const isLengthStated = statedMsOf(headers) > 0;
   if (isLengthStated && headers.tracks.every(fixedBitrateOf)) {
-    return {tables: [], isWhole: false, reachedEnd: false};
+    return {tables: [], isWhole: false, streamsAtEnd: []};
   }
   const sample = await readWindows(file, headers, {signal: options.signal});
   if (
     isLengthStated ||
     sample.isWhole ||
-    CLOCKED.includes(headers.demuxer) ||
-    (sample.reachedEnd && hasEvenPackets(sample.tables)) ||
+    (sample.streamsAtEnd.length > 0 &&
+      (!hasTrait(headers, 'noClock') || hasEvenPackets(sample.tables))) ||
     headers.sizeBytes > MAX_COUNTED_BYTES
   ) {
     return sample;
   }
-  return {...(await readPackets(file, {}, options)), isWhole: true};
+  return readFromStart(file, MAX_COUNTED_BYTES, options);
 };

@@ -1,6 +1,7 @@
 import {sumOf} from './known';
 import {msPerTick, type PacketTable} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
+import {hasTrait} from './traits';
 
 /** Constant-rate audio pads some frames by a word. */
 const MAX_PADDING_BYTES = 2;
@@ -29,16 +30,29 @@ export const hasEvenPackets = (tables: PacketTable[]) => {
   );
 };
 
-const tallyOfIndex = (index: NonNullable<Track['indexed']>): Tally => {
-  const {count, bytes, firstMs, lastMs, sizeSpread} = index;
-  const playMs = count > 1 ? ((lastMs - firstMs) * count) / (count - 1) : 0;
+const tallyOfIndex = ({
+  indexed,
+  type,
+  startMs = 0,
+  durationMs = 0,
+}: Track): Tally | undefined => {
+  if (!indexed) {
+    return undefined;
+  }
+  const {count, bytes, firstMs, lastMs, sizeSpread} = indexed;
+  const evenEndMs = lastMs + (lastMs - firstMs) / Math.max(1, count - 1);
+  // Sound can stop early in its last packet.
+  const statedEndMs = type === 'audio' ? startMs + durationMs : 0;
+  const endMs =
+    statedEndMs > lastMs ? Math.min(statedEndMs, evenEndMs) : evenEndMs;
+  const isEven = sizeSpread <= MAX_PADDING_BYTES;
   return {
     count,
     bytes,
-    playMs,
+    playMs: endMs - firstMs,
     startMs: firstMs,
-    endMs: firstMs + playMs,
-    isEven: sizeSpread <= MAX_PADDING_BYTES,
+    endMs,
+    isEven,
   };
 };
 
@@ -47,8 +61,8 @@ const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
   const {pts, dts, durations} = table;
   const tickMs = msPerTick(table);
   const times = Number.isNaN(pts[0]) ? dts : pts;
-  const maySplice = scan.demuxer.startsWith('mpeg');
-  // Matroska rounds a packet's length, and FFmpeg guesses at a bare stream's.
+  const maySplice = hasTrait(scan, 'splices');
+  // Broadcast and bare streams store no lengths, and FFmpeg guesses at them.
   const trustsLengths = scan.hasTimestamps && !maySplice;
   let span = {startMs: Infinity, endMs: -Infinity};
   const spans = [span];
@@ -77,8 +91,8 @@ export const tallyOf = (
   packetMs: number,
   scan: Scan,
 ): Tally | undefined => {
-  if (track.indexed) {
-    return tallyOfIndex(track.indexed);
+  if (scan.isIndex) {
+    return tallyOfIndex(track);
   }
   const tables = tablesOf(scan, track);
   const spans = tables.flatMap(table => spansOf(table, packetMs, scan));

@@ -1,4 +1,9 @@
-import {STREAM_GROUPS, type FieldGroup, type Subject} from '../fields/Field';
+import {
+  STREAM_GROUPS,
+  type FieldGroup,
+  type Notation,
+  type Subject,
+} from '../fields/Field';
 import {PLAIN} from '../fields/notation';
 import {fieldRows} from '../fields/table';
 import {streamsOf} from '../inspect/mainStream';
@@ -18,16 +23,24 @@ const FILE_GROUPS: FieldGroup[] = [
   'svg',
 ];
 
-const rowsOf = (groups: FieldGroup[], subject: Subject): Row[] =>
+const rowsOf = (
+  groups: FieldGroup[],
+  subject: Subject,
+  notation: Notation,
+): Row[] =>
   groups
-    .flatMap(group => fieldRows(group, subject, PLAIN))
+    .flatMap(group => fieldRows(group, subject, notation))
     .map(row => ({...row, label: row.field.label}));
 
-const streamSections = (report: Report, type: Stream['type']) =>
+const streamSections = (
+  report: Report,
+  type: Stream['type'],
+  notation: Notation,
+) =>
   streamsOf(report.info, type).flatMap((stream, i): Section[] => {
     const title = messages[type]({number: i + 1});
     return [
-      {title, rows: rowsOf(STREAM_GROUPS[type], {report, stream})},
+      {title, rows: rowsOf(STREAM_GROUPS[type], {report, stream}, notation)},
       {
         title: messages.streamTags({stream: title}),
         rows: rowsOfRecord(stream.tags),
@@ -36,7 +49,7 @@ const streamSections = (report: Report, type: Stream['type']) =>
   });
 
 /** All of a report, for a file of any kind. */
-export const sectionsOf = (report: Report): Section[] => {
+export const sectionsOf = (report: Report, notation = PLAIN): Section[] => {
   const {item, error, cause = ''} = report;
   const [warnings, ...lists] = listSections(report);
   return [
@@ -45,14 +58,17 @@ export const sectionsOf = (report: Report): Section[] => {
       rows: [
         ...(error ? [{label: error, text: cause}] : []),
         ...(item.kind ? [{label: messages.kind(), text: item.kind}] : []),
-        ...rowsOf(FILE_GROUPS, {report}),
+        ...rowsOf(FILE_GROUPS, {report}, notation),
       ],
     },
     warnings,
     ...(Object.keys(STREAM_GROUPS) as Stream['type'][]).flatMap(type =>
-      streamSections(report, type),
+      streamSections(report, type, notation),
     ),
-    {title: messages.measured(), rows: rowsOf(['measured'], {report})},
+    {
+      title: messages.measured(),
+      rows: rowsOf(['measured'], {report}, notation),
+    },
     ...lists,
   ].filter(({rows}) => rows.length > 0);
 };
