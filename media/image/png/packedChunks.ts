@@ -1,0 +1,61 @@
+import {codeAt, joinBytes} from '../../bytes/bytes';
+import {Cursor} from '../../bytes/Cursor';
+import {MAX_BLOCK_BYTES} from '../ImageStructure';
+import {textOf} from '../tags/text';
+import {dataOf, type Chunk} from './chunks';
+
+/** Deflate grows at most 1,032 times, so a step can't go far past the limit. */
+const STEP_BYTES = 4096;
+
+/** Gives nothing for data that is damaged or unpacks past the limit. */
+const inflated = async (packed: Uint8Array) => {
+  const {Unzlib} = await import('fflate');
+  const pieces: Uint8Array[] = [];
+  let length = 0;
+  const stream = new Unzlib(piece => {
+    pieces.push(piece);
+    length += piece.length;
+  });
+  try {
+    for (let at = 0; at < packed.length && length <= MAX_BLOCK_BYTES;) {
+      stream.push(packed.subarray(at, (at += STEP_BYTES)), at >= packed.length);
+    }
+  } catch {
+    return undefined;
+  }
+  return length <= MAX_BLOCK_BYTES ? joinBytes(pieces) : undefined;
+};
+
+export const readProfile = async (chunks: Chunk[]) => {
+  const data = dataOf(chunks, 'iCCP');
+  return data && inflated(data.subarray(data.indexOf(0) + 2));
+};
+
+export const isText = ({type}: Chunk) => /^(tEX|zTX|iTX)t$/.test(type);
+
+export const keywordOf = ({data}: Chunk) =>
+  codeAt(new Cursor(data).terminated(), 0, 79);
+
+export const readText = async ({type, data}: Chunk) => {
+  const rest = data.subarray(data.indexOf(0) + 1);
+  if (data.length === 0) {
+    return undefined;
+  }
+  if (type !== 'iTXt') {
+    return type === 'zTXt' ? inflated(rest.subarray(1)) : rest;
+  }
+  // A language and a translated keyword come first.
+  const cursor = new Cursor(rest.subarray(2));
+  cursor.terminated();
+  cursor.terminated();
+  return rest[0] ? inflated(cursor.bytes()) : cursor.bytes();
+};
+
+/** ImageMagick stores a block as text: its name, its length, then hex digits. */
+export const bytesOfRawProfile = (text: Uint8Array) =>
+  Uint8Array.from(
+    textOf(text)
+      .replace(/^\n?[^\n]*\n *\d+\s/, '')
+      .match(/[0-9a-f]{2}/gi) ?? [],
+    digits => parseInt(digits, 16),
+  );

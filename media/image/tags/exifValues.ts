@@ -1,0 +1,142 @@
+import {utf16toStringLoose} from '@exodus/bytes/utf16.js';
+import {codeAt} from '../../bytes/bytes';
+import {binaryValue, textOf, tidied} from './text';
+
+/** A tag as ExifReader gives it. */
+export interface ReadTag {
+  value: unknown;
+  description: unknown;
+  /** With fractions divided out, and null for one over zero. */
+  computed?: unknown;
+}
+
+const MAX_LISTED_NUMBERS = 36;
+
+const rounded = (value: number, decimals: number) =>
+  Number(value.toFixed(decimals));
+
+const seconds = (time: number) =>
+  time > 0 && time < 0.3
+    ? `1/${rounded(1 / time, time > 0.1 ? 1 : 0)} s`
+    : `${rounded(time, 2)} s`;
+
+const fNumber = (value: number) => `f/${rounded(value, 2)}`;
+const apexAperture = (value: number) => fNumber(rounded(2 ** (value / 2), 1));
+const stops = (value: number) =>
+  `${value > 0 ? '+' : ''}${rounded(value, 2)} EV`;
+const degrees = (value: number) => `${rounded(value, 2)}°`;
+const named = (names: string[]) => (value: number) => names[value] || value;
+
+/** For tags of one number, where ExifReader's own wording lacks a unit or misleads. */
+const WRITERS: Record<
+  string,
+  ((value: number) => string | number) | undefined
+> = {
+  ApertureValue: apexAperture,
+  BrightnessValue: stops,
+  ExposureBiasValue: stops,
+  ExposureTime: seconds,
+  FNumber: fNumber,
+  GPSAltitude: value => `${rounded(value, 2)} m`,
+  GPSAltitudeRef: named(['Above sea level', 'Below sea level']),
+  GPSDestBearing: degrees,
+  GPSHPositioningError: value => `${rounded(value, 2)} m`,
+  GPSImgDirection: degrees,
+  GPSTrack: degrees,
+  MaxApertureValue: apexAperture,
+  Orientation: value => value,
+  ShutterSpeedValue: value => seconds(2 ** -value),
+  XResolution: value => rounded(value, 2),
+  YResolution: value => rounded(value, 2),
+};
+
+/** Each starts with eight bytes that name its encoding. */
+const ENCODED_TEXTS = [
+  'UserComment',
+  'GPSProcessingMethod',
+  'GPSAreaInformation',
+];
+
+const GPS_STATUSES: Record<string, string | undefined> = {
+  A: 'Measurement active',
+  V: 'Measurement void',
+};
+
+const isNumbers = (value: unknown): value is number[] =>
+  Array.isArray(value) && typeof value[0] === 'number';
+
+/** Writers disagree on the byte order, but in most text the high bytes vary less. */
+const utf16Text = (bytes: Uint8Array) => {
+  const variety = (parity: number) =>
+    new Set(bytes.filter((_, index) => index % 2 === parity)).size;
+  const isLittleEndian =
+    bytes[0] === 0xff || (bytes[0] !== 0xfe && variety(1) < variety(0));
+  return utf16toStringLoose(
+    bytes.subarray(0, bytes.length & ~1),
+    isLittleEndian ? 'uint8-le' : 'uint8-be',
+  );
+};
+
+const encodedText = (bytes: Uint8Array) => {
+  const encoding = codeAt(bytes, 0, 8);
+  if (encoding.startsWith('UNICODE')) {
+    return utf16Text(bytes.subarray(8));
+  }
+  return encoding.startsWith('JIS\0')
+    ? binaryValue(bytes.length - 8)
+    : textOf(bytes.subarray(encoding.startsWith('ASCII') ? 8 : 0));
+};
+
+/** Degrees, minutes and seconds. Some cameras leave the last ones as 0/0. */
+export const degreesOf = (tag?: ReadTag) => {
+  const [whole, minutes, rest] = [tag?.computed].flat() as (number | null)[];
+  return typeof whole === 'number'
+    ? whole + (minutes ?? 0) / 60 + (rest ?? 0) / 3600
+    : undefined;
+};
+
+/** Gives an empty text for a tag that holds nothing. */
+export const readableValue = (name: string, tag: ReadTag): string | number => {
+  const {value, computed} = tag;
+  const description = String(tag.description);
+  const write = WRITERS[name];
+  if (write && typeof computed === 'number') {
+    return write(computed);
+  }
+  if (/^GPS(Dest)?L(at|ong)itude$/.test(name)) {
+    const angle = degreesOf(tag);
+    return angle === undefined ? '' : `${rounded(angle, 6)}°`;
+  }
+  if (isNumbers(value) && ENCODED_TEXTS.includes(name)) {
+    return tidied(encodedText(Uint8Array.from(value)));
+  }
+  if (isNumbers(value) && name.startsWith('XP') && name !== 'XPosition') {
+    return tidied(utf16Text(Uint8Array.from([0xff, 0xfe, ...value])));
+  }
+  if (Array.isArray(value) && value.some(item => typeof item === 'string')) {
+    const text = value.filter(Boolean).map(tidied).filter(Boolean).join(', ');
+    const isPlain =
+      description === 'Unknown' || description === value.join(', ');
+    const status = name === 'GPSStatus' ? GPS_STATUSES[text] : undefined;
+    return status ?? tidied(isPlain || write ? text : description);
+  }
+  const numbers = [computed].flat();
+  if (numbers.length > MAX_LISTED_NUMBERS || name === 'MakerNote') {
+    return isNumbers(value) && value.every(item => item === (item & 255))
+      ? binaryValue(numbers.length)
+      : `(${numbers.length} values)`;
+  }
+  if (numbers.every(number => typeof number !== 'number')) {
+    return '';
+  }
+  const text = (
+    /^Unknown$|^\[|NaN|undefined/.test(description)
+      ? numbers.map(number => number ?? '?').join(', ')
+      : tidied(description)
+  ).replace(/\d+\.\d{6,}/g, long =>
+    String(Number(Number(long).toPrecision(6))),
+  );
+  return String(Number(text)) === text && text !== 'Infinity'
+    ? Number(text)
+    : text;
+};

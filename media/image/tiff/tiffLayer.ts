@@ -1,0 +1,83 @@
+import type {FilePart} from '../../core/Core';
+import type {Layer} from '../../core/imageOperations';
+import type {Size} from '../../model/picture';
+import {pixelFormatOf} from '../jpeg/frame';
+import {untiledLayer} from '../layers';
+import type {Directory} from './Directory';
+import {
+  blocksOf,
+  isTiled,
+  planeCountOf,
+  sizeOf,
+  withBlocksAfter,
+  type Block,
+} from './pages';
+import {COMPRESSION, PICTURE_TAGS, TAG} from './tags';
+
+export const hasJpegBlocks = (page: Directory) =>
+  page.number(TAG.compression) === COMPRESSION.jpeg ||
+  page.number(TAG.compression) === COMPRESSION.oldJpeg;
+
+/** Makes a page one of strips, of the given size. */
+export const asStrips = (page: Directory, size: Size, rowsPerStrip: number) =>
+  page
+    .without(TAG.tileWidth, TAG.tileHeight, TAG.tileOffsets, TAG.tileLengths)
+    .withNumbers(TAG.width, [size.width])
+    .withNumbers(TAG.height, [size.height])
+    .withNumbers(TAG.rowsPerStrip, [rowsPerStrip]);
+
+const fileOf = (page: Directory, blocks: Block[]): FilePart[] => {
+  const lengths = blocks.map(({range}) => range.length);
+  return [
+    withBlocksAfter(page, 8, lengths).toFile(),
+    ...blocks.map(({range}) => range),
+  ];
+};
+
+/** The shared tables end with a marker, and each block starts with one. */
+const jpegOf = (page: Directory, {range}: Block): FilePart[] => {
+  const tables = page.fields.get(TAG.jpegTables)?.value;
+  return tables
+    ? [
+        tables.subarray(0, -2),
+        {offset: range.offset + 2, length: Math.max(range.length - 2, 0)},
+      ]
+    : [range];
+};
+
+/**
+ * FFmpeg reads only a classic TIFF's first page, and that only in strips. So
+ * it is given each page, or each tile, as a small file of that kind.
+ */
+export const tiffLayer = (directory: Directory): Layer<FilePart> => {
+  const page = directory
+    .filter(({tag}) => PICTURE_TAGS.has(tag))
+    .without(TAG.icc, TAG.subfileType, TAG.pageNumber);
+  const size = sizeOf(page);
+  const blocks = blocksOf(page);
+  const isJpeg = hasJpegBlocks(page) && planeCountOf(page) === 1;
+  if (!isJpeg && !isTiled(page)) {
+    return untiledLayer('tiff', size, fileOf(page, blocks));
+  }
+  const planeCount = planeCountOf(page);
+  const perPlane = blocks.length / planeCount;
+  const planesAt = (index: number) =>
+    Array.from({length: planeCount}, (_, i) => blocks[index + i * perPlane]);
+  const tiles = blocks.slice(0, perPlane).map((block, index) => ({
+    ...block,
+    setup: [],
+    data: isJpeg
+      ? jpegOf(page, block)
+      : fileOf(asStrips(page, block, block.height), planesAt(index)),
+  }));
+  const samples = page.number(TAG.samplesPerPixel, 1);
+  return isJpeg
+    ? {
+        codec: 'jpeg',
+        pixelFormat: pixelFormatOf(samples),
+        blankInk: 0,
+        ...size,
+        tiles,
+      }
+    : {codec: 'tiff', ...size, tiles};
+};
