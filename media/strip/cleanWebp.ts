@@ -1,0 +1,121 @@
+import type {FilePart} from '../core/Core';
+import {Failure} from '../failure';
+import {damaged} from '../image/failures';
+import {lengthOf, untiledLayer} from '../image/layers';
+import {isUpright, turnedRectangle, turnedSize} from '../image/orientation';
+import {
+  extendedHeader,
+  fileOfFrame,
+  FLAG,
+  readAnimationFrame,
+  type WebpFrame,
+} from '../image/webp/frames';
+import {readWebpLayout} from '../image/webp/readWebp';
+import {chunkOf, littleEndian, riffChunk, webpFile} from '../image/webp/riff';
+import type {Size} from '../model/picture';
+import {recode, type Cleaner, type Cleaning} from './Cleaner';
+import {cleanProfile} from './cleanProfile';
+import type {SurplusKind} from './Findings';
+import {messages} from './messages';
+import {noteTrailer} from './trailer';
+
+const SURPLUS_KINDS = new Map<string, SurplusKind>([
+  ['EXIF', 'exif'],
+  ['XMP ', 'xmp'],
+  ['C2PA', 'credentials'],
+]);
+
+const storedChunks = async ({file}: Cleaning, frame: WebpFrame) => {
+  const {picture, alpha, width, height} = frame;
+  if (picture.offset + picture.length > file.sizeBytes) {
+    throw damaged('WebP');
+  }
+  if (!alpha) {
+    return riffChunk(picture.type, picture);
+  }
+  const [method] = await file.read(alpha.offset, 1);
+  const length = Math.min(
+    alpha.length,
+    method & 3 ? Infinity : 1 + width * height,
+  );
+  return [
+    ...riffChunk('ALPH', {...alpha, length}),
+    ...riffChunk(picture.type, picture),
+  ];
+};
+
+/** A lossy picture comes out lossless too, which is larger but no worse. */
+const uprightChunks = async (cleaning: Cleaning, frame: WebpFrame) => {
+  const stored = await storedChunks(cleaning, frame);
+  const layer = untiledLayer('webp', frame, fileOfFrame(frame), 'rgba');
+  return isUpright(cleaning.turn)
+    ? stored
+    : riffChunk('VP8L', ...(await recode(cleaning, layer, {format: 'vp8l'})));
+};
+
+const animationFrame = async (
+  cleaning: Cleaning,
+  frame: WebpFrame,
+  canvas: Size,
+) => {
+  const {x, y, width, height} = turnedRectangle(frame, canvas, cleaning.turn);
+  // The format can place a frame only on even pixels.
+  if (x % 2 !== 0 || y % 2 !== 0 || x < 0 || y < 0) {
+    throw new Failure(messages.unturnable({kind: 'WebP'}));
+  }
+  const place = littleEndian(3, x / 2, y / 2, width - 1, height - 1);
+  return riffChunk(
+    'ANMF',
+    place,
+    frame.timing!,
+    ...(await uprightChunks(cleaning, frame)),
+  );
+};
+
+export const cleanWebp: Cleaner = async cleaning => {
+  const {file, turn, findings} = cleaning;
+  const {end, chunks, frameChunks, first, canvas} = await readWebpLayout(file);
+  const animation =
+    frameChunks.length > 0 ? chunkOf(chunks, 'ANIM') : undefined;
+  const used = new Set([
+    chunkOf(chunks, 'VP8X'),
+    chunkOf(chunks, 'ICCP'),
+    animation,
+    first.picture,
+    first.alpha,
+    ...frameChunks,
+  ]);
+  for (const {type, length} of chunks.filter(chunk => !used.has(chunk))) {
+    const known = SURPLUS_KINDS.get(type);
+    findings.drop(known ?? 'unknown', 8 + length, known ? undefined : type);
+  }
+  await noteTrailer(cleaning, end);
+
+  const pictures: FilePart[] = [];
+  if (frameChunks.length === 0) {
+    pictures.push(...(await uprightChunks(cleaning, first)));
+  } else if (animation && animation.length >= 6) {
+    pictures.push(...riffChunk('ANIM', {...animation, length: 6}));
+  } else {
+    throw damaged('WebP');
+  }
+  for (const chunk of frameChunks) {
+    const frame = await readAnimationFrame(file, chunk);
+    findings.drop(
+      'unused',
+      chunk.length - 16 - lengthOf(await storedChunks(cleaning, frame)),
+    );
+    pictures.push(...(await animationFrame(cleaning, frame, canvas)));
+  }
+
+  const profile = cleanProfile(cleaning.profile, findings);
+  const flags =
+    (profile ? FLAG.profile : 0) |
+    (canvas.hasAlpha ? FLAG.alpha : 0) |
+    (animation ? FLAG.animation : 0);
+  return webpFile([
+    ...(flags ? extendedHeader(flags, turnedSize(canvas, turn)) : []),
+    ...(profile ? riffChunk('ICCP', profile) : []),
+    ...pictures,
+  ]);
+};
