@@ -1,19 +1,19 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, RADIUS} from '../helpers/theme';
+import {COLORS, RADIUS, type ColorToken} from '../helpers/theme';
 import {Icon, type IconName} from './icons/Icon';
 import {Text} from './Text';
 
 interface Props {
   text: string;
-  /** Makes it a caution. */
   icon?: IconName;
+  iconColor?: ColorToken;
 }
 
 /** A few words over a picture. */
-export const PictureLabel = ({text, icon}: Props) => (
+export const PictureLabel = ({text, icon, iconColor = 'caution'}: Props) => (
   <View style={look.label}>
-    {icon && <Icon name={icon} size={14} color="caution" />}
+    {icon && <Icon name={icon} size={14} color={iconColor} />}
     <Text variant="caption" style={look.text}>
       {text}
     </Text>
@@ -41,7 +41,8 @@ const look = StyleSheet.create({
     position: 'absolute',
     top: 8,
     left: 8,
-    right: 8,
+    // Leaves the other corner to the zoom's label.
+    right: 80,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',

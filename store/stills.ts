@@ -1,7 +1,6 @@
 import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
 import type {JobOptions} from '../media/job';
 import type {MediaItem} from '../media/model/item';
-import type {FrameStamp} from '../media/picture/FrameProbe';
 import {stillName} from '../media/still/still';
 import type {Thunk} from './createStore';
 import type {RecordFormat, Records} from './recordStorage';
@@ -61,15 +60,18 @@ export const {selectStill, selectStillsOf} = stillsSlice.selectors;
 export const captureStill =
   (
     item: MediaItem,
-    frame: Pick<FrameStamp, 'timeMs' | 'timecode'>,
+    atMs: number,
     options?: JobOptions,
   ): Thunk<Promise<Still>> =>
   async (dispatch, _, {probe, appFiles}) => {
-    const name = stillName(item.displayName, frame.timecode);
+    // A name is kept for good, so it can't rest on an estimated timecode.
+    const timeline = await probe.exactTimeline(item.id);
+    const timecode = timeline.timecodeOf(timeline.indexAt(atMs));
+    const name = stillName(item.displayName, timecode);
     const uri = await appFiles.reserve('stills', name);
     try {
-      const {timeMs, timecode, width, height, bitDepth, sizeBytes, damage} =
-        await probe.captureStill(item.id, frame.timeMs, uri, options);
+      const {timeMs, width, height, bitDepth, sizeBytes, damage} =
+        await probe.captureStill(item.id, atMs, uri, options);
       const still = {
         id: nanoid(),
         itemId: item.id,

@@ -6,15 +6,16 @@ import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {clamp} from '../../media/clamp';
 import type {Size} from '../../media/model/picture';
 import {Text} from '../Text';
-import {columnsOf, stepsPath} from './plot';
+import {columnsOf} from './plot';
 
 const MARK_HEIGHT = 8;
 
 export interface Plot {
   durationMs: number;
+  /** When each value of a series starts. It lasts until the next. */
+  timesMs: ArrayLike<number>;
   series: {
     name: string;
-    /** Spread evenly over the duration. */
     values: ArrayLike<number>;
     shape: 'area' | 'line';
     color: ColorToken;
@@ -33,13 +34,10 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
   const colors = useColors();
   const {width, height} = size;
   const {series, ticks, marks, spans = [], extreme = Math.max} = plot;
-  const levelOf = (value: number) => clamp(plot.heightOf(value), 0, 1);
+  const yOf = (value: number) => Math.round((height - 1) * (1 - clamp(plot.heightOf(value), 0, 1))) + 0.5;
   const xOf = (timeMs: number) =>
     Math.floor(clamp((timeMs / plot.durationMs) * width, 0, width - 1));
-  const grid = ticks.map(({value}) => {
-    const y = Math.round((height - 1) * (1 - levelOf(value))) + 0.5;
-    return `M0 ${y}H${width}`;
-  });
+  const grid = ticks.map(({value}) => `M0 ${yOf(value)}H${width}`);
   const shades = spans.map(
     span => `M${xOf(span.startMs)} 0V${height}H${xOf(span.endMs) + 1}V0Z`,
   );
@@ -49,13 +47,15 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
       <Path d={shades.join('')} fill={colors.caution} fillOpacity={0.25} />
       <Path d={grid.join('')} stroke={colors.rule} />
       {series.map(({name, values, shape, color}) => {
-        const heights = columnsOf(values, width, extreme).map(levelOf);
-        const steps = stepsPath(heights, size);
+        const steps = columnsOf(values, i => xOf(plot.timesMs[i]), extreme)
+          .map(({column, value}, i) => `${i ? `H${column}V` : `M${column} `}${yOf(value)}`)
+          .concat(`H${width}`)
+          .join('');
         return (
           <Fragment key={name}>
-            {shape === 'area' && steps !== '' && (
+            {shape === 'area' && (
               <Path
-                d={`${steps}V${height}H0Z`}
+                d={`${steps}V${height}H${xOf(plot.timesMs[0])}Z`}
                 fill={colors[color]}
                 fillOpacity={0.3}
               />
@@ -87,7 +87,7 @@ export const TimePlot = memo(({plot}: {plot: Plot}) => {
   const [size, onLayout] = useLayoutSize();
   return (
     <View aria-hidden style={look.plot} onLayout={onLayout}>
-      {size && <Drawing plot={plot} size={size} />}
+      {size && plot.timesMs.length > 0 && <Drawing plot={plot} size={size} />}
       {plot.ticks
         .filter(({value}) => plot.heightOf(value) > 0)
         .map(({value, label}) => (

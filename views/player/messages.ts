@@ -31,7 +31,7 @@ export const messages = phrases('player', {
 
   picture: 'Picture of {name}',
   opening: 'Opening the video…',
-  noPicture: "The picture can't be shown. {reason}",
+  noPicture: "Nitpick can't decode this video. {reason}",
   noSound: "No sound: the system can't play this file",
   toneMapped: 'HDR, tone-mapped',
   notPlayable: 'This file has no video or sound to play.',
@@ -50,17 +50,16 @@ export const messages = phrases('player', {
 
   pixel: 'Pixel',
   pixelPlace: 'x, y',
-  ycbcr: 'Y′CbCr {bitDepth}-bit',
-  rgb: 'RGB {bitDepth}-bit',
+  ycbcr: 'Y′CbCr',
+  rgb: 'RGB',
   alpha: 'Alpha',
   luma: 'Luma',
   light: 'Luminance',
-  nudge:
-    'One pixel {side, select, left {left} right {right} up {up} other {down}}',
 
   bitrate: 'Bitrate',
   bitrateChart: 'Bitrate over time',
-  keyframes: 'Keyframes',
+  bitratePeak: 'Video, peak {peak}',
+  keyframes: '{count, plural, one {# keyframe} other {# keyframes}}',
   readingPackets: 'Reading the packets…',
   noBitrate: "This video's frames have no times, so there is nothing to plot.",
 });

@@ -55,3 +55,10 @@ export type VideoClip = Clip & {facts: VideoFacts};
 
 export const isVideoClip = (clip: Clip): clip is VideoClip =>
   clip.facts !== undefined;
+
+/** The Player opens on the clip's frame, and hands back the one it is left on. */
+export const playerParamsOf = ({item, playback: {transport}}: Clip) => ({
+  itemId: item.id,
+  timeMs: transport.get().timeMs,
+  onLeave: transport.stopAt,
+});

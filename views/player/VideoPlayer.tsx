@@ -1,0 +1,137 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {ScopePanel} from '../../components/scopes/ScopePanel';
+import {useScopeChoices} from '../../components/scopes/useScopeChoices';
+import {Screen} from '../../components/Screen';
+import {Toolbar} from '../../components/Toolbar';
+import {useZoom} from '../../components/zoom/useZoom';
+import {ZoomMenu} from '../../components/zoom/ZoomMenu';
+import {COLORS} from '../../helpers/theme';
+import {useKeys} from '../../helpers/useKeys';
+import {useRoom} from '../../helpers/useRoom';
+import {useTranslate} from '../../helpers/useTranslate';
+import {useNavigator, useServices} from '../../services/context';
+import {useCapture} from '../still/useCapture';
+import {BitrateChart} from './BitrateChart';
+import {ExposureKey} from './ExposureKey';
+import {messages} from './messages';
+import {OverPicture} from './OverPicture';
+import {PixelMarker} from './PixelMarker';
+import {PixelReadout} from './PixelReadout';
+import {SoundControls} from './SoundControls';
+import {TransportBar} from './TransportBar';
+import type {VideoClip} from './useClip';
+import {usePlayerTools} from './usePlayerTools';
+import {useVideoFeed} from './useVideoFeed';
+import {VideoPicture} from './VideoPicture';
+
+const TALL_FROM = 560;
+
+const useFullScreen = () => {
+  const navigator = useNavigator();
+  const [isFull, setFull] = useState(false);
+  const [isBare, setBare] = useState(false);
+  const toggle = () => {
+    setFull(!isFull);
+    setBare(false);
+  };
+  useKeys({f: toggle});
+  useEffect(
+    () => (isFull ? navigator.interceptBack(() => setFull(false)) : undefined),
+    [navigator, isFull],
+  );
+  return {isFull, toggle, isBare: isFull && isBare, toggleBare: () => setBare(!isBare)};
+};
+
+interface Props {
+  clip: VideoClip;
+  showScopes?: boolean;
+}
+
+export const VideoPlayer = ({clip, showScopes}: Props) => {
+  const t = useTranslate();
+  const {item, info, facts, playback} = clip;
+  const {device} = useServices();
+  const room = useRoom();
+  // In a narrow split view, a tablet is laid out as a phone.
+  const isBeside = room.isLandscape || (device.isTablet && room.width >= TALL_FROM);
+  const isShort = room.isLandscape && room.height < TALL_FROM;
+  const hasOnePanel = isShort || !isBeside;
+
+  const {isFull, isBare, ...full} = useFullScreen();
+  const zoom = useZoom(facts.size, facts.displayAspect);
+  const {shown, readPixel, tools} = usePlayerTools(zoom, {showScopes, hasOnePanel});
+  const choices = useScopeChoices();
+  const capture = useCapture(clip);
+  const hasScopes = shown.scopes && !isFull;
+  const pixel = facts.color.unreadable || isFull ? undefined : shown.pixel;
+  const feed = useVideoFeed(facts, playback, {
+    scopes: hasScopes && !facts.color.unreadable ? choices.options : undefined,
+    pixel,
+    falseColor: shown.falseColor && !facts.color.unreadable,
+  });
+  const bitrate = shown.bitrate && !isFull && (
+    <View style={[look.chart, isShort && look.side]}>
+      <BitrateChart clip={clip} />
+    </View>
+  );
+  const isAboveScopes = hasScopes && !isBeside;
+  const pictureHeight = Math.min(room.width / facts.displayAspect, room.height * 0.26);
+
+  return (
+    <Screen
+      onStage
+      title={item.displayName}
+      hideTopBar={isFull}
+      actions={isShort ? [...tools, capture.tool] : []}>
+      <View style={[look.fill, isBeside && look.beside]}>
+        <View style={!isAboveScopes && look.fill}>
+          <View style={isAboveScopes ? {height: pictureHeight} : look.fill}>
+            <VideoPicture
+              clip={clip}
+              feed={feed}
+              zoom={zoom}
+              onTap={isFull ? full.toggleBare : readPixel}>
+              {pixel && <PixelMarker zoom={zoom} pixel={pixel} />}
+            </VideoPicture>
+            {!isBare && <ZoomMenu zoom={zoom} />}
+          </View>
+          {pixel && <PixelReadout pixel={feed.pixel} />}
+          <OverPicture isOver={isFull} isHidden={isBare}>
+            {feed.falseColor && <ExposureKey transfer={facts.color.transfer} />}
+            <TransportBar
+              playback={playback}
+              chapters={info.chapters}
+              timeline={facts.timeline}
+              shown={feed.stamp}>
+              <SoundControls info={info} playback={playback} />
+              <IconButton
+                icon={isFull ? 'fullscreen-exit' : 'fullscreen'}
+                size={20}
+                label={t(isFull ? messages.leaveFullScreen() : messages.fullScreen())}
+                onPress={full.toggle}
+              />
+            </TransportBar>
+          </OverPicture>
+          {!isShort && bitrate}
+        </View>
+        {isShort && bitrate}
+        {hasScopes && (
+          <View style={isBeside ? look.side : look.fill}>
+            <ScopePanel choices={choices} reading={feed.scopes} color={facts.color} />
+          </View>
+        )}
+      </View>
+      {!isShort && !isFull && <Toolbar tools={[...tools, capture.tool]} />}
+      {capture.status}
+    </Screen>
+  );
+};
+
+const look = StyleSheet.create({
+  fill: {flex: 1},
+  beside: {flexDirection: 'row'},
+  side: {width: '46%', borderLeftWidth: 1, borderColor: COLORS.dark.rule},
+  chart: {justifyContent: 'center', paddingVertical: 12},
+});

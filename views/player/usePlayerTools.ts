@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import type {Tool} from '../../components/Toolbar';
+import {pixelAt} from '../../components/zoom/geometry';
+import type {Zoom} from '../../components/zoom/useZoom';
+import {useGate} from '../../helpers/useGate';
+import {useTranslate} from '../../helpers/useTranslate';
+import type {Point} from '../../media/picture/PictureReader';
+import {messages} from './messages';
+
+interface Shown {
+  scopes?: boolean;
+  falseColor?: boolean;
+  pixel?: Point;
+  bitrate?: boolean;
+}
+
+const middlePixel = ({geometry, view}: Zoom) =>
+  geometry &&
+  pixelAt(geometry, view, {
+    x: geometry.frame.width / 2,
+    y: geometry.frame.height / 2,
+  });
+
+/** Which of Pro's readings are on, and the switches for them. */
+export const usePlayerTools = (
+  zoom: Zoom,
+  {showScopes, hasOnePanel}: {showScopes?: boolean; hasOnePanel: boolean},
+) => {
+  const t = useTranslate();
+  const {isLocked} = useGate('scopes');
+  const [chosen, setChosen] = useState<Shown>({scopes: showScopes});
+  const shown = isLocked ? {} : chosen;
+  const show = (changes: Shown) => setChosen({...shown, ...changes});
+  const alone = hasOnePanel ? {scopes: false, bitrate: false} : {};
+  const tool = (name: keyof Shown, icon: Tool['icon'], on: Shown): Tool => ({
+    icon,
+    label: t(messages[name]()),
+    pro: name === 'bitrate' ? 'measurements' : 'scopes',
+    isOn: Boolean(shown[name]),
+    onPress: () => show(shown[name] ? {[name]: undefined} : on),
+  });
+  return {
+    shown,
+    readPixel: isLocked ? undefined : (pixel?: Point) => show({pixel}),
+    tools: [
+      tool('scopes', 'fund', {...alone, scopes: true}),
+      tool('falseColor', 'bg-colors', {falseColor: true}),
+      tool('pixel', 'aim', {pixel: middlePixel(zoom)}),
+      tool('bitrate', 'bar-chart', {...alone, bitrate: true}),
+    ],
+  };
+};
