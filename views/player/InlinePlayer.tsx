@@ -13,7 +13,7 @@ import {OverPicture} from './OverPicture';
 import {NoSoundLabel, SoundControls} from './SoundControls';
 import {SystemPlayer} from './SystemPlayer';
 import {TransportBar} from './TransportBar';
-import {isVideoClip, type Clip, type VideoClip} from './useClip';
+import {isVideoClip, playerParamsOf, type Clip, type VideoClip} from './useClip';
 import {useVideoFeed} from './useVideoFeed';
 import {VideoPicture} from './VideoPicture';
 
