@@ -34,7 +34,8 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
   const colors = useColors();
   const {width, height} = size;
   const {series, ticks, marks, spans = [], extreme = Math.max} = plot;
-  const yOf = (value: number) => Math.round((height - 1) * (1 - clamp(plot.heightOf(value), 0, 1))) + 0.5;
+  const yOf = (value: number) =>
+    Math.round((height - 1) * (1 - clamp(plot.heightOf(value), 0, 1))) + 0.5;
   const xOf = (timeMs: number) =>
     Math.floor(clamp((timeMs / plot.durationMs) * width, 0, width - 1));
   const grid = ticks.map(({value}) => `M0 ${yOf(value)}H${width}`);
@@ -48,7 +49,10 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
       <Path d={grid.join('')} stroke={colors.rule} />
       {series.map(({name, values, shape, color}) => {
         const steps = columnsOf(values, i => xOf(plot.timesMs[i]), extreme)
-          .map(({column, value}, i) => `${i ? `H${column}V` : `M${column} `}${yOf(value)}`)
+          .map(
+            ({column, value}, i) =>
+              `${i ? `H${column}V` : `M${column} `}${yOf(value)}`,
+          )
           .concat(`H${width}`)
           .join('');
         return (
@@ -89,7 +93,7 @@ export const TimePlot = memo(({plot}: {plot: Plot}) => {
     <View aria-hidden style={look.plot} onLayout={onLayout}>
       {size && plot.timesMs.length > 0 && <Drawing plot={plot} size={size} />}
       {plot.ticks
-        .filter(({value}) => plot.heightOf(value) > 0)
+        .filter(({value}) => value > plot.ticks[0].value)
         .map(({value, label}) => (
           <Text
             key={value}

@@ -7,6 +7,7 @@ import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import {levelsOf, type CodeScale} from '../../media/color/levels';
+import {friendlyColorName, MATRICES} from '../../media/hdr/colorCodes';
 import type {Size} from '../../media/model/picture';
 import {levelGraticule} from '../../media/scopes/graticules';
 import type {ScopeKind, Scopes} from '../../media/scopes/Scopes';
@@ -30,7 +31,7 @@ interface Props {
 
 const captionOf = (kind: ScopeKind, channels: Channels, scale: CodeScale) =>
   kind === 'vectorscope'
-    ? messages.targets({matrix: scale.matrix})
+    ? messages.targets({matrix: friendlyColorName(MATRICES, scale.matrix)})
     : messages.levelAxis({
         channels: messages[channels](),
         unit: levelGraticule(scale).unit,

@@ -1,17 +1,32 @@
 import {DetailLayout} from '../../components/DetailLayout';
 import type {ItemProps} from '../../components/ItemScreen';
 import {Screen} from '../../components/Screen';
+import type {Tool} from '../../components/Toolbar';
 import {useTranslate} from '../../helpers/useTranslate';
+import type {MediaInfo} from '../../media/model/mediaInfo';
 import {useNavigator} from '../../services/context';
+import {InlinePlayer} from '../player/InlinePlayer';
+import {playerParamsOf, useClip} from '../player/useClip';
+import {useCapture} from '../still/useCapture';
 import {MediaTabs} from './MediaTabs';
 import {messages} from './messages';
 import {MediaBadges} from './metadata/MediaBadges';
 
-export const MediaDetail = (file: ItemProps) => {
+const ClipDetail = ({info, ...file}: ItemProps & {info: MediaInfo}) => {
   const t = useTranslate();
   const navigator = useNavigator();
   const {item, report} = file;
   const itemId = item.id;
+  const clip = useClip({...file, info});
+  const capture = useCapture(clip);
+  const scopes: Tool = {
+    icon: 'fund',
+    label: t(messages.scopes()),
+    pro: 'scopes',
+    disabled: clip.failure !== undefined,
+    onPress: () =>
+      navigator.push('Player', {...playerParamsOf(clip), showScopes: true}),
+  };
   const compare = {
     icon: 'diff',
     label: t(messages.compareWith()),
@@ -22,14 +37,10 @@ export const MediaDetail = (file: ItemProps) => {
       title={item.displayName}
       actions={report.item.kind === 'video' ? [compare] : []}>
       <DetailLayout
-        picture={null}
+        picture={<InlinePlayer clip={clip} />}
+        aspect={clip.facts?.displayAspect}
         tools={[
-          {
-            icon: 'fund',
-            label: t(messages.scopes()),
-            pro: 'scopes',
-            onPress: () => navigator.push('Player', {itemId, showScopes: true}),
-          },
+          ...(clip.stream ? [scopes, capture.tool] : []),
           {
             icon: 'file-done',
             label: t(messages.checkSpec()),
@@ -44,11 +55,12 @@ export const MediaDetail = (file: ItemProps) => {
           },
         ]}>
         <MediaBadges report={report} />
-        <MediaTabs
-          {...file}
-          onJump={timeMs => navigator.push('Player', {itemId, timeMs})}
-        />
+        <MediaTabs {...file} clip={clip} />
+        {capture.status}
       </DetailLayout>
     </Screen>
   );
 };
+
+export const MediaDetail = (file: ItemProps) =>
+  file.report.info && <ClipDetail {...file} info={file.report.info} />;

@@ -1,9 +1,16 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {ItemProps} from '../../components/ItemScreen';
 import {Tabs} from '../../components/Tabs';
 import {useTranslate} from '../../helpers/useTranslate';
-import {HdrTab} from './HdrTab';
+import {useStored} from '../../store/hooks';
+import {selectStillsOf} from '../../store/stills';
+import {timeOfMark} from '../player/ruler';
+import type {Clip} from '../player/useClip';
+import {StillList} from '../still/StillList';
+import {HdrTab} from './hdr/HdrTab';
+import {useLight} from './hdr/useLight';
 import {messages} from './messages';
 import {AttachmentsTab} from './metadata/AttachmentsTab';
 import {ChaptersTab} from './metadata/ChaptersTab';
@@ -11,13 +18,20 @@ import {OverviewTab} from './metadata/OverviewTab';
 import {StreamsTab} from './metadata/StreamsTab';
 
 interface Props extends ItemProps {
-  onJump(timeMs: number): void;
+  clip: Clip;
 }
 
-export const MediaTabs = ({onJump, ...file}: Props) => {
+export const MediaTabs = ({clip, ...file}: Props) => {
   const t = useTranslate();
   const {report} = file;
   const {streams = [], chapters = [], attachments = []} = report.info ?? {};
+  const light = useLight(clip);
+  const stills = useStored(
+    state => selectStillsOf(state, file.item.id),
+    shallowEqual,
+  );
+  const onJump = (timeMs: number) =>
+    clip.playback.transport.seek(timeOfMark(timeMs));
   const tabs = [
     {key: 'overview' as const, panel: <OverviewTab {...file} />},
     ...(['video', 'audio', 'subtitle'] as const).map(key => ({
@@ -35,7 +49,19 @@ export const MediaTabs = ({onJump, ...file}: Props) => {
       count: attachments.length,
       panel: <AttachmentsTab attachments={attachments} />,
     },
-    {key: 'hdr' as const, panel: <HdrTab {...file} />},
+    {
+      key: 'hdr' as const,
+      panel: <HdrTab report={report} clip={clip} light={light} />,
+    },
+    ...(stills.length > 0
+      ? [
+          {
+            key: 'stills' as const,
+            count: stills.length,
+            panel: <StillList stills={stills} />,
+          },
+        ]
+      : []),
   ].map(tab => ({...tab, label: t(messages[tab.key]())}));
   const [selected, setSelected] = useState<string>(tabs[0].key);
   const shown = tabs.find(({key}) => key === selected);

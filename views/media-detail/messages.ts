@@ -8,6 +8,7 @@ export const messages = phrases('mediaDetail', {
   chapters: 'Chapters',
   attachments: 'Attachments',
   hdr: 'HDR',
+  stills: 'Stills',
   scopes: 'Scopes',
   checkSpec: 'Check Spec',
   export: 'Export',

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {AudioWaveform} from './AudioWaveform';
-import {CoverArt} from './CoverArt';
+import {CoverArt, useCover} from './CoverArt';
 import type {Clip} from './useClip';
 
 const WAVEFORM_HEIGHT = 140;
@@ -11,7 +11,7 @@ const MAX_COVER_SIZE = 400;
 /** An audio file's cover art, above its waveform or, when low, beside it. */
 export const AudioPicture = ({clip}: {clip: Clip}) => {
   const [{width, height} = {width: 0, height: 0}, onLayout] = useLayoutSize();
-  const cover = clip.info.attachments.find(({isCover}) => isCover);
+  const cover = useCover(clip.uri, clip.info.attachments);
   const isTall = height > 2.5 * WAVEFORM_HEIGHT;
   const coverSize = isTall
     ? Math.min(width, height - WAVEFORM_HEIGHT - GUTTER, MAX_COVER_SIZE)
@@ -19,7 +19,7 @@ export const AudioPicture = ({clip}: {clip: Clip}) => {
   return (
     <View onLayout={onLayout} style={[look.area, !isTall && look.low]}>
       {cover && coverSize > 0 && (
-        <CoverArt uri={clip.uri} cover={cover} side={Math.floor(coverSize)} />
+        <CoverArt cover={cover} side={Math.floor(coverSize)} />
       )}
       <View
         style={[

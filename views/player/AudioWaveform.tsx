@@ -27,7 +27,8 @@ interface BarsProps {
 
 const Bars = memo(({overview, endMs, size, color}: BarsProps) => {
   const {peaks, durationMs} = overview;
-  const barsToAPeak = (size.width * durationMs) / (BAR_PITCH * endMs * peaks.length);
+  const barsToAPeak =
+    (size.width * durationMs) / (BAR_PITCH * endMs * peaks.length);
   const bars = columnsOf(peaks, i => Math.floor(i * barsToAPeak), Math.max).map(
     ({column, value}) => {
       const height = Math.max(value * size.height, 1);
@@ -53,13 +54,21 @@ export const AudioWaveform = ({clip: {item, playback}}: {clip: Clip}) => {
       [probe, item.id],
     ),
   );
-  const bars = overview && size && {overview, size, endMs: range.max || overview.durationMs};
+  const bars = overview &&
+    size && {overview, size, endMs: range.max || overview.durationMs};
   return (
     <View style={look.area} onLayout={onLayout}>
       {bars ? (
-        <Adjustable {...range} label={t(messages.audioWaveform())} style={look.area}>
+        <Adjustable
+          {...range}
+          label={t(messages.audioWaveform())}
+          style={look.area}>
           <Bars {...bars} color={COLORS.dark.outline} />
-          <View style={[look.played, {width: (size.width * range.value) / bars.endMs}]}>
+          <View
+            style={[
+              look.played,
+              {width: (size.width * range.value) / bars.endMs},
+            ]}>
             <Bars {...bars} color={COLORS.dark.accent} />
           </View>
         </Adjustable>

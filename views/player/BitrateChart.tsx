@@ -16,7 +16,11 @@ import {PlaybackChart} from './PlaybackChart';
 import type {Clip} from './useClip';
 
 /** The video's bitrate and keyframes, from its packets alone. */
-export const BitrateChart = ({clip: {uri, stream, playback}}: {clip: Clip}) => {
+export const BitrateChart = ({
+  clip: {uri, info, stream, playback},
+}: {
+  clip: Clip;
+}) => {
   const t = useTranslate();
   const notation = useNotation();
   const {core} = useServices();
@@ -25,9 +29,9 @@ export const BitrateChart = ({clip: {uri, stream, playback}}: {clip: Clip}) => {
       async (options: JobOptions) =>
         stream &&
         withOpenFile(core.open(uri), file =>
-          readBitrateOverTime(file, stream, options),
+          readBitrateOverTime(file, info, stream, options),
         ),
-      [core, uri, stream],
+      [core, uri, info, stream],
     ),
   );
 
@@ -35,7 +39,8 @@ export const BitrateChart = ({clip: {uri, stream, playback}}: {clip: Clip}) => {
     if (!value) {
       return undefined;
     }
-    const rateText = (rate: number) => amountText(rate, 'bitsPerSecond', notation);
+    const rateText = (rate: number) =>
+      amountText(rate, 'bitsPerSecond', notation);
     const values = value.points.map(({bitrate}) => bitrate);
     const peak = values.reduce((a, b) => Math.max(a, b), 0);
     const ticks = roundTicks(peak);
@@ -64,7 +69,11 @@ export const BitrateChart = ({clip: {uri, stream, playback}}: {clip: Clip}) => {
     return <LoadingView label={t(messages.readingPackets())} />;
   }
   return plot ? (
-    <PlaybackChart label={t(messages.bitrateChart())} plot={plot} playback={playback} />
+    <PlaybackChart
+      label={t(messages.bitrateChart())}
+      plot={plot}
+      playback={playback}
+    />
   ) : (
     <Notice tone="caution" text={t(failure ?? messages.noBitrate())} />
   );

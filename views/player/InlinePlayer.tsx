@@ -13,7 +13,12 @@ import {OverPicture} from './OverPicture';
 import {NoSoundLabel, SoundControls} from './SoundControls';
 import {SystemPlayer} from './SystemPlayer';
 import {TransportBar} from './TransportBar';
-import {isVideoClip, playerParamsOf, type Clip, type VideoClip} from './useClip';
+import {
+  isVideoClip,
+  playerParamsOf,
+  type Clip,
+  type VideoClip,
+} from './useClip';
 import {useVideoFeed} from './useVideoFeed';
 import {VideoPicture} from './VideoPicture';
 
@@ -28,7 +33,12 @@ const InlineVideo = ({clip}: {clip: VideoClip}) => {
   useKeys({f: openPlayer});
   return (
     <>
-      <VideoPicture clip={clip} feed={feed} zoom={zoom} onTap={() => setBare(!isBare)} />
+      <VideoPicture
+        clip={clip}
+        feed={feed}
+        zoom={zoom}
+        onTap={() => setBare(!isBare)}
+      />
       {!zoom.isFitted && <ZoomMenu zoom={zoom} />}
       <OverPicture isOver isHidden={isBare}>
         <TransportBar
@@ -59,7 +69,10 @@ const SystemOnly = ({clip}: {clip: Clip}) => {
       {!stream && <AudioPicture clip={clip} />}
       <PictureLabels>
         {failure !== undefined && (
-          <PictureLabel icon="warning" text={t(messages.noPicture({reason: failure}))} />
+          <PictureLabel
+            icon="warning"
+            text={t(messages.noPicture({reason: failure}))}
+          />
         )}
         <NoSoundLabel info={info} playback={playback} />
       </PictureLabels>

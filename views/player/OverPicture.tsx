@@ -12,7 +12,11 @@ interface Props {
 }
 
 /** Lays controls over the foot of a picture, or else below it. */
-export const OverPicture = ({isOver, isHidden, children}: PropsWithChildren<Props>) => {
+export const OverPicture = ({
+  isOver,
+  isHidden,
+  children,
+}: PropsWithChildren<Props>) => {
   const {Gradient} = useServices().surfaces;
   return (
     <View style={[isOver && look.over, isHidden && look.hidden]}>

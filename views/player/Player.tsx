@@ -11,10 +11,18 @@ import {VideoPlayer} from './VideoPlayer';
 
 type Params = ScreenParams['Player'];
 
-const ClipPlayer = ({timeMs, showScopes, onLeave, ...file}: ClipFile & Params) => {
+const ClipPlayer = ({
+  timeMs,
+  showScopes,
+  onLeave,
+  ...file
+}: ClipFile & Params) => {
   const clip = useClip(file, timeMs);
   const {transport} = clip.playback;
-  useEffect(() => () => onLeave?.(transport.get().timeMs), [onLeave, transport]);
+  useEffect(
+    () => () => onLeave?.(transport.get().timeMs),
+    [onLeave, transport],
+  );
   return isVideoClip(clip) ? (
     <VideoPlayer clip={clip} showScopes={showScopes} />
   ) : (
@@ -33,7 +41,10 @@ export const Player = (params: Params) => {
           <ClipPlayer {...params} item={item} info={info} uri={uri} />
         ) : (
           <Screen onStage title={item.displayName}>
-            <StateView icon="file-exclamation" title={t(messages.notPlayable())} />
+            <StateView
+              icon="file-exclamation"
+              title={t(messages.notPlayable())}
+            />
           </Screen>
         )
       }

@@ -4,6 +4,7 @@ import {IconButton} from '../../components/IconButton';
 import {PictureLabel} from '../../components/PictureLabel';
 import {useKeys} from '../../helpers/useKeys';
 import {useTranslate} from '../../helpers/useTranslate';
+import {streamsOf} from '../../media/inspect/mainStream';
 import type {MediaInfo} from '../../media/model/mediaInfo';
 import {useStoreDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toast';
@@ -16,8 +17,7 @@ interface Props {
   playback: Playback;
 }
 
-const trackCountOf = ({streams}: MediaInfo) =>
-  streams.filter(({type}) => type === 'audio').length;
+const trackCountOf = (info: MediaInfo) => streamsOf(info, 'audio').length;
 
 export const NoSoundLabel = ({info, playback}: Props) => {
   const t = useTranslate();

@@ -41,7 +41,12 @@ const useFullScreen = () => {
     () => (isFull ? navigator.interceptBack(() => setFull(false)) : undefined),
     [navigator, isFull],
   );
-  return {isFull, toggle, isBare: isFull && isBare, toggleBare: () => setBare(!isBare)};
+  return {
+    isFull,
+    toggle,
+    isBare: isFull && isBare,
+    toggleBare: () => setBare(!isBare),
+  };
 };
 
 interface Props {
@@ -55,13 +60,17 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
   const {device} = useServices();
   const room = useRoom();
   // In a narrow split view, a tablet is laid out as a phone.
-  const isBeside = room.isLandscape || (device.isTablet && room.width >= TALL_FROM);
+  const isBeside =
+    room.isLandscape || (device.isTablet && room.width >= TALL_FROM);
   const isShort = room.isLandscape && room.height < TALL_FROM;
   const hasOnePanel = isShort || !isBeside;
 
   const {isFull, isBare, ...full} = useFullScreen();
   const zoom = useZoom(facts.size, facts.displayAspect);
-  const {shown, readPixel, tools} = usePlayerTools(zoom, {showScopes, hasOnePanel});
+  const {shown, readPixel, tools} = usePlayerTools(zoom, {
+    showScopes,
+    hasOnePanel,
+  });
   const choices = useScopeChoices();
   const capture = useCapture(clip);
   const hasScopes = shown.scopes && !isFull;
@@ -77,7 +86,10 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
     </View>
   );
   const isAboveScopes = hasScopes && !isBeside;
-  const pictureHeight = Math.min(room.width / facts.displayAspect, room.height * 0.26);
+  const pictureHeight = Math.min(
+    room.width / facts.displayAspect,
+    room.height * 0.26,
+  );
 
   return (
     <Screen
@@ -109,7 +121,9 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
               <IconButton
                 icon={isFull ? 'fullscreen-exit' : 'fullscreen'}
                 size={20}
-                label={t(isFull ? messages.leaveFullScreen() : messages.fullScreen())}
+                label={t(
+                  isFull ? messages.leaveFullScreen() : messages.fullScreen(),
+                )}
                 onPress={full.toggle}
               />
             </TransportBar>
@@ -119,7 +133,11 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
         {isShort && bitrate}
         {hasScopes && (
           <View style={isBeside ? look.side : look.fill}>
-            <ScopePanel choices={choices} reading={feed.scopes} color={facts.color} />
+            <ScopePanel
+              choices={choices}
+              reading={feed.scopes}
+              color={facts.color}
+            />
           </View>
         )}
       </View>

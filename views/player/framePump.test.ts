@@ -24,7 +24,8 @@ const start = (costMs: number, brokenIndex?: number) => {
         throw new Failure('broken');
       }
       const index = wanted - (keyframeOnly ? wanted % GOP_FRAMES : 0);
-      return () => shown.push({index, behindMs: transport.get().timeMs - timeMs});
+      return () =>
+        shown.push({index, behindMs: transport.get().timeMs - timeMs});
     },
   });
   const pass = async (ms: number) => {
@@ -50,7 +51,9 @@ test('a slow decoder skips frames, and shows each at its own time', async () => 
   await pass(5000);
   const settled = shown.slice(2);
   expect(settled.length).toBeGreaterThan(10);
-  expect(settled.filter(({behindMs}) => Math.abs(behindMs) > FRAME_MS)).toEqual([]);
+  expect(settled.filter(({behindMs}) => Math.abs(behindMs) > FRAME_MS)).toEqual(
+    [],
+  );
   expect(onLate).not.toHaveBeenCalled();
 });
 

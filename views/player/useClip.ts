@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo} from 'react';
 import {useLoaded} from '../../helpers/useLoaded';
+import {mainStream} from '../../media/inspect/mainStream';
 import type {MediaItem} from '../../media/model/item';
 import type {MediaInfo} from '../../media/model/mediaInfo';
 import type {VideoFacts} from '../../media/picture/FrameProbe';
@@ -16,7 +17,7 @@ export interface ClipFile {
 /** A video or audio file, held open for playing until the screen is left. */
 export const useClip = ({item, info, uri}: ClipFile, firstMs?: number) => {
   const {probe} = useServices();
-  const stream = info.streams.find(({type}) => type === 'video');
+  const stream = mainStream(info, 'video');
   useEffect(() => probe.acquire(uri, info), [probe, uri, info]);
 
   const {value: first, failure} = useLoaded(

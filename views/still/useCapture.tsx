@@ -42,7 +42,10 @@ export const useCapture = ({item, facts, playback: {transport}}: Clip) => {
     />
   ) : (
     job.failure !== undefined && (
-      <Notice tone="fail" text={t(messages.notCaptured({reason: job.failure}))} />
+      <Notice
+        tone="fail"
+        text={t(messages.notCaptured({reason: job.failure}))}
+      />
     )
   );
   return {tool, status};
