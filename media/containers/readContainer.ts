@@ -6,10 +6,12 @@ import {readIso} from './iso';
 import {readMatroska} from './matroska';
 import {readMxf} from './mxf';
 import {readAvi, readWave} from './riff';
+import {readAiff, readAsf, readCaf, readDv, readWave64} from './sized';
 import {
   readFlash,
   readMpegAudio,
   readOgg,
+  readProgramStream,
   readTransportStream,
 } from './streamed';
 
@@ -24,7 +26,13 @@ const READERS: Record<string, ContainerReader | undefined> = {
   mpegts: readTransportStream,
   ogg: readOgg,
   flv: readFlash,
+  mpeg: readProgramStream,
   mp3: readMpegAudio,
+  aiff: readAiff,
+  w64: readWave64,
+  asf: readAsf,
+  caf: readCaf,
+  dv: readDv,
 };
 
 /** `demuxer` is FFmpeg's first name for the format. */

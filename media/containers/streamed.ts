@@ -2,6 +2,7 @@ import {codeAt, viewOf} from '../bytes/bytes';
 import type {ContainerReader} from './ContainerFacts';
 
 const TRANSPORT_SYNC = 0x47;
+const [SECTOR_BYTES, END_CODE_BYTES] = [2048, 4];
 const MAX_OGG_PAGE_BYTES = 65307;
 const OGG_LAST_PAGE = 4;
 
@@ -18,6 +19,14 @@ export const readTransportStream: ContainerReader = ({sizeBytes}, head) => {
     container: shape?.container,
     cutOff: shape && sizeBytes % shape.packetBytes !== 0,
   };
+};
+
+/** A DVD's packs each fill a sector. Other program streams promise nothing. */
+export const readProgramStream: ContainerReader = ({sizeBytes}, head) => {
+  const isInSectors = [0, 1, 2, 3].every(
+    i => codeAt(head, i * SECTOR_BYTES) === '\0\0\x01\xba',
+  );
+  return {cutOff: isInSectors && sizeBytes % SECTOR_BYTES > END_CODE_BYTES};
 };
 
 /** A whole file ends with a whole page that is marked as the last. */

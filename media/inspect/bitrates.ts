@@ -6,7 +6,10 @@ import type {Tally} from './tally';
 /** Their frames' sizes follow from the bitrate, which each frame's header names. */
 export const RATE_IN_EACH_FRAME = ['mp1', 'mp2', 'mp3', 'ac3', 'eac3'];
 
-export interface Volume {
+/** A shorter sample is mostly its key frame. */
+const MIN_SAMPLE_MS = 1000;
+
+interface Volume {
   bitrate?: number;
   sizeBytes?: number;
   frameCount?: number;
@@ -26,7 +29,7 @@ const volumeOfTrack = (
   if (exact || !tally || !isPictureOrSound(track)) {
     return {bitrate: exact, sizeBytes};
   }
-  const playMs = Math.max(tally.playMs, (scan.isWhole && durationMs) || 0);
+  const playMs = Math.max(tally.playMs, (scan.isIndex && durationMs) || 0);
   return {
     bitrate: (8000 * tally.bytes) / playMs,
     sizeBytes,
@@ -62,7 +65,8 @@ export const volumesOf = (
   tallies: (Tally | undefined)[],
   durations: {tracks: {durationMs?: number}[]; file: {durationMs?: number}},
   scan: Scan,
-  isCutOff: boolean,
+  /** Of the whole file, if that is known though the file may be cut off. */
+  wholeBytes: number | undefined,
 ) => {
   const counted = scan.isWhole ? undefined : statisticsOf(scan);
   const volumes = scan.tracks.map((track, i): Volume => {
@@ -75,13 +79,13 @@ export const volumesOf = (
     ({isSampled}, i) => isSampled && !tallies[i]?.isEven,
   );
   const [heaviest] = unsure.sort((a, b) => (b.bitrate ?? 0) - (a.bitrate ?? 0));
-  if (heaviest && durations.file.durationMs && !isCutOff) {
+  const sampledMs = tallies[volumes.indexOf(heaviest)]?.playMs ?? 0;
+  if (heaviest && durations.file.durationMs && wholeBytes) {
     const {share, headBytes = 0} =
       scan.demuxer === 'mov' ? {share: 1, headBytes: 0} : payloadShareOf(scan);
-    const mediaBytes = scan.sizeBytes - Math.max(headBytes, scan.attachedBytes);
+    const mediaBytes = wholeBytes - Math.max(headBytes, scan.attachedBytes);
     const total = (8000 * share * mediaBytes) / durations.file.durationMs;
     // A stream that plays in only part of the file takes that much less of it.
-    const sampledMs = tallies[volumes.indexOf(heaviest)]?.playMs ?? 0;
     const others = volumes.map((volume, i) => {
       const presence = (tallies[i]?.playMs ?? 0) / sampledMs;
       return volume === heaviest
@@ -90,6 +94,8 @@ export const volumesOf = (
     });
     const rest = total - sumOf(others);
     heaviest.bitrate = rest > total / 10 ? rest : heaviest.bitrate;
+  } else if (heaviest && sampledMs < MIN_SAMPLE_MS) {
+    heaviest.bitrate = undefined;
   }
   return volumes;
 };

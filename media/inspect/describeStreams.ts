@@ -59,7 +59,19 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     (promisedBytes > 0
       ? promisedBytes > sizeBytes
       : endsEarly(tallies, durations.file, scan));
-  const volumes = volumesOf(tallies, durations, scan, isCutOff);
+  // A fragment promises only its own bytes, which says nothing of the whole.
+  const isPromiseWhole = promisedBytes > sizeBytes && !structure.isFragmented;
+  const wholeBytes = isCutOff
+    ? isPromiseWhole
+      ? promisedBytes
+      : undefined
+    : sizeBytes;
+  const volumes = volumesOf(
+    tallies,
+    durations,
+    scan,
+    hasTrait(scan, 'lengthFollowsSize') ? sizeBytes : wholeBytes,
+  );
   const fileTimecode = [fileTags, ...tracks.map(({tags}) => tags)]
     .map(tags => tagOf(tags, 'timecode'))
     .find(Boolean);
@@ -90,5 +102,5 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
       .filter(key => stream[key] !== undefined);
     return known({...stream, sampled: unlessEmpty(sampled)});
   });
-  return {streams, length: durations.file, isCutOff, promisedBytes};
+  return {streams, length: durations.file, isCutOff, wholeBytes};
 };

@@ -18,14 +18,22 @@ export interface Cadence {
   firstChange?: number;
 }
 
-/** A cut or a sample's end can fall between a frame and those shown before it. */
+/**
+ * A cut, or a sample's end, can fall between a frame and the later packets that
+ * are shown before it. The times stop at such a hole.
+ */
 const inDisplayOrder = (times: Float64Array) => {
   if (times.every((time, i) => i === 0 || time >= times[i - 1])) {
     return times;
   }
   const tail = times.subarray(-MAX_REORDERED_FRAMES);
   const lastGroup = tail.length - tail.indexOf(Math.max(...tail));
-  return times.slice(0, times.length - lastGroup).sort();
+  const sorted = times.slice().sort();
+  const from = Math.max(1, sorted.length - lastGroup - 2);
+  const gaps = sorted.slice(from).map((time, i) => time - sorted[from + i - 1]);
+  const shortest = Math.min(...gaps);
+  const hole = gaps.findIndex((gap, i) => i > 0 && gap > 1.5 * shortest);
+  return hole < 0 ? sorted : sorted.subarray(0, from + hole);
 };
 
 /** The times of a table's shown frames, in stretches that have no unknown in them. */

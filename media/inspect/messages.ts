@@ -6,6 +6,8 @@ export const messages = phrases('inspect', {
   zeros:
     'The file starts with nothing but zeros, as after a copy or a download that did not finish.',
   unknownFormat: 'It is not in a format that Nitpick knows.',
+  otherPicture:
+    'It is a picture in the {format} format, which Nitpick does not read.',
   noIndex:
     'The file is incomplete: its index (the moov box) is missing, as when a recording or a copy is interrupted.',
   loneSegment:

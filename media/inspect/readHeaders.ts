@@ -11,8 +11,9 @@ import {messages} from './messages';
 /** Below this score, FFmpeg finds a format in almost any bytes. */
 const LIKELY_SCORE = 24;
 const SURE_SCORE = 75;
-/** Demuxers that draw text as a picture, or read one still picture. */
-const NOT_MEDIA = /^(tty|bin|idf|xbin|adf|image2|\w+_pipe)$/;
+/** Demuxers that read one still picture, or draw text as one. */
+const STILL_PICTURE = /_pipe$|^ico$/;
+const DRAWN_TEXT = /^(tty|bin|idf|xbin|adf)$/;
 
 const SIGNATURES: [name: string, start: RegExp][] = [
   ['MP4 or MOV', /^[^]{4}(ftyp|moov|mdat|wide|styp|moof)/],
@@ -20,6 +21,9 @@ const SIGNATURES: [name: string, start: RegExp][] = [
   ['WAV', /^(RIFF|RF64|BW64)[^]{4}WAVE/],
   ['AVI', /^RIFF[^]{4}AVI /],
   ['AIFF', /^FORM[^]{4}AIF/],
+  ['CAF', /^caff/],
+  ['ASF', /^0&\xb2u/],
+  ['FLV', /^FLV/],
   ['MXF', /^..\+4/],
   ['Ogg', /^OggS/],
   ['FLAC', /^fLaC/],
@@ -56,7 +60,9 @@ const isBelievable = (
     ({bitstream, container}) => bitstream ?? container.storedBits,
   );
   return (
-    !NOT_MEDIA.test(format) &&
+    !DRAWN_TEXT.test(format) &&
+    // FFmpeg would find the media inside a tar archive.
+    codeAt(head, 257, 5) !== 'ustar' &&
     !streams.every(isAttachment) &&
     (probeScore >= SURE_SCORE ||
       (hasReadableStream &&
@@ -72,11 +78,20 @@ export const readHeaders = async (
 ) => {
   try {
     const reply = await file.run('headers', {}, {signal});
-    if (isBelievable(reply.result, head)) {
+    const {format, probeScore} = reply.result;
+    const picture =
+      STILL_PICTURE.test(format) && format.replace('_pipe', '').toUpperCase();
+    if (picture && probeScore >= LIKELY_SCORE) {
+      throw new Failure(messages.otherPicture({format: picture}));
+    }
+    if (!picture && isBelievable(reply.result, head)) {
       return reply;
     }
   } catch (error) {
-    if (!(error instanceof CoreFailure && error.code === 'invalid')) {
+    // A size that is nonsense makes FFmpeg ask for more memory than there is.
+    if (!(
+      error instanceof CoreFailure && /invalid|tooLarge/.test(error.code)
+    )) {
       throw error;
     }
   }

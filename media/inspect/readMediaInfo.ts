@@ -66,11 +66,9 @@ const readScan = async (
   return {scan, facts, readTags, tags: readTags(fileTags), guessedEncoding};
 };
 
-const cutOffWarning = (sizeBytes: number, promisedBytes: number) =>
-  promisedBytes > sizeBytes
-    ? messages.cutOffAt({
-        percent: Math.floor((100 * sizeBytes) / promisedBytes),
-      })
+const cutOffWarning = (sizeBytes: number, wholeBytes?: number) =>
+  wholeBytes
+    ? messages.cutOffAt({percent: Math.floor((100 * sizeBytes) / wholeBytes)})
     : messages.cutOff();
 
 /** Reads a video or audio file, of which `head` is the start. */
@@ -84,14 +82,9 @@ export const readMediaInfo = async (
     options,
   );
   const {structure, sizeBytes} = scan;
-  const {streams, length, isCutOff, promisedBytes} = describeStreams(
-    scan,
-    tags,
-  );
+  const {streams, length, isCutOff, wholeBytes} = describeStreams(scan, tags);
   const durationMs = rounded(length.durationMs, 3);
   const origin = originOf(tags, streams);
-  // A fragment promises only its own bytes, which says nothing of the whole.
-  const wholeBytes = structure.isFragmented ? 0 : promisedBytes;
   const warnings = [
     isCutOff && cutOffWarning(sizeBytes, wholeBytes),
     !durationMs && !scan.isWhole && messages.noDuration(),

@@ -60,13 +60,16 @@ const tallyOfIndex = ({
 const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
   const {pts, dts, durations} = table;
   const tickMs = msPerTick(table);
-  const times = Number.isNaN(pts[0]) ? dts : pts;
+  const times = pts.subarray(0, 2).some(Number.isFinite) ? pts : dts;
+  const firstMs = scan.hasTimestamps
+    ? (times.find(Number.isFinite) ?? 0) * tickMs
+    : 0;
   const maySplice = hasTrait(scan, 'splices');
   // Broadcast and bare streams store no lengths, and FFmpeg guesses at them.
   const trustsLengths = scan.hasTimestamps && !maySplice;
   let span = {startMs: Infinity, endMs: -Infinity};
   const spans = [span];
-  for (let i = 0, nextMs = 0; i < times.length; i++) {
+  for (let i = 0, nextMs = firstMs; i < times.length; i++) {
     const isTimed = scan.hasTimestamps && !Number.isNaN(times[i]);
     const timeMs = isTimed ? times[i] * tickMs : nextMs;
     const step = timeMs - nextMs;

@@ -10,19 +10,25 @@ const spanText = ({startMs, endMs}: {startMs: number; endMs: number}) =>
 
 /** The short lists, which fit one cell of a table of many files. */
 export const SHORT_LISTS = {
-  warnings: ({info, archive, pdf, svg, text: document}: Report): Row[] =>
+  warnings: ({info, image, archive, pdf, svg, text: document}: Report): Row[] =>
     [
       info?.warnings,
       ...(info?.streams.map(stream => stream.hdrWarnings) ?? []),
+      image?.warnings,
       archive?.warnings,
       pdf?.warnings,
       document?.warnings,
       svg?.fault && [svg.fault],
     ].flatMap(texts => (texts || []).map(text => ({label: '', text}))),
   tags: ({info, image, archive}: Report) =>
-    [info?.tags, image?.exif, archive?.comicInfo].flatMap(record =>
-      rowsOfRecord(record),
-    ),
+    [
+      info?.tags,
+      image?.exif,
+      image?.xmp,
+      image?.iptc,
+      image?.comments,
+      archive?.comicInfo,
+    ].flatMap(record => rowsOfRecord(record)),
   chapters: ({info}: Report): Row[] =>
     (info?.chapters ?? []).map(chapter => ({
       label: spanText(chapter),
