@@ -14,16 +14,20 @@ const modulesToTransform = [
   'uilib-native',
 ];
 const common = {
-  transform: {'\\.m?[jt]sx?$': 'babel-jest'},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [`node_modules/(?!${modulesToTransform.join('|')})`],
+};
+const sources = '\\.m?[jt]sx?$';
+const onNode = {
+  ...common,
+  transform: {[sources]: '<rootDir>/test/support/transform.js'},
 };
 
 module.exports = {
   testTimeout: 120000,
   projects: [
     {
-      ...common,
+      ...onNode,
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/test/browser/'],
@@ -32,12 +36,13 @@ module.exports = {
       ...common,
       displayName: 'phone',
       testMatch: ['**/*.test.tsx'],
+      transform: {[sources]: 'babel-jest'},
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     },
     {
-      ...common,
+      ...onNode,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
       globalSetup: '<rootDir>/test/browser/support/startServer.ts',

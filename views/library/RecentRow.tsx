@@ -1,5 +1,5 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import {Drawer} from 'react-native-ui-lib';
 import {IconButton} from '../../components/IconButton';
 import {iconOfKind} from '../../components/icons/kindIcons';
@@ -48,6 +48,8 @@ export const RecentRow = memo(
     const t = useTranslate();
     const colors = useColors();
     const notation = useNotation();
+    // A mouse that lets go of a swipe also clicks what it was holding.
+    const isSwiped = useRef(false);
     const row = {
       icon: iconOfKind(item.kind),
       label: item.displayName,
@@ -62,6 +64,8 @@ export const RecentRow = memo(
     const remove = () => onRemove([item]);
     return (
       <Drawer
+        onDragStart={() => (isSwiped.current = true)}
+        onSwipeableWillClose={() => (isSwiped.current = false)}
         itemsMinWidth={96}
         itemsTintColor={colors.ground}
         itemsTextStyle={TYPE.label}
@@ -72,7 +76,7 @@ export const RecentRow = memo(
             onPress: remove,
           },
         ]}>
-        <ListRow {...row}>
+        <ListRow {...row} onPress={() => isSwiped.current || onPress(item)}>
           <IconButton
             icon="close"
             size={16}
