@@ -1,7 +1,5 @@
 import './phone/polyfills';
-import {createServices} from './phone/createServices';
-import {showScreens} from './phone/navigation/showScreens';
-import {startApp} from './views/startApp';
+import {natives} from './phone/natives';
+import {startPhoneApp} from './phone/startPhoneApp';
 
-const app = startApp(createServices());
-showScreens(app);
+startPhoneApp(natives);

@@ -21,7 +21,7 @@ const SIGNS: [TransferProblem, RegExp][] = [
   ['redirectLoop', /URLERRORDOMAIN-1007\b|Too many (follow-up|redirects)/],
   [
     'untrusted',
-    /URLERRORDOMAIN-120[0-6]\b|CertPath|certificate|not verified|Chain validation/,
+    /URLERRORDOMAIN-120[0-6]\b|CertPath|Unacceptable certificate|not verified|Chain validation/,
   ],
   ['diskFull', /URLERRORDOMAIN-300[03]\b/],
 ];
