@@ -1,5 +1,5 @@
 import type {Field, FieldValue} from '../fields/Field';
-import type {Condition, Operator} from './DeliverySpec';
+import type {Condition, Operator, SpecRule} from './DeliverySpec';
 import {isNameOf} from './typedName';
 
 const FRAME_RATE_TOLERANCE = 0.01;
@@ -54,3 +54,15 @@ export const meets = (
       return isWithin(...value);
   }
 };
+
+const boundsOf = ({op, value}: Condition) =>
+  op === 'range'
+    ? value
+    : [op === 'min' ? value : -Infinity, op === 'max' ? value : Infinity];
+
+/** Whether a rule's minimum is above the maximum that another one sets. */
+export const clashes = (rule: SpecRule, rules: SpecRule[]) =>
+  rules.some(
+    other =>
+      other.field === rule.field && boundsOf(rule)[0] > boundsOf(other)[1],
+  );

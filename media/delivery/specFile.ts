@@ -1,6 +1,8 @@
 import {withOpenFile, type OpenFile} from '../core/Core';
 import {Failure, reasonOf} from '../failure';
 import {fieldByKey} from '../fields/table';
+import type {Words} from '../phrase';
+import {clashes} from './condition';
 import type {Spec, SpecRule} from './DeliverySpec';
 import {problems} from './messages';
 import {readCondition} from './readCondition';
@@ -29,10 +31,12 @@ const namesAudioCodecs = ({field, value}: SpecRule) => {
   return field === 'codec' && [value].flat().every(isAudio);
 };
 
+const ruleFailure = (index: number, field: string, problem: Words) =>
+  new Failure(problems.inRule({number: index + 1, field, problem}));
+
 const readRule = (stated: unknown, index: number): SpecRule => {
-  const number = index + 1;
   if (!isObject(stated) || typeof stated.field !== 'string') {
-    throw new Failure(problems.notARule({number}));
+    throw new Failure(problems.notARule({number: index + 1}));
   }
   try {
     const field = fieldByKey(stated.field);
@@ -51,9 +55,7 @@ const readRule = (stated: unknown, index: number): SpecRule => {
       ? readRule({...stated, field: 'audioCodec'}, index)
       : rule;
   } catch (error) {
-    throw new Failure(
-      problems.inRule({number, field: stated.field, problem: reasonOf(error)}),
-    );
+    throw ruleFailure(index, stated.field, reasonOf(error));
   }
 };
 
@@ -72,12 +74,17 @@ export const readSpec = (stated: unknown): Spec => {
   if (stated.rules.length > MAX_RULES) {
     throw new Failure(problems.tooManyRules({limit: MAX_RULES}));
   }
+  const rules = stated.rules.map(readRule);
+  const clash = rules.findIndex(rule => clashes(rule, rules));
+  if (clash >= 0) {
+    throw ruleFailure(clash, rules[clash].field, problems.minAboveMax());
+  }
   return {
     id: textIn(stated.id) ?? name,
     name,
     source: textIn(stated.source),
     notChecked: textIn(stated.notChecked),
-    rules: stated.rules.map(readRule),
+    rules,
   };
 };
 

@@ -5,6 +5,8 @@ import type {MediaInfo, Stream} from '../model/mediaInfo';
 export interface FrameSeries {
   /** When each starts, in display order, and then when the last one ends. */
   edgesMs: Float64Array;
+  /** The same starts on the stream's own clock. */
+  ticks: Float64Array;
   /** The bits that come before each edge, in the order of delivery. */
   bitsBefore: Float64Array;
   /** Indexes into `edgesMs`. */
@@ -73,7 +75,7 @@ export const frameSeriesOf = (
   const originMs = OWN_CLOCK.includes(info.container)
     ? 0
     : first * tickMs - (video.delayMs ?? 0);
-  const edgesMs = ticks.subarray(0, count + 1);
+  const edgesMs = new Float64Array(count + 1);
   const keyframes: number[] = [];
   for (let i = 0; i <= count; i++) {
     if (keyTicks.delete(ticks[i])) {
@@ -81,7 +83,7 @@ export const frameSeriesOf = (
     }
     edgesMs[i] = ticks[i] * tickMs - originMs;
   }
-  return {edgesMs, bitsBefore, keyframes};
+  return {edgesMs, ticks: ticks.subarray(0, count), bitsBefore, keyframes};
 };
 
 /** Bits a second from one edge to a later one. */

@@ -65,8 +65,13 @@ const firstChangeMs = ({edgesMs}: FrameSeries) => {
 };
 
 const constancyOf = (table: PacketTable, series: FrameSeries): Measured => {
-  const runs = frameRunsOf(table, table.pts.includes(NaN) ? 'dts' : 'pts');
-  const constantFrameRate = cadenceOf(runs, table.timeBase)?.isConstant;
+  const isConstant = (runs: Float64Array[]) =>
+    cadenceOf(runs, table.timeBase)?.isConstant;
+  const column = table.pts.includes(NaN) ? 'dts' : 'pts';
+  const overAll = isConstant([series.ticks]);
+  // A cut can leave the last frame without those that were to come before it.
+  const constantFrameRate =
+    overAll || isConstant(frameRunsOf(table, column)) || overAll;
   const atMs = constantFrameRate === false ? firstChangeMs(series) : undefined;
   return {constantFrameRate, frameRateChangeAtMs: atMs && tidyMs(atMs)};
 };

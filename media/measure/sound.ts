@@ -20,6 +20,8 @@ const SILENCE_LENGTH = 'lavfi.silence_duration';
 
 const BLOCK_MS = 400;
 const SHORT_TERM_MS = 3000;
+/** With only a few short-term readings, libavfilter gives a range of 20 LU. */
+const MIN_RANGE_MS = 4000;
 
 /** EBU Tech 3341 reads to a tenth, so what is judged is what is shown. */
 const tenths = (decibels: number) => Math.round(decibels * 10) / 10 + 0;
@@ -41,9 +43,7 @@ const loudnessOf = ({summaries}: GraphReadings, lengthMs: number): Measured => {
     return {isSilent: true};
   }
   const loudnessLufs = tenths(integrated);
-  return lengthMs < SHORT_TERM_MS ||
-    range === undefined ||
-    highest === undefined
+  return lengthMs < MIN_RANGE_MS || range === undefined || highest === undefined
     ? {loudnessLufs}
     : {
         loudnessLufs,

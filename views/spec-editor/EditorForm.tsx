@@ -9,7 +9,6 @@ import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
-import {ruleField, ruleLabel} from '../../media/delivery/ruleField';
 import {useNavigator} from '../../services/context';
 import {useStoreDispatch} from '../../store/hooks';
 import {specSaved} from '../../store/specs';
@@ -18,29 +17,13 @@ import {DeleteDialog} from '../specs/DeleteDialog';
 import {messages} from './messages';
 import {RuleSection} from './RuleSection';
 import {SECTIONS} from './sections';
-import {
-  draftsOf,
-  readDraft,
-  rulesOf,
-  specSchema,
-  type SpecForm,
-} from './specForm';
+import {draftsOf, rulesOf, specSchema, type SpecForm} from './specForm';
 
 interface Props {
   start: Pick<Spec, 'name' | 'rules'>;
   /** The spec that Save replaces. */
   saved?: Spec;
 }
-
-/** For a toast, since the field itself may have scrolled out of sight. */
-const firstProblem = ({rules}: SpecForm) =>
-  rules
-    .flatMap(draft => {
-      const part = readDraft(draft).problem;
-      const field = ruleLabel(ruleField(draft.field));
-      return part ? messages.part({field, part}) : [];
-    })
-    .at(0) ?? messages.noName();
 
 export const EditorForm = ({start, saved}: Props) => {
   const t = useTranslate();
@@ -55,18 +38,18 @@ export const EditorForm = ({start, saved}: Props) => {
   const form = useFormik<SpecForm>({
     initialValues,
     validationSchema: useMemo(() => specSchema(t), [t]),
-    onSubmit: async ({name, rules}) => {
+    onSubmit: ({name, rules}) => {
       dispatch(specSaved({...saved, name: name.trim(), rules: rulesOf(rules)}));
       navigator.back();
-      return true;
     },
   });
   const save = async () => {
-    if (!(await form.submitForm())) {
-      dispatch(
-        showToast(messages.notSaved({problem: firstProblem(form.values)})),
-      );
+    const {name, rules} = await form.validateForm();
+    const problem = name ?? rules;
+    if (typeof problem === 'string') {
+      dispatch(showToast(messages.notSaved({problem})));
     }
+    form.handleSubmit();
   };
   const wasSubmitted = form.submitCount > 0;
 

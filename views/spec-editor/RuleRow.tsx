@@ -17,22 +17,29 @@ import {isEmpty, readDraft, type RuleDraft} from './specForm';
 
 interface Props {
   draft: RuleDraft;
+  drafts: RuleDraft[];
   wasSubmitted: boolean;
   onChange(change: Partial<RuleDraft>): void;
   onRemove(): void;
 }
 
 /** An operator and its value, above a line that says how they were read. */
-export const RuleRow = ({draft, wasSubmitted, onChange, onRemove}: Props) => {
+export const RuleRow = ({
+  draft,
+  drafts,
+  wasSubmitted,
+  onChange,
+  onRemove,
+}: Props) => {
   const t = useTranslate();
   const notation = useNotation();
   const [isTyping, setTyping] = useState(false);
   const {op, advice} = draft;
   const field = ruleField(draft.field);
   const label = ruleLabel(field);
-  const {condition, problem} = readDraft(draft);
+  const {rule, problem} = readDraft(draft, drafts);
   const error = problem && (wasSubmitted || !isTyping) ? t(problem) : undefined;
-  const wanted = condition && wantedWords(field, condition, notation);
+  const wanted = rule && wantedWords(field, rule, notation);
   const parts =
     op === 'range' ? (['value', 'max'] as const) : (['value'] as const);
 

@@ -37,6 +37,7 @@ export const RuleSection = ({
           <RuleRow
             key={draft.id}
             draft={draft}
+            drafts={drafts}
             wasSubmitted={wasSubmitted}
             onChange={change => replace(draft, {...draft, ...change})}
             onRemove={() => replace(draft)}

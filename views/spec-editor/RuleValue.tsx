@@ -54,7 +54,7 @@ export const RuleValue = ({
           label: t(valueText(field, value, notation)),
         })),
       ]}
-      value={choices.find(c => c === readDraft(draft).condition?.value) ?? ''}
+      value={choices.find(c => c === readDraft(draft).rule?.value) ?? ''}
       onChange={value => onChange(String(value))}
     />
   ) : (

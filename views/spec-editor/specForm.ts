@@ -1,11 +1,9 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {array, mixed, object, string} from 'yup';
+import {array, object, string} from 'yup';
 import type {Translate} from '../../helpers/useTranslate';
-import type {
-  Condition,
-  Operator,
-  SpecRule,
-} from '../../media/delivery/DeliverySpec';
+import {clashes} from '../../media/delivery/condition';
+import type {Operator, SpecRule} from '../../media/delivery/DeliverySpec';
+import {problems} from '../../media/delivery/messages';
 import {readCondition} from '../../media/delivery/readCondition';
 import {ruleField} from '../../media/delivery/ruleField';
 import {knownNames} from '../../media/delivery/typedName';
@@ -113,36 +111,50 @@ const conditionOf = ({field, op, value, max}: RuleDraft) => {
   return value.trim() ? read('min', value) : read('max', max);
 };
 
-export const readDraft = (
-  draft: RuleDraft,
-): {condition?: Condition; problem?: Words} => {
+const readAlone = (draft: RuleDraft): {rule?: SpecRule; problem?: Words} => {
+  const {field, advice} = draft;
   try {
-    return isEmpty(draft) ? {} : {condition: conditionOf(draft)};
+    return isEmpty(draft)
+      ? {}
+      : {rule: {field, ...conditionOf(draft), ...(advice ? {advice} : {})}};
   } catch (error) {
     return {problem: reasonOf(error)};
   }
 };
 
 export const rulesOf = (drafts: RuleDraft[]) =>
+  drafts.flatMap(draft => readAlone(draft).rule ?? []);
+
+/** A draft's rule, or what is wrong with it among the form's others. */
+export const readDraft = (
+  draft: RuleDraft,
+  drafts: RuleDraft[] = [],
+): ReturnType<typeof readAlone> => {
+  const read = readAlone(draft);
+  const related = rulesOf(drafts.filter(({field}) => field === draft.field));
+  return read.rule && clashes(read.rule, related)
+    ? {problem: problems.minAboveMax()}
+    : read;
+};
+
+/** Names the field, since that may have scrolled out of sight. */
+const firstProblem = (drafts: RuleDraft[]) =>
   drafts
-    .filter(draft => !isEmpty(draft))
-    .map((draft): SpecRule => ({
-      field: draft.field,
-      ...conditionOf(draft),
-      ...(draft.advice ? {advice: true} : {}),
-    }));
+    .flatMap(draft => {
+      const part = readDraft(draft, drafts).problem;
+      const field = ruleLabel(ruleField(draft.field));
+      return part ? messages.part({field, part}) : [];
+    })
+    .at(0);
 
 export const specSchema = (t: Translate) =>
   object({
     name: string().trim().required(t(messages.noName())),
+    // Formik hands an empty text to yup as undefined.
     rules: array(
-      mixed<RuleDraft>()
-        .required()
-        .test((draft, {createError}) => {
-          // Formik hands an empty text to yup as undefined.
-          const {value = '', max = ''} = draft;
-          const {problem} = readDraft({...draft, value, max});
-          return !problem || createError({message: () => t(problem)});
-        }),
-    ),
+      object({value: string().ensure(), max: string().ensure()}),
+    ).test((drafts, {createError}) => {
+      const problem = firstProblem(drafts as RuleDraft[]);
+      return !problem || createError({message: () => t(problem)});
+    }),
   });
