@@ -111,11 +111,16 @@ export const exactText = (
   const write = ({factor, symbols}: Scale, style: Notation, decimals: number) =>
     `${style.number(value / factor, 0, decimals)} ${symbols[0]}`.trim();
   const base = scales[scales.length - 1];
+  const fitting = scales.filter(
+    scale => scale === base || Math.abs(value) >= scale.factor,
+  );
   const candidates = [
-    ...scales
-      .filter(scale => scale === base || Math.abs(value) >= scale.factor)
-      .map(scale => write(scale, notation, 3)),
-    ...[3, 9, 1001].map(over => `${Math.round(value * over)}/${over}`),
+    ...[notation, PLAIN].flatMap(style =>
+      fitting.map(scale => write(scale, style, 3)),
+    ),
+    ...[3, 9, 16, 1001].map(over =>
+      `${Math.round(value * over)}/${over} ${base.symbols[0]}`.trim(),
+    ),
   ];
   return (
     candidates.find(text => parseNumber(text, unit)?.value === tidied(value)) ??

@@ -5,7 +5,7 @@ import {clashes} from '../../media/delivery/condition';
 import type {Operator, SpecRule} from '../../media/delivery/DeliverySpec';
 import {problems} from '../../media/delivery/messages';
 import {readCondition} from '../../media/delivery/readCondition';
-import {ruleField} from '../../media/delivery/ruleField';
+import {ruleField, ruleLabel} from '../../media/delivery/ruleField';
 import {knownNames} from '../../media/delivery/typedName';
 import {exactText} from '../../media/delivery/typedNumber';
 import {reasonOf} from '../../media/failure';

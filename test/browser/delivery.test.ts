@@ -1,0 +1,150 @@
+import {
+  appendFileSync,
+  copyFileSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
+import {join} from 'node:path';
+import {faultyMaster, thirtyFpsClip} from '../fixtures/measuring';
+import {scratchFolder} from '../support/fixture';
+import {withApp, type App} from './support/app';
+
+const type = (app: App, name: string, text: string) =>
+  app.screen.getByRole('textbox', {name, exact: true}).fill(text);
+const see = (app: App, text: string | RegExp) =>
+  app.screen.getByText(text).first().waitFor();
+const seeVerdict = (app: App, hasText: RegExp) =>
+  app.screen.getByRole('status').filter({hasText}).waitFor();
+const lineOf = (app: App, hasText: string) =>
+  app.screen.getByRole('listitem').filter({hasText}).innerText();
+
+const exported = (app: App) =>
+  app.takeDownload(() => app.button('Share').click());
+
+test('acceptance 5: a 30 fps file fails a spec that requires 25', () =>
+  withApp({pro: true}, async app => {
+    await app.importFile(thirtyFpsClip());
+    await app.button('Check Spec').click();
+    await app.button('New Spec').click();
+    await type(app, 'Name', 'PAL');
+    await type(app, 'Frame rate: Value', '25');
+    await type(app, 'Codec (video): Values', 'avc');
+    await app.checkAccessibility();
+    await app.button('Save').click();
+    await app.button(/^PAL/).click();
+
+    await seeVerdict(app, /Fail1 failed, 1 passed/);
+    expect(await lineOf(app, 'Frame rate')).toMatch(
+      /Fail\s+Wanted\s+25.000 fps\s+Actual\s+30.000/,
+    );
+    await app.checkAccessibility();
+    await app.button('Export Results').click();
+    const [result] = JSON.parse(readFileSync(await exported(app), 'utf8'));
+    expect(result.verdict).toBe('fail');
+    expect(result.lines[1]).toMatchObject({status: 'fail', actual: '30.000'});
+  }));
+
+test('Check Spec leads a free user to Upgrade', () =>
+  withApp({}, async app => {
+    const itemId = await app.importFile(thirtyFpsClip());
+    await app.button(/^Check Spec/).click();
+    await app.waitForScreen('Upgrade');
+    await app.show('SpecCheck', {itemId, specId: 'tiktok'});
+    await see(app, 'Will this file be accepted?');
+  }));
+
+test('a result is kept, and goes out of date with its spec or its file', () =>
+  withApp({pro: true, shade: 'dark'}, async app => {
+    const path = join(scratchFolder(), 'cut.mp4');
+    copyFileSync(thirtyFpsClip(), path);
+    await app.openInPlace(path);
+    await app.button('Check Spec').click();
+    await app.button('New Spec from This File').click();
+    await app.button('Save').click();
+    await app.button(/^cut \d+ rules/).click();
+    await seeVerdict(app, /Pass13 passed/);
+
+    await app.button('Edit Spec').click();
+    await type(app, 'Width: Value', '1920');
+    await app.button('Save').click();
+    await see(app, 'the spec has changed');
+    await app.button('Check Again').click();
+    await seeVerdict(app, /Fail1 failed/);
+
+    const [{id: itemId}] = await app.recents();
+    appendFileSync(path, Buffer.from('\0\0\0\bfree'));
+    await app.restart();
+    await app.show('SpecCheck', {itemId});
+    await see(app, 'Earlier results');
+    await app.checkAccessibility();
+    await app.button(/Out of date/).click();
+    await see(app, 'the file has changed');
+    await seeVerdict(app, /Fail1 failed/);
+  }));
+
+test('measured rules take the chosen tracks, and open the player at a fault', () =>
+  withApp({pro: true, size: 'tablet'}, async app => {
+    const itemId = await app.importFile(faultyMaster());
+    await app.show('SpecCheck', {itemId, specId: 'ebu-r128'});
+    expect(await lineOf(app, 'Integrated')).toMatch(/Fail[^]*-26.0 LUFS/);
+    await app.button(/^Programme audio/).click();
+    await app.page.getByRole('checkbox', {name: 'Track 2'}).click();
+    await app.checkAccessibility();
+    await app.button('Check with These Tracks').click();
+    await seeVerdict(app, /Pass/);
+    expect(await lineOf(app, 'Integrated')).toMatch('Audio tracks 1 + 2 of 2');
+
+    await app.button('View Spec').click();
+    await see(app, 'This is a preset');
+    await app.checkAccessibility();
+    await app.button('Duplicate').click();
+    await app.button('Add Measured Rule').click();
+    await app.button('Longest black').click();
+    await type(app, 'Longest black: Maximum', '1 s');
+    await app.button('Save').click();
+    await see(app, 'This is a preset');
+    await app.show('SpecCheck', {itemId});
+    await app.button(/^EBU R 128 copy/).click();
+    await app.button('Show at 00:00:01.000').click();
+    await app.waitForScreen('Player');
+    await see(app, '00:00:01:00');
+  }));
+
+test('specs are imported, refused when wrong, shared and deleted', () =>
+  withApp({pro: true}, async app => {
+    const importSpec = (value: unknown) => {
+      const path = join(scratchFolder(), 'house.json');
+      const rules = [{field: 'bitrate', op: 'range', value}];
+      writeFileSync(path, JSON.stringify({name: 'House', rules}));
+      return app.pick(app.button('Import Spec'), path);
+    };
+    await app.button('Menu').click();
+    await app.button('Delivery Specs').click();
+    await importSpec([9e6, 8e6]);
+    await see(app, 'Rule 1 (bitrate): The minimum is above the maximum');
+    await app.checkAccessibility();
+    await importSpec(['8 Mb/s', '9 Mb/s']);
+
+    await app.button(/^House/).click();
+    await type(app, 'Bitrate (video): Minimum', '12 Mb/s');
+    await app.button('Save').click();
+    await see(app, 'Not saved. Bitrate (video): The minimum is above');
+    await app.checkAccessibility();
+    await type(app, 'Bitrate (video): Maximum', '12,5 Mb/s');
+    await app.button('Save').click();
+
+    await app.button('More for House').click();
+    await app.button('Share Spec').click();
+    expect(JSON.parse(readFileSync(await exported(app), 'utf8'))).toEqual({
+      name: 'House',
+      rules: [{field: 'bitrate', op: 'range', value: [12e6, 12.5e6]}],
+    });
+
+    await app.button('More for House').click();
+    await app.button('Delete').click();
+    await app.page
+      .getByRole('dialog', {name: 'Delete this spec?'})
+      .getByRole('button', {name: 'Delete'})
+      .click();
+    await see(app, 'None yet');
+  }));
