@@ -6,7 +6,7 @@ export interface DownloadOptions {
 export interface Download {
   localUri: string;
   displayName: string;
-  /** The address without its user name and password. */
+  /** The address without user name, password or query, which may hold secrets. */
   sourceUrl: string;
 }
 

@@ -21,7 +21,7 @@ export const createScriptedDownloader = (
   stepMs = 150,
 ): Downloader => ({
   download: async (url, {signal, onProgress}) => {
-    const sourceUrl = parseAddress(url).url;
+    const {sourceUrl} = parseAddress(url);
     const lastStep = ending === 'fails' ? STEPS / 2 : STEPS;
     const lastMovingStep = ending === 'completes' ? STEPS : STEPS / 2;
     for (let step = 1; step <= lastStep; step++) {

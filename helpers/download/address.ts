@@ -3,9 +3,11 @@ import {Failure} from '../../media/failure';
 import {messages} from './messages';
 import {bytesOfEscaped, escaped} from './percentEncoding';
 
-export interface Address {
+interface Address {
   /** Percent-encoded, without user name, password or fragment. */
   url: string;
+  /** Also without the query, where signed links keep their secrets. */
+  sourceUrl: string;
   /** The last part of the path, still percent-encoded. */
   lastSegment: string;
   /** The user name and password as an Authorization header. */
@@ -39,8 +41,10 @@ export const parseAddress = (typed: string): Address => {
   ) {
     throw new Failure(messages.invalidAddress());
   }
+  const sourceUrl = `${scheme.toLowerCase()}://${host}${escaped(path || '/')}`;
   return {
-    url: `${scheme.toLowerCase()}://${host}${escaped((path || '/') + query)}`,
+    url: sourceUrl + escaped(query),
+    sourceUrl,
     lastSegment: escaped(path.slice(path.lastIndexOf('/') + 1)),
     authorization: user ? basicAuthorization(user) : undefined,
   };

@@ -16,7 +16,7 @@ export const createDownloader = (
   limits = LIMITS,
 ): Downloader => ({
   download: async (typed, options) => {
-    const {url, lastSegment, authorization} = parseAddress(typed);
+    const {url, sourceUrl, lastSegment, authorization} = parseAddress(typed);
     const toUri = await appFiles.reserve('cache', 'unfinished-download');
     try {
       stopIfCancelled({signal: options.signal});
@@ -42,7 +42,7 @@ export const createDownloader = (
       if (localUri !== toUri) {
         await transport.move(toUri, localUri);
       }
-      return {localUri, displayName, sourceUrl: url};
+      return {localUri, displayName, sourceUrl};
     } catch (error) {
       await appFiles.discard(toUri);
       throw error;

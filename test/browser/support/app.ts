@@ -33,9 +33,14 @@ export interface AppOptions {
   storage?: Record<string, string>;
   /** Console errors that are expected. Any other makes `close` throw. */
   allowedErrors?: RegExp[];
+  /** Another dev server than the run's own. */
+  address?: string;
 }
 
 const BUNDLING_MS = 600_000;
+
+/** What react-native-svg's web version logs for the download's ring. */
+const LIBRARY_ERROR = /^Invalid DOM property.*transform-origin/;
 
 const PRO: Entitlement = {
   pro: true,
@@ -54,7 +59,8 @@ const storageOf = ({pro, textScale, switches, storage}: AppOptions) =>
 const collectErrors = (page: Page, allowed: RegExp[] = []) => {
   const errors: string[] = [];
   const note = (text: string) =>
-    allowed.some(pattern => pattern.test(text)) || errors.push(text);
+    [LIBRARY_ERROR, ...allowed].some(pattern => pattern.test(text)) ||
+    errors.push(text);
   page.on('pageerror', error => note(error.stack ?? error.message));
   page.on('console', line => line.type() === 'error' && note(line.text()));
   return errors;
@@ -63,7 +69,7 @@ const collectErrors = (page: Page, allowed: RegExp[] = []) => {
 /** A fresh install in a Chromium of its own, showing the Library. */
 export const openApp = async (options: AppOptions = {}) => {
   const {size = 'phone', devBar, production} = options;
-  const origin = await serverAddress();
+  const origin = options.address ?? (await serverAddress());
   const browser = await launchChromium();
   const page = await browser.newPage({
     viewport: typeof size === 'string' ? SIZES[size] : size,

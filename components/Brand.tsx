@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import {GUTTER} from '../helpers/theme';
+import {Logo} from './icons/Logo';
+import {Text} from './Text';
+
+/** The logo beside a name and one line about it. */
+export const Brand = ({name, text}: {name: string; text: string}) => (
+  <View style={look.brand}>
+    <Logo size={56} />
+    <View style={look.words}>
+      <Text variant="display" role="heading" aria-level={2}>
+        {name}
+      </Text>
+      <Text variant="small" color="muted">
+        {text}
+      </Text>
+    </View>
+  </View>
+);
+
+const look = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GUTTER,
+    padding: GUTTER,
+  },
+  words: {flex: 1},
+});
