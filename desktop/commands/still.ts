@@ -1,7 +1,36 @@
-import {UsageError, type Command} from '../Command';
+import {parseArgs} from 'node:util';
+import {uriOfPath} from '../../media/fileUri';
+import {writeStill} from '../../media/still/still';
+import {EXIT, UsageError, type Command} from '../Command';
+import {wholeNumberOf, withNumberedFrame} from '../numberedFrame';
+import {inspectPath, statusOfReport} from '../printEach';
+import {complain} from '../terminal';
 
 export const command: Command = {
-  usage: '',
-  summary: 'Not built yet.',
-  run: () => Promise.reject(new UsageError('This command is not built yet.')),
+  usage: '--frame N --out FILE.png VIDEO',
+  summary: 'Saves frame N, counted from 0, at its full size and bit depth.',
+  run: async (args, core) => {
+    const {values, positionals} = parseArgs({
+      args,
+      allowPositionals: true,
+      options: {frame: {type: 'string'}, out: {type: 'string'}},
+    });
+    if (!values.frame || !values.out || positionals.length !== 1) {
+      throw new UsageError('Name a frame, a file to write and one video.');
+    }
+    const index = wholeNumberOf('--frame', values.frame);
+    const target = uriOfPath(values.out);
+    const [path] = positionals;
+    const report = await inspectPath(core, path);
+    if (report.error) {
+      return statusOfReport(report);
+    }
+    const {damage} = await withNumberedFrame(core, path, report, index, frame =>
+      writeStill(core, frame, target),
+    );
+    if (damage) {
+      complain(damage);
+    }
+    return EXIT.fine;
+  },
 };

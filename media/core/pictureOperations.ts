@@ -22,12 +22,14 @@ export interface LumaCounts {
 }
 
 export interface FrameAddress {
-  /** Microseconds on the player's clock or, when `isCounted`, a frame's index. */
+  /**
+   * - `list`: the place is a frame's own time, in microseconds.
+   * - `count`: it is a number of frames from the first.
+   * - `time`: it is any time, and means the frame that is showing then.
+   * - `keyframe`: as `time`, but a keyframe before it will do.
+   */
+  by: 'list' | 'count' | 'time' | 'keyframe';
   place: number;
-  /** Known once the frames are listed, and then `place` is a frame's own. */
-  keyframeUs?: number;
-  isCounted?: boolean;
-  keyframeOnly?: boolean;
 }
 
 export interface DecodedFrame {
@@ -45,12 +47,14 @@ export interface PictureOperations {
     /** Without `isTimed`, timestamps can't tell the frames apart. */
     result: {isTimed: boolean; first: DecodedFrame};
   };
-  /** Answers with two sorted Float64Arrays: the places of frames and of keyframes. */
+  /** Answers with sorted Float64Arrays: frames' times; keyframes' times and offsets. */
   listFrames: {
     /** A packet this near to the one before is that frame's second field. */
     params: {stream: number; fieldGapUs?: number};
     result: {isTimed: boolean; count: number; endUs: number};
   };
+  /** Takes the second of those arrays, which lets the decoder seek exactly. */
+  adoptKeyframes: {params: Nothing; result: Nothing};
   /** Makes the frame that is showing there the current picture. */
   decodeFrame: {params: FrameAddress; result: DecodedFrame};
   /** Says how the operations below are to read the handle's pictures. */

@@ -6,7 +6,9 @@ import {createTimeline, lastAtOrBefore, type Timeline} from './timeline';
 /** A timeline, and how to ask the core for each of its frames. */
 export interface FrameIndex {
   timeline: Timeline;
-  addressOf(index: number): FrameAddress;
+  by: FrameAddress['by'];
+  placeOf(index: number): number;
+  keyframeBefore?(index: number): number;
 }
 
 /** For a stream that states no rate and has no times to show one. */
@@ -26,8 +28,8 @@ export const listFrames = async (file: OpenFile, stream: Stream) => {
     stream: stream.index,
     fieldGapUs: mayCodeFields ? 0.75e6 / statedRateOf(stream) : undefined,
   });
-  const [timesUs, keyframesUs] = buffers.map(bytes => new Float64Array(bytes));
-  return {...result, timesUs, keyframesUs};
+  const [timesUs, keyframes] = buffers.map(bytes => new Float64Array(bytes));
+  return {...result, timesUs, keyframes};
 };
 
 type FrameList = Awaited<ReturnType<typeof listFrames>>;
@@ -46,7 +48,7 @@ export const timedIndex = (
   list: FrameList,
   firstUs: number,
 ): FrameIndex => {
-  const {keyframesUs, endUs} = list;
+  const {keyframes, endUs} = list;
   // A stream can begin with frames that lean on others which it doesn't hold.
   const timesUs = list.timesUs.subarray(
     list.timesUs.findIndex(timeUs => timeUs >= firstUs),
@@ -58,16 +60,19 @@ export const timedIndex = (
   const lastUs = timesUs[frameCount - 1];
   const endMs = (endUs > lastUs ? endUs : lastUs + 1e6 / frameRate) / 1000;
   const startOf = (index: number) => timesUs[index] / 1000;
-  const keyframeAt = (index: number) => keyframesUs[index];
+  const keyframeUs = (keyframe: number) => keyframes[2 * keyframe] ?? firstUs;
+  const timeline = createTimeline(
+    {isExact: true, frameCount, frameRate, endMs, startOf},
+    stream.startTimecode,
+  );
   return {
-    timeline: createTimeline(
-      {isExact: true, frameCount, frameRate, endMs, startOf},
-      stream.startTimecode,
-    ),
-    addressOf: index => {
-      const place = timesUs[index];
-      const key = lastAtOrBefore(place, keyframesUs.length, keyframeAt);
-      return {place, keyframeUs: Math.min(keyframesUs[key] ?? firstUs, place)};
+    timeline,
+    by: 'list',
+    placeOf: index => timesUs[index],
+    keyframeBefore: index => {
+      const count = keyframes.length / 2;
+      const keyframe = lastAtOrBefore(timesUs[index], count, keyframeUs);
+      return timeline.indexAt(keyframeUs(keyframe) / 1000);
     },
   };
 };
@@ -89,7 +94,8 @@ const evenTimeline = (
 /** Where timestamps are absent or wrong, only counting from the start is sure. */
 export const countedIndex = (stream: Stream, list: FrameList): FrameIndex => ({
   timeline: evenTimeline(stream, true, 0, list.count),
-  addressOf: index => ({place: index, isCounted: true}),
+  by: 'count',
+  placeOf: index => index,
 });
 
 /** Serves until the frames of a large file are listed. */
@@ -103,6 +109,7 @@ export const estimatedIndex = (
   const timeline = evenTimeline(stream, false, firstUs / 1000, count);
   return {
     timeline,
-    addressOf: index => ({place: Math.round(1000 * timeline.middleOf(index))}),
+    by: 'time',
+    placeOf: index => Math.round(1000 * timeline.middleOf(index)),
   };
 };

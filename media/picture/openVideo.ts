@@ -55,6 +55,8 @@ const startVideo = async (open: () => Promise<OpenFile>, info: MediaInfo) => {
     const listFile = await open();
     const frames = await listFrames(listFile, stream).finally(listFile.close);
     const {isTimed, first} = (await decoding).result;
+    const bytes = new Uint8Array(frames.keyframes.buffer);
+    await file.run('adoptKeyframes', {}, {bytes});
     exactIndex =
       isTimed && frames.isTimed
         ? timedIndex(stream, frames, first.place)
@@ -78,26 +80,27 @@ const startVideo = async (open: () => Promise<OpenFile>, info: MediaInfo) => {
     timeMs: number,
     {keyframeOnly, signal}: SeekOptions = {},
   ): Promise<VideoFrame> => {
-    const {timeline, addressOf} = exactIndex ?? earlyIndex;
+    const {timeline, placeOf, keyframeBefore, ...way} =
+      exactIndex ?? earlyIndex;
     const {isExact, indexAt, frameRate} = timeline;
-    let index = indexAt(timeMs);
-    const {keyframeUs} = addressOf(index);
-    if (keyframeOnly && keyframeUs !== undefined) {
-      index = indexAt(keyframeUs / 1000);
-    }
-    const address = {
-      ...addressOf(index),
-      keyframeOnly: keyframeOnly && !isExact,
-    };
-    const {result: frame} = await file.run('decodeFrame', address, {signal});
-    if (address.keyframeOnly) {
+    const wanted = indexAt(timeMs);
+    let index =
+      keyframeOnly && keyframeBefore ? keyframeBefore(wanted) : wanted;
+    const place = placeOf(index);
+    const by = keyframeOnly && !isExact ? 'keyframe' : way.by;
+    const {result: frame} = await file.run(
+      'decodeFrame',
+      {by, place},
+      {signal},
+    );
+    if (by === 'keyframe') {
       index = indexAt(frame.place / 1000 + 500 / frameRate);
     }
     if (!areTagsAlike(frame.tags, tags)) {
       reader = await readFrames(file, stream, first.tags, frame.tags);
       tags = frame.tags;
     }
-    const isMissing = isExact && frame.place !== address.place;
+    const isMissing = isExact && frame.place !== place;
     const damage = isMissing ? 'missing' : frame.isDamaged && 'concealed';
     const stamp = {
       itemId,
