@@ -1,4 +1,11 @@
-import {copyFileSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync} from 'node:fs';
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import {join} from 'node:path';
 import fc from 'fast-check';
 import * as clips from '../../test/fixtures/awkwardClips';
@@ -40,24 +47,34 @@ test.each([
   ['a repeated timestamp', clips.repeatedTime, 0, 60],
   ['a clock that starts again', clips.joined, 0, 60],
   ['ProRes', numberedDropFrame, 0, 30],
-])('jumps and steps give the right frames with %s', async (_, clip, first, count) => {
-  const {id, timeline} = await open(clip());
-  expect(timeline).toMatchObject({frameCount: count, isExact: true});
-  const forward = upTo(count);
-  const shuffled = forward.map(index => (index * 37 + 11) % count);
-  const order = [...shuffled, ...forward, ...upTo(count).reverse()];
-  const shown = [];
-  for (const wanted of order) {
-    const {index, picture, damage} = await probe.frameAt(id, timeline.timeOf(wanted));
-    shown.push([index, numberShown(picture), damage]);
-  }
-  expect(shown).toEqual(order.map(index => [index, first + index, undefined]));
-});
+])(
+  'jumps and steps give the right frames with %s',
+  async (_, clip, first, count) => {
+    const {id, timeline} = await open(clip());
+    expect(timeline).toMatchObject({frameCount: count, isExact: true});
+    const forward = upTo(count);
+    const shuffled = forward.map(index => (index * 37 + 11) % count);
+    const order = [...shuffled, ...forward, ...upTo(count).reverse()];
+    const shown = [];
+    for (const wanted of order) {
+      const {index, picture, damage} = await probe.frameAt(
+        id,
+        timeline.timeOf(wanted),
+      );
+      shown.push([index, numberShown(picture), damage]);
+    }
+    expect(shown).toEqual(
+      order.map(index => [index, first + index, undefined]),
+    );
+  },
+);
 
 test('a time means the frame that is showing then', async () => {
   const late = await open(clips.lateVideo());
   expect(late.timeline.timeOf(0)).toBe(500);
-  expect(await Promise.all([0, 539.9, 540, 9999].map(late.numberAt))).toEqual([0, 0, 1, 59]);
+  expect(await Promise.all([0, 539.9, 540, 9999].map(late.numberAt))).toEqual([
+    0, 0, 1, 59,
+  ]);
   const variable = await open(clips.variableRate());
   expect(await variable.numberAt(2650)).toBe(50);
   expect(variable.timeline.timecodeOf(50)).toBe('00:00:02:15');
@@ -66,7 +83,11 @@ test('a time means the frame that is showing then', async () => {
 
 test('a frame carries the file’s own drop-frame timecode', async () => {
   const {id, timeline} = await open(numberedDropFrame());
-  expect(await probe.frameAt(id, 350)).toMatchObject({itemId: id, index: 10, timecode: '00:01:00;02'});
+  expect(await probe.frameAt(id, 350)).toMatchObject({
+    itemId: id,
+    index: 10,
+    timecode: '00:01:00;02',
+  });
   expect(timeline.indexOfTimecode('00:01:00;21')).toBe(29);
   expect(timeline.indexOfTimecode('00:01:00;22')).toBeUndefined();
   expect(timeline.indexOfTimecode('00:00:59;19')).toBeUndefined();
@@ -88,9 +109,18 @@ test('a huge file shows frames before they are all listed', async () => {
   for (const index of [0, 50, 23, 24, 22]) {
     expect(await numberAt(timeline.timeOf(index))).toBe(index);
   }
-  expect(await probe.frameAt(id, 2300, {keyframeOnly: true})).toMatchObject({index: 48, isEstimated: true});
-  expect(await probe.exactTimeline(id)).toMatchObject({frameCount: 60, isExact: true});
-  expect(await probe.frameAt(id, 1001)).toMatchObject({index: 24, isEstimated: false});
+  expect(await probe.frameAt(id, 2300, {keyframeOnly: true})).toMatchObject({
+    index: 48,
+    isEstimated: true,
+  });
+  expect(await probe.exactTimeline(id)).toMatchObject({
+    frameCount: 60,
+    isExact: true,
+  });
+  expect(await probe.frameAt(id, 1001)).toMatchObject({
+    index: 24,
+    isEstimated: false,
+  });
   rmSync(path);
 });
 
@@ -101,30 +131,45 @@ describe('damage', () => {
   });
   const damageIn = async (bytes: Uint8Array) => {
     const {id, timeline} = await open(saved(bytes));
-    const frames = upTo(timeline.frameCount).map(index => probe.frameAt(id, timeline.timeOf(index)));
-    return (await Promise.all(frames)).flatMap(({index, damage}) => damage ? [[index, damage.id]] : []);
+    const frames = upTo(timeline.frameCount).map(index =>
+      probe.frameAt(id, timeline.timeOf(index)),
+    );
+    return (await Promise.all(frames)).flatMap(({index, damage}) =>
+      damage ? [[index, damage.id]] : [],
+    );
   };
 
   // Packet 3 holds frame 4, and packet 4 holds frame 3, on which none leans.
   test('a frame that can’t be decoded is named, and play goes on', async () => {
-    expect(await damageIn(clips.withDamagedPacket(grainy(), 4, 0))).toEqual([[3, 'picture.missing']]);
+    expect(await damageIn(clips.withDamagedPacket(grainy(), 4, 0))).toEqual([
+      [3, 'picture.missing'],
+    ]);
   });
 
   test('a frame that the decoder patched up is named', async () => {
-    expect(await damageIn(clips.withDamagedPacket(grainy(), 3, 0.2))).toEqual([[4, 'picture.concealed']]);
+    expect(await damageIn(clips.withDamagedPacket(grainy(), 3, 0.2))).toEqual([
+      [4, 'picture.concealed'],
+    ]);
   });
 
   test('any damage gives a frame or a reason', async () => {
     const path = saved(readFileSync(clips.millisecondTicks()));
     const info = await probe.probe('damaged', uriOfPath(path));
-    const property = fc.asyncProperty(damagedCopiesOf(readFileSync(path)), fc.nat(2500), async (bytes, timeMs) => {
+    const property = fc.asyncProperty(
+      damagedCopiesOf(readFileSync(path)),
+      fc.nat(2500),
+      async (bytes, timeMs) => {
         const release = probe.acquire(uriOfPath(saved(bytes, path)), info);
         await probe.scopeSample('damaged', timeMs).then(
           ({index}) => expect(index).toBeGreaterThanOrEqual(0),
-          error => expect(error).toMatchObject({code: expect.stringMatching(/invalid|unsupported|tooLarge/)}),
+          error =>
+            expect(error).toMatchObject({
+              code: expect.stringMatching(/invalid|unsupported|tooLarge/),
+            }),
         );
         release();
-      });
+      },
+    );
     await fc.assert(property, FUZZ);
   });
 });

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import {FUZZ} from '../../test/support/damage';
-import {frameOfTimecode, framesInDay, timecodeBase, timecodeOfFrame} from './timecode';
+import {
+  frameOfTimecode,
+  framesInDay,
+  timecodeBase,
+  timecodeOfFrame,
+} from './timecode';
 
 test.each([
   [29.97, 1799, '00:00:59;29'],
@@ -23,19 +28,38 @@ test.each([
 });
 
 test('every label leads back to its frame, and they start again at midnight', () => {
-  const bases = fc.constantFrom(timecodeBase(25), timecodeBase(29.97, ';'), timecodeBase(59.94, ';'));
+  const bases = fc.constantFrom(
+    timecodeBase(25),
+    timecodeBase(29.97, ';'),
+    timecodeBase(59.94, ';'),
+  );
   fc.assert(
     fc.property(bases, fc.nat(9e6), (base, frame) => {
-      expect(frameOfTimecode(timecodeOfFrame(frame, base), base)).toBe(frame % framesInDay(base));
+      expect(frameOfTimecode(timecodeOfFrame(frame, base), base)).toBe(
+        frame % framesInDay(base),
+      );
     }),
     FUZZ,
   );
 });
 
-test.each(['1:05', '105', ' 00.00.01.05 ', '00000105'])('"%s" is read from the right', text => {
-  expect(frameOfTimecode(text, timecodeBase(25))).toBe(30);
-});
+test.each(['1:05', '105', ' 00.00.01.05 ', '00000105'])(
+  '"%s" is read from the right',
+  text => {
+    expect(frameOfTimecode(text, timecodeBase(25))).toBe(30);
+  },
+);
 
-test.each(['', 'ten', '1::2', '0:30', '60:00', '24:00:00:00', '1:2:3:4:5', '-1', '00:01:00;01'])('"%s" is no label', text => {
+test.each([
+  '',
+  'ten',
+  '1::2',
+  '0:30',
+  '60:00',
+  '24:00:00:00',
+  '1:2:3:4:5',
+  '-1',
+  '00:01:00;01',
+])('"%s" is no label', text => {
   expect(frameOfTimecode(text, timecodeBase(29.97, ';'))).toBeUndefined();
 });

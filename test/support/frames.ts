@@ -23,7 +23,9 @@ export const openClip = async (path: string, claims: Partial<Stream> = {}) => {
 
 export const rgbaAt = (picture: Picture | undefined, x: number, y: number) => {
   const {rgba, width} = picture as Picture;
-  return [...new Uint8Array(rgba, 4 * (Math.floor(y) * width + Math.floor(x)), 4)];
+  return [
+    ...new Uint8Array(rgba, 4 * (Math.floor(y) * width + Math.floor(x)), 4),
+  ];
 };
 
 export const upTo = (count: number) => [...Array(count).keys()];
