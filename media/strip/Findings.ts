@@ -51,7 +51,10 @@ export class Findings {
     return [...this.surplusByName.values()];
   }
 
-  drop(kind: SurplusKind, sizeBytes: number, name?: string) {
+  /** A part of no known kind is listed under the name that the file gives it. */
+  drop(known: SurplusKind | undefined, sizeBytes: number, ownName = '') {
+    const kind = known ?? 'unknown';
+    const name = known ? undefined : ownName.replace(/[^ -~]/g, '?').trim();
     const key = `${kind} ${name}`;
     const before = this.surplusByName.get(key)?.sizeBytes ?? 0;
     if (sizeBytes > 0) {

@@ -89,11 +89,10 @@ export const cleanGif: Cleaner = async cleaning => {
     } else if (controls.has(block)) {
       parts.push(...(await cutTo(block, 4)));
     } else if (block !== loop && kind !== APPLICATION.icc) {
-      const known = SURPLUS_KINDS.get(kind);
       findings.drop(
-        known ?? 'unknown',
+        SURPLUS_KINDS.get(kind),
         header.length + subBlocks.length,
-        known ? undefined : kind,
+        kind,
       );
     }
   }

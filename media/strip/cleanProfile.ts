@@ -81,7 +81,7 @@ export const cleanProfile = (
   const tags = profile ? tagsOfProfile(profile) : [];
   const colorTags = colorTagsOf(tags);
   if (!profile || colorTags.length === 0) {
-    findings.drop('unknown', profile?.length ?? 0, 'ICC');
+    findings.drop(undefined, profile?.length ?? 0, 'ICC');
     return undefined;
   }
   findings.needed.add('profile');

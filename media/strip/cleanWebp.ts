@@ -19,6 +19,9 @@ import type {SurplusKind} from './Findings';
 import {messages} from './messages';
 import {noteTrailer} from './trailer';
 
+const DISPOSES = 1;
+const OVERWRITES = 2;
+
 const SURPLUS_KINDS = new Map<string, SurplusKind>([
   ['EXIF', 'exif'],
   ['XMP ', 'xmp'],
@@ -45,30 +48,53 @@ const storedChunks = async ({file}: Cleaning, frame: WebpFrame) => {
 };
 
 /** A lossy picture comes out lossless too, which is larger but no worse. */
-const uprightChunks = async (cleaning: Cleaning, frame: WebpFrame) => {
+const uprightChunks = async (
+  cleaning: Cleaning,
+  frame: WebpFrame,
+  {width, height}: Size = frame,
+) => {
   const stored = await storedChunks(cleaning, frame);
-  const layer = untiledLayer('webp', frame, fileOfFrame(frame), 'rgba');
+  const layer = {
+    ...untiledLayer('webp', frame, fileOfFrame(frame), 'rgba'),
+    width,
+    height,
+  };
   return isUpright(cleaning.turn)
     ? stored
     : riffChunk('VP8L', ...(await recode(cleaning, layer, {format: 'vp8l'})));
 };
 
+/**
+ * A frame can start only on even pixels. Where a flip would put it on odd ones,
+ * it gets a transparent edge and is blended, if that comes to the same.
+ */
 const animationFrame = async (
   cleaning: Cleaning,
   frame: WebpFrame,
   canvas: Size,
 ) => {
-  const {x, y, width, height} = turnedRectangle(frame, canvas, cleaning.turn);
-  // The format can place a frame only on even pixels.
-  if (x % 2 !== 0 || y % 2 !== 0 || x < 0 || y < 0) {
+  const {turn} = cleaning;
+  const flipped = turnedRectangle(frame, canvas, {...turn, transposes: false});
+  const [padX, padY] = [flipped.x % 2, flipped.y % 2];
+  const padded = {
+    ...frame,
+    width: frame.width + padX,
+    height: frame.height + padY,
+  };
+  const {x, y, width, height} = turnedRectangle(padded, canvas, turn);
+  const timing = frame.timing!.slice();
+  const inTheWay =
+    timing[3] & (frame.hasAlpha ? DISPOSES | OVERWRITES : DISPOSES);
+  if (x < 0 || y < 0 || (padX + padY > 0 && inTheWay)) {
     throw new Failure(messages.unturnable({kind: 'WebP'}));
   }
+  timing[3] = padX + padY > 0 ? 0 : timing[3];
   const place = littleEndian(3, x / 2, y / 2, width - 1, height - 1);
   return riffChunk(
     'ANMF',
     place,
-    frame.timing!,
-    ...(await uprightChunks(cleaning, frame)),
+    timing,
+    ...(await uprightChunks(cleaning, frame, padded)),
   );
 };
 
@@ -86,8 +112,7 @@ export const cleanWebp: Cleaner = async cleaning => {
     ...frameChunks,
   ]);
   for (const {type, length} of chunks.filter(chunk => !used.has(chunk))) {
-    const known = SURPLUS_KINDS.get(type);
-    findings.drop(known ?? 'unknown', 8 + length, known ? undefined : type);
+    findings.drop(SURPLUS_KINDS.get(type), 8 + length, type);
   }
   await noteTrailer(cleaning, end);
 

@@ -26,10 +26,14 @@ const declared = (...prefixes: (keyof typeof XMP_NAMESPACES)[]) =>
 
 const packetOf = (attributes: string, children: string) =>
   bytesOfCode(
-    `<x:xmpmeta${declared('x')}><rdf:RDF${declared('rdf')}>` +
+    '<?xpacket begin="\xef\xbb\xbf" id="W5M0MpCehiHzreSzNTczkc9d"?>\n' +
+      `<x:xmpmeta${declared('x')}><rdf:RDF${declared('rdf')}>` +
       `<rdf:Description rdf:about=""${declared('hdrgm')} hdrgm:Version="1.0"${attributes}>` +
-      `${children}</rdf:Description></rdf:RDF></x:xmpmeta>`,
+      `${children}</rdf:Description></rdf:RDF></x:xmpmeta>\n<?xpacket end="w"?>\n`,
   );
+
+/** For the main picture: says only that there is a gain map. */
+export const announcingXmp = () => packetOf('', '');
 
 /** For the main picture: says that a gain map of this length follows it. */
 export const directoryXmp = (gainMapBytes: number) => {

@@ -10,7 +10,7 @@ export const messages = phrases('strip', {
   notClean: 'The copy could not be proved clean, so it was deleted.',
   notTheSame: 'The copy did not come out like the original, so it was deleted.',
   lostGainMap:
-    'The HDR gain map was removed, because its numbers could not be written afresh. The copy shows in standard range.',
+    'The HDR gain map was removed, because its numbers could not be written afresh. Highlights may look different on some screens.',
   lostVideo: 'The embedded video was removed, so the copy is a still photo.',
   lostCredentials:
     'The content credentials were removed, so the copy can’t prove where it came from.',

@@ -103,7 +103,7 @@ export const codingOf = (item: Item): Partial<ImageTraits> => {
 export const roleIn = (auxC: Uint8Array = new Uint8Array()) =>
   codeAt(new Cursor(auxC.subarray(4)).terminated(), 0, 200);
 
-const roleOf = (item: Item) => roleIn(bodyOf(item.properties, 'auxC'));
+export const roleOf = (item: Item) => roleIn(bodyOf(item.properties, 'auxC'));
 
 export const ALPHA_ROLES = [
   'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha',
@@ -115,4 +115,6 @@ export const isAlpha = (item: Item) => ALPHA_ROLES.includes(roleOf(item));
 export const isGainMap = (item: Item) =>
   item.type === 'tmap' || roleOf(item).includes('gainmap');
 
-export const isXmp = (item: Item) => item.contentType === 'application/rdf+xml';
+export const XMP_TYPE = 'application/rdf+xml';
+
+export const isXmp = (item: Item) => item.contentType === XMP_TYPE;

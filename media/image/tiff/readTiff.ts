@@ -1,10 +1,10 @@
 import type {OpenFile} from '../../core/Core';
 import {Failure} from '../../failure';
-import type {ColorModel} from '../../model/image';
 import {damaged} from '../failures';
 import type {ImageStructure} from '../ImageStructure';
 import {messages} from '../messages';
 import {isSensorData, rawFormatOfTiff} from './cameraRaw';
+import {colorModelOf, compressionOf, undecodableCodingOf} from './coding';
 import type {Directory} from './Directory';
 import {exifBlockOf} from './exifBlock';
 import {directoryOffsets, isReduced, readDirectories, sizeOf} from './pages';
@@ -13,39 +13,6 @@ import {TiffFile} from './TiffFile';
 import {tiffLayer} from './tiffLayer';
 
 const MAX_SUBDIRECTORIES = 16;
-
-const COLOR_MODELS: Record<number, ColorModel | undefined> = {
-  0: 'gray',
-  1: 'gray',
-  2: 'rgb',
-  3: 'indexed',
-  5: 'cmyk',
-  6: 'rgb',
-  8: 'lab',
-  9: 'lab',
-};
-
-const COMPRESSIONS: Record<number, string | undefined> = {
-  1: 'None',
-  2: 'CCITT RLE',
-  3: 'CCITT Group 3',
-  4: 'CCITT Group 4',
-  5: 'LZW',
-  6: 'Old-style JPEG',
-  7: 'JPEG',
-  8: 'Deflate',
-  32773: 'PackBits',
-  32946: 'Deflate',
-  34712: 'JPEG 2000',
-  34892: 'Lossy JPEG',
-  34925: 'LZMA',
-  50000: 'Zstandard',
-  50001: 'WebP',
-  52546: 'JPEG XL',
-};
-
-export const compressionOf = (page: Directory) =>
-  COMPRESSIONS[page.number(TAG.compression, 1)];
 
 const largest = (directories: Directory[]) =>
   directories
@@ -94,9 +61,7 @@ export const readTiff = async (file: OpenFile): Promise<ImageStructure> => {
       ...sizeOf(main),
       compression: isDescribed ? compressionOf(main) : undefined,
       bitDepth: isDescribed ? main.number(TAG.bitsPerSample, 1) : undefined,
-      colorModel: rawFormat
-        ? 'raw'
-        : COLOR_MODELS[main.number(TAG.photometric, -1)],
+      colorModel: rawFormat ? 'raw' : colorModelOf(main),
       hasAlpha: main.numbers(TAG.extraSamples).some(kind => kind > 0),
       pageCount: !rawFormat && pages.length > 1 ? pages.length : undefined,
       hasContentCredentials: chain.some(({fields}) =>
@@ -110,6 +75,10 @@ export const readTiff = async (file: OpenFile): Promise<ImageStructure> => {
     layers: async () => {
       if (!shown) {
         throw new Failure(messages.noRawPreview());
+      }
+      const coding = undecodableCodingOf(shown);
+      if (coding) {
+        throw new Failure(messages.undecodable({coding}));
       }
       return [tiffLayer(shown)];
     },

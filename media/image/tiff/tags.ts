@@ -52,9 +52,8 @@ export const COMPRESSION = {none: 1, oldJpeg: 6, jpeg: 7, deflate: 8} as const;
 
 export const PHOTOMETRIC = {gray: 1, rgb: 2, palette: 3, yCbCr: 6} as const;
 
-/** The tags that describe the pixels, with the most values that each needs. */
-export const PICTURE_TAGS = new Map<number, number>([
-  [TAG.subfileType, 1],
+/** The tags that FFmpeg decodes by, with the most values that each needs. */
+export const DECODING_TAGS = new Map<number, number>([
   [TAG.width, 1],
   [TAG.height, 1],
   [TAG.bitsPerSample, 8],
@@ -65,28 +64,34 @@ export const PICTURE_TAGS = new Map<number, number>([
   [TAG.samplesPerPixel, 1],
   [TAG.rowsPerStrip, 1],
   [TAG.stripLengths, Infinity],
-  [TAG.xResolution, 1],
-  [TAG.yResolution, 1],
   [TAG.planarLayout, 1],
   [TAG.group3Options, 1],
   [TAG.group4Options, 1],
-  [TAG.resolutionUnit, 1],
-  [TAG.pageNumber, 2],
-  [TAG.transferFunction, Infinity],
   [TAG.predictor, 1],
-  [TAG.whitePoint, 2],
-  [TAG.primaries, 6],
   [TAG.colorMap, Infinity],
   [TAG.tileWidth, 1],
   [TAG.tileHeight, 1],
   [TAG.tileOffsets, Infinity],
   [TAG.tileLengths, Infinity],
+  [TAG.chromaSubsampling, 2],
+]);
+
+/** All that describe the pixels. */
+export const PICTURE_TAGS = new Map<number, number>([
+  ...DECODING_TAGS,
+  [TAG.subfileType, 1],
+  [TAG.xResolution, 1],
+  [TAG.yResolution, 1],
+  [TAG.resolutionUnit, 1],
+  [TAG.pageNumber, 2],
+  [TAG.transferFunction, Infinity],
+  [TAG.whitePoint, 2],
+  [TAG.primaries, 6],
   [TAG.inkSet, 1],
   [TAG.extraSamples, 4],
   [TAG.sampleFormat, 8],
   [TAG.jpegTables, Infinity],
   [TAG.lumaCoefficients, 3],
-  [TAG.chromaSubsampling, 2],
   [TAG.chromaPosition, 1],
   [TAG.referenceLevels, 6],
   [TAG.icc, Infinity],

@@ -12,7 +12,7 @@ import {
   withBlocksAfter,
   type Block,
 } from './pages';
-import {COMPRESSION, PICTURE_TAGS, TAG} from './tags';
+import {COMPRESSION, DECODING_TAGS, TAG} from './tags';
 
 export const hasJpegBlocks = (page: Directory) =>
   page.number(TAG.compression) === COMPRESSION.jpeg ||
@@ -29,7 +29,11 @@ export const asStrips = (page: Directory, size: Size, rowsPerStrip: number) =>
 const fileOf = (page: Directory, blocks: Block[]): FilePart[] => {
   const lengths = blocks.map(({range}) => range.length);
   return [
-    withBlocksAfter(page, 8, lengths).toFile(),
+    withBlocksAfter(
+      page.filter(({tag}) => DECODING_TAGS.has(tag)),
+      8,
+      lengths,
+    ).toFile(),
     ...blocks.map(({range}) => range),
   ];
 };
@@ -49,10 +53,7 @@ const jpegOf = (page: Directory, {range}: Block): FilePart[] => {
  * FFmpeg reads only a classic TIFF's first page, and that only in strips. So
  * it is given each page, or each tile, as a small file of that kind.
  */
-export const tiffLayer = (directory: Directory): Layer<FilePart> => {
-  const page = directory
-    .filter(({tag}) => PICTURE_TAGS.has(tag))
-    .without(TAG.icc, TAG.subfileType, TAG.pageNumber);
+export const tiffLayer = (page: Directory): Layer<FilePart> => {
   const size = sizeOf(page);
   const blocks = blocksOf(page);
   const isJpeg = hasJpegBlocks(page) && planeCountOf(page) === 1;

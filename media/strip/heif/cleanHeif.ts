@@ -7,81 +7,36 @@ import {
   type Item,
 } from '../../image/heif/items';
 import {
-  isAlpha,
   isGainMap,
   isXmp,
   orientationOf,
+  roleOf,
 } from '../../image/heif/properties';
 import {brandsOf, cargoOf} from '../../image/heif/readHeif';
 import {readSequence} from '../../image/heif/sequence';
 import {lengthOf} from '../../image/layers';
-import type {Cleaner, Cleaning} from '../Cleaner';
-import type {SurplusKind} from '../Findings';
-import {noteTrailer} from '../trailer';
-import {propertyCleaner} from './cleanProperties';
+import type {Cleaner} from '../Cleaner';
+import {isNeededRole, propertyCleaner} from './cleanProperties';
 import {cleanSequence} from './cleanSequence';
 import {neededItems} from './neededItems';
+import {noteSurplus} from './noteSurplus';
 import {box, boxHeader} from './writeBox';
 import {isDerived, metaBox, type NewItem} from './writeMeta';
 
 const STILL_BRAND = /^(mif[12]|miaf|hei[cxms]|avif|MA1[AB]|MiH[ABE])$/;
 const SEQUENCE_BRAND = /^(msf1|hev[cx]|avi[so]|iso8)$/;
 
-const surplusKindOf = (item: Item): SurplusKind | undefined => {
-  if (item.type === 'Exif' || isXmp(item)) {
-    return isXmp(item) ? 'xmp' : 'exif';
-  }
-  if (isGainMap(item) || targetsOf(item, 'thmb').length > 0) {
-    return isGainMap(item) ? 'gainMap' : 'thumbnail';
-  }
-  return item.properties.some(({type}) => type === 'ispe')
-    ? 'extraPicture'
-    : undefined;
-};
-
-const noteSurplus = async (
-  cleaning: Cleaning,
-  {items, topBoxes}: HeifFile,
-  kept: Item[],
-) => {
-  const {file, findings} = cleaning;
-  const dropped = new Set(items);
-  kept.forEach(item => dropped.delete(item));
-  // A tile counts with the picture that it is part of.
-  const wholes = new Map(
-    [...dropped].flatMap(item =>
-      targetsOf(item, 'dimg').map(tile => [tile, item] as const),
-    ),
-  );
-  for (const item of dropped) {
-    const kind = surplusKindOf(wholes.get(item) ?? item);
-    findings.drop(
-      kind ?? 'unknown',
-      lengthOf(item.extents),
-      kind ? undefined : (item.contentType ?? item.type),
-    );
-  }
-  const appended = topBoxes.findIndex(
-    ({type}, index) => type === 'ftyp' && index > 0,
-  );
-  const own = appended < 0 ? topBoxes : topBoxes.slice(0, appended);
-  let unused = -lengthOf(items.flatMap(({extents}) => extents));
-  for (const each of own) {
-    const sizeBytes = Math.min(each.end, file.sizeBytes) - each.body;
-    if (each.type === 'mdat') {
-      unused += sizeBytes;
-    } else if (!/ftyp|meta|moov/.test(each.type)) {
-      const cargo = await cargoOf(file, each);
-      findings.drop(
-        cargo ?? 'unknown',
-        sizeBytes,
-        cargo ? undefined : each.type,
-      );
-    }
-  }
-  await noteTrailer(cleaning, own.at(-1)!.end);
-  return unused;
-};
+const referencesOf = (item: Item, ids: Map<Item, number>) =>
+  [
+    ...(isDerived(item) ? ['dimg'] : []),
+    ...(isNeededRole(roleOf(item)) ? ['auxl'] : []),
+    isXmp(item) ? 'cdsc' : 'prem',
+  ]
+    .map(type => ({
+      type,
+      ids: targetsOf(item, type).flatMap(to => ids.get(to) ?? []),
+    }))
+    .filter(reference => reference.ids.length > 0);
 
 export const cleanHeif: Cleaner = async cleaning => {
   const {file, findings} = cleaning;
@@ -92,36 +47,25 @@ export const cleanHeif: Cleaner = async cleaning => {
   const cleanProperties = propertyCleaner(findings);
   const items: NewItem[] = [];
   for (const item of kept) {
-    const referenceTypes = [
-      isDerived(item) && 'dimg',
-      isAlpha(item) && 'auxl',
-      'prem',
-    ];
     items.push({
       ...item,
       id: ids.get(item)!,
       data: dataByItem.get(item)!,
       properties: await cleanProperties(item.properties),
-      references: referenceTypes
-        .flatMap(type =>
-          type
-            ? {
-                type,
-                ids: targetsOf(item, type).flatMap(to => ids.get(to) ?? []),
-              }
-            : [],
-        )
-        .filter(reference => reference.ids.length > 0),
+      references: referencesOf(item, ids),
     });
   }
   const sequence = await cleanSequence(
     cleaning,
     await readSequence(file, heif.topBoxes),
   );
-  const unused = await noteSurplus(cleaning, heif, kept);
-  findings.drop('unused', unused - lengthOf(sequence?.data ?? []));
-  const hasGainMap = kept.some(({type}) => type === 'tmap');
-  if (hasGainMap) {
+  await noteSurplus(
+    cleaning,
+    heif,
+    item => ids.has(item),
+    lengthOf(sequence?.data ?? []),
+  );
+  if (kept.some(isGainMap)) {
     findings.needed.add('gainMap');
   }
   if (orientationOf(heif.primary) !== 1) {
@@ -132,7 +76,7 @@ export const cleanHeif: Cleaner = async cleaning => {
     brand =>
       STILL_BRAND.test(brand) ||
       (sequence && SEQUENCE_BRAND.test(brand)) ||
-      (hasGainMap && brand === 'tmap'),
+      (brand === 'tmap' && kept.some(({type}) => type === brand)),
   );
   const ftyp = box(
     'ftyp',

@@ -6,6 +6,7 @@ import {cleanProfile} from '../cleanProfile';
 import type {Findings, NeededKind} from '../Findings';
 import {messages} from '../messages';
 import {cleanAv1Setup, cleanHevcSetup} from './codedUnits';
+import {ADOBE_GAIN_MAP_ROLE} from './gainMap';
 
 /** Those that are kept as they are, cut to their proper length. */
 const PLAIN_PROPERTIES = new Map<string, [NeededKind, number]>([
@@ -34,12 +35,15 @@ const cleanColor = (body: Uint8Array, findings: Findings) => {
   return profile && joinBytes([body.subarray(0, 4), profile]);
 };
 
+export const isNeededRole = (role: string) =>
+  ALPHA_ROLES.includes(role) || role === ADOBE_GAIN_MAP_ROLE;
+
 const cleanRole = (body: Uint8Array) => {
   const role = roleIn(body);
   const end = 5 + role.length;
   const hasDetail =
     body[end + 8] >> 1 === 39 && body.length <= end + MAX_ALPHA_DETAIL_BYTES;
-  return ALPHA_ROLES.includes(role)
+  return isNeededRole(role)
     ? body.subarray(0, hasDetail ? undefined : end)
     : undefined;
 };
@@ -75,7 +79,7 @@ const cleanBody = async (
   if (isEssential) {
     throw new Failure(messages.uncleanable({kind: `HEIF (${type})`}));
   }
-  findings.drop('unknown', 8 + body.length, type);
+  findings.drop(undefined, 8 + body.length, type);
   return undefined;
 };
 

@@ -141,7 +141,7 @@ export const cleanSequence = async (
     main && sequence.find(each => each.type === 'trak' && isAlphaTrack(each));
   for (const each of sequence) {
     if (each !== main && each !== alpha && each.type !== 'mvhd') {
-      findings.drop('unknown', 8 + each.body.length, each.type);
+      findings.drop(undefined, 8 + each.body.length, each.type);
     }
   }
   if (!main) {

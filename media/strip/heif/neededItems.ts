@@ -11,9 +11,9 @@ import {
 import {apertureOf, codedSizeOf, isAlpha} from '../../image/heif/properties';
 import {lengthOf} from '../../image/layers';
 import type {Cleaning} from '../Cleaner';
-import {gainMapRecord} from '../gainMapNumbers';
 import {messages} from '../messages';
 import {neededUnits, neededUnitsIn, unitReaderFor} from './codedUnits';
+import {gainMapItems} from './gainMap';
 
 /** Encoders pad a picture by less than their largest block. */
 const MAX_PADDING = 64;
@@ -34,24 +34,12 @@ const refuseHiddenPixels = async ({file}: Cleaning, item: Item) => {
   }
 };
 
-/** Its first byte is a version of its own. */
-const readToneMap = async ({file}: Cleaning, item: Item) => {
-  const data = await readItem(file, item);
-  const record =
-    data[0] === 0 &&
-    targetsOf(item, 'dimg').length === 2 &&
-    gainMapRecord(data.subarray(1));
-  return record ? [Uint8Array.of(0, ...record)] : [];
-};
-
 const readData = async (
   cleaning: Cleaning,
   item: Item,
 ): Promise<FilePart[]> => {
   const {file, findings} = cleaning;
-  if (item.type === 'tmap') {
-    return readToneMap(cleaning, item);
-  }
+  await refuseHiddenPixels(cleaning, item);
   if (item.type === 'grid') {
     const data = await readItem(file, item);
     return [data.subarray(0, data[1] & 1 ? 12 : 8)];
@@ -65,26 +53,18 @@ const readData = async (
     : neededUnitsIn(await readItem(file, item), readUnit, findings);
 };
 
-/** The picture, its tiles, its alpha and a standard gain map, with their data. */
-export const neededItems = async (
-  cleaning: Cleaning,
-  {items, primary}: HeifFile,
-) => {
-  const needed = new Set([primary]);
-  const toneMap = items.find(
-    item => item.type === 'tmap' && targetsOf(item, 'dimg')[0] === primary,
-  );
-  if (toneMap && (await readToneMap(cleaning, toneMap)).length > 0) {
-    needed.add(toneMap);
-  }
-  const alphas = items.filter(isAlpha);
+/** The picture, its tiles, its alpha and its gain map, with their data. */
+export const neededItems = async (cleaning: Cleaning, heif: HeifFile) => {
+  const gainMap = await gainMapItems(cleaning.file, heif);
+  const needed = new Set([heif.primary, ...gainMap.keys()]);
+  const alphas = heif.items.filter(isAlpha);
   const data = new Map<Item, FilePart[]>();
   for (const item of needed) {
-    data.set(item, await readData(cleaning, item));
+    const rewritten = gainMap.get(item);
+    data.set(item, rewritten ? [rewritten] : await readData(cleaning, item));
     if (lengthOf(data.get(item)!) === 0) {
       throw damaged('HEIF');
     }
-    await refuseHiddenPixels(cleaning, item);
     const alpha = alphas
       .filter(each => targetsOf(each, 'auxl').includes(item))
       .slice(0, 1);

@@ -2,6 +2,7 @@ import {bytesOfCode} from '../../bytes/bytes';
 import {bigEndian} from '../../bytes/Cursor';
 import type {FilePart} from '../../core/Core';
 import type {Property} from '../../image/heif/items';
+import {XMP_TYPE} from '../../image/heif/properties';
 import {lengthOf} from '../../image/layers';
 import {box, fullBox, handlerBox} from './writeBox';
 
@@ -73,7 +74,10 @@ export const metaBox = (
   const entries = items.map(({id, type, isHidden}) =>
     fullBox(
       'infe',
-      [shorts(id, 0), bytesOfCode(`${type}\0`)],
+      [
+        shorts(id, 0),
+        bytesOfCode(type === 'mime' ? `mime\0${XMP_TYPE}\0` : `${type}\0`),
+      ],
       2,
       Number(isHidden),
     ),

@@ -1,6 +1,7 @@
 import {fromHex} from '@exodus/bytes/hex.js';
 import {Cursor} from '../../bytes/Cursor';
 import {MARKER, type Segment} from '../../image/jpeg/segments';
+import {sumOf} from '../../inspect/known';
 
 /** A table or the restart interval. A later one for the same slot replaces it. */
 export interface Definition {
@@ -30,8 +31,6 @@ export const SLOT = {
   ac: (table: number) => `ac ${table & 15}`,
 };
 
-const sumOf = (bytes: Uint8Array) => bytes.reduce((sum, byte) => sum + byte, 0);
-
 export const definitionsIn = ({
   marker,
   body,
@@ -50,7 +49,7 @@ export const definitionsIn = ({
   while (marker === MARKER.huffmanTables && cursor.remaining > 16) {
     const table = body.subarray(-cursor.remaining);
     const slot = table[0] >> 4 ? SLOT.ac(table[0]) : SLOT.dc(table[0]);
-    add(slot, 17 + Math.min(sumOf(table.subarray(1, 17)), 256));
+    add(slot, 17 + Math.min(sumOf([...table.subarray(1, 17)]), 256));
   }
   return definitions;
 };

@@ -4,9 +4,11 @@ import {Failure} from '../../failure';
 import {chromaOf, jpegLayer} from '../../image/jpeg/frame';
 import {MARKER, readSegments} from '../../image/jpeg/segments';
 import {packLayers} from '../../image/layers';
+import {sumOf} from '../../inspect/known';
 import {recode, type Cleaning} from '../Cleaner';
 import {messages} from '../messages';
 import {IMAGE_START, type CodedPicture} from './codedPicture';
+import {colorSegments} from './colorSegments';
 import type {Definition} from './definitions';
 
 /** The sums of libjpeg's luma and chroma tables at quality 50. */
@@ -22,7 +24,7 @@ const qualityOf = (tables: Definition[]) => {
   const qualities = tables.slice(0, 2).map(({bytes}, index) => {
     const cursor = new Cursor(bytes, 1);
     const steps = cursor.list(64, () => cursor.uint(bytes[0] >> 4 ? 2 : 1));
-    const scale = steps.reduce((a, b) => a + b) / USUAL_TABLE_SUMS[index];
+    const scale = sumOf(steps) / USUAL_TABLE_SUMS[index];
     return scale > 1 ? 50 / scale : 100 - 50 * scale;
   });
   // Rounding the steps to whole numbers moves the estimate by up to a tenth.
@@ -32,7 +34,11 @@ const qualityOf = (tables: Definition[]) => {
 const turnedFile = async (cleaning: Cleaning, picture: CodedPicture) => {
   const {file, turn, findings} = cleaning;
   const {frame, quantTables} = picture;
-  const layer = jpegLayer(frame, [IMAGE_START, ...picture.parts]);
+  const layer = jpegLayer(frame, [
+    IMAGE_START,
+    ...colorSegments(picture.segments),
+    ...picture.parts,
+  ]);
   // A flip would bring a partly filled block, and its padding, into view.
   const wouldShowPadding =
     (turn.flipsX && frame.width % frame.unit.width > 0) ||
@@ -60,7 +66,13 @@ export const turnJpeg = async (cleaning: Cleaning, picture: CodedPicture) => {
     );
   }
   const jpeg = await turnedFile(cleaning, picture);
-  const segments = await readSegments(sourceOfBytes(jpeg), 0);
-  const {offset} = segments.find(({marker}) => marker === MARKER.quantTables)!;
+  const written = await readSegments(sourceOfBytes(jpeg), 0);
+  const {offset} = written.find(({marker}) => marker === MARKER.quantTables)!;
+  // The encoder's own JFIF segment lacks the original's density.
+  const segments = written.flatMap(segment =>
+    segment.kind === 'jfif'
+      ? picture.segments.filter(({kind}) => kind === 'jfif')
+      : segment,
+  );
   return {segments, parts: [jpeg.subarray(offset)]};
 };

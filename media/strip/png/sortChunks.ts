@@ -61,7 +61,7 @@ const noteSurplus = (chunk: Chunk, findings: Findings) => {
   const kind = isText(chunk)
     ? (BLOCK_KEYWORDS.get(keywordOf(chunk)) ?? 'comments')
     : SURPLUS_KINDS.get(chunk.type);
-  findings.drop(kind ?? 'unknown', chunk.length, kind ? undefined : chunk.type);
+  findings.drop(kind, chunk.length, chunk.type);
 };
 
 const frameOf = (

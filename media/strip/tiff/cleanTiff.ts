@@ -7,6 +7,7 @@ import {blocksOf, blockTagsOf, withBlocksAfter} from '../../image/tiff/pages';
 import {readPages} from '../../image/tiff/readTiff';
 import {TAG} from '../../image/tiff/tags';
 import type {TiffFile} from '../../image/tiff/TiffFile';
+import {sumOf} from '../../inspect/known';
 import type {Cleaner, Cleaning} from '../Cleaner';
 import {cleanProfile} from '../cleanProfile';
 import {copyBlocks} from './copyBlocks';
@@ -39,7 +40,7 @@ const noteTheRest = async (
     const lengths = isPage
       ? blocksOf(directory).map(({range}) => range.length)
       : directory.numbers(blockTagsOf(directory).lengths);
-    const sizeBytes = lengths.reduce((a, b) => a + b, directory.sizeBytes);
+    const sizeBytes = directory.sizeBytes + sumOf(lengths);
     findings.drop('thumbnail', isPage ? 0 : sizeBytes);
     rest -= sizeBytes + (sizeBytes % 2);
     for (const pointer of [TAG.exif, TAG.gps].filter(tag =>

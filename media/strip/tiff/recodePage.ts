@@ -1,14 +1,13 @@
 import {Failure} from '../../failure';
 import {isUpright, turnedSize} from '../../image/orientation';
+import {undecodableCodingOf} from '../../image/tiff/coding';
 import type {Directory} from '../../image/tiff/Directory';
 import {planeCountOf, sizeOf} from '../../image/tiff/pages';
-import {compressionOf} from '../../image/tiff/readTiff';
 import {COMPRESSION, PHOTOMETRIC, TAG} from '../../image/tiff/tags';
 import {asStrips, hasJpegBlocks, tiffLayer} from '../../image/tiff/tiffLayer';
 import {recode, type Cleaning} from '../Cleaner';
 import {messages} from '../messages';
 
-const DECODED_COMPRESSIONS = [1, 2, 3, 4, 5, 7, 8, 32773, 32946];
 const ROWS_PER_STRIP = 64;
 
 /** By bit depth, and then by the number of samples. */
@@ -60,10 +59,7 @@ const routeFor = (page: Directory, fields: Directory, isTurned: boolean) => {
     format !== undefined &&
     planeCountOf(page) !== 2 &&
     page.number(TAG.predictor) < 3 && {
-      page: describedAs(page, samples, bits).without(
-        TAG.sampleFormat,
-        TAG.extraSamples,
-      ),
+      page: describedAs(page, samples, bits),
       pixelFormat: format + byteOrder,
       fields,
     }
@@ -87,17 +83,13 @@ export const recodePage = async (
   kept: Directory,
 ) => {
   const {turn} = cleaning;
-  const compression = page.number(TAG.compression, 1);
-  if (!DECODED_COMPRESSIONS.includes(compression)) {
-    throw new Failure(
-      messages.uncleanable({
-        kind: `TIFF (${compressionOf(page) ?? compression})`,
-      }),
-    );
-  }
   const route = routeFor(page, kept, !isUpright(turn));
-  if (!route) {
-    throw new Failure(messages.unturnable({kind: 'TIFF'}));
+  const kind = undecodableCodingOf(route ? route.page : page);
+  if (kind || !route) {
+    const refusal = isUpright(turn)
+      ? messages.uncleanable
+      : messages.unturnable;
+    throw new Failure(refusal({kind: kind ?? 'TIFF'}));
   }
   const size = turnedSize(sizeOf(page), turn);
   const rowsPerStrip = Math.min(ROWS_PER_STRIP, size.height);
