@@ -4,7 +4,7 @@ import {useTranslate} from '../../../helpers/useTranslate';
 import {amountText} from '../../../media/fields/units';
 import type {Attachment} from '../../../media/model/mediaInfo';
 import {messages} from './messages';
-import {TableList} from './TableList';
+import {TableList} from '../../../components/TableList';
 
 export const AttachmentsTab = ({attachments}: {attachments: Attachment[]}) => {
   const t = useTranslate();

@@ -4,7 +4,7 @@ import type {ItemProps} from '../../../components/ItemScreen';
 import {Notice} from '../../../components/Notice';
 import {useTranslate} from '../../../helpers/useTranslate';
 import {messages} from './messages';
-import {linesOfTags, TableList} from './TableList';
+import {linesOfTags, TableList} from '../../../components/TableList';
 import {useStreamTables} from './useStreamTables';
 
 export const OverviewTab = ({item, report}: ItemProps) => {

@@ -3,7 +3,7 @@ import {iconOfKind} from '../../../components/icons/kindIcons';
 import {useTranslate} from '../../../helpers/useTranslate';
 import type {Report} from '../../../media/model/report';
 import {messages} from './messages';
-import {TableList} from './TableList';
+import {TableList} from '../../../components/TableList';
 import {useStreamTables} from './useStreamTables';
 
 const NONE = {

@@ -4,7 +4,7 @@ import {useTranslate} from '../../../helpers/useTranslate';
 import type {Stream} from '../../../media/model/mediaInfo';
 import type {Report} from '../../../media/model/report';
 import {messages} from './messages';
-import {linesOfTags, type Table} from './TableList';
+import {linesOfTags, type Table} from '../../../components/TableList';
 
 const GROUPS = {
   video: 'video',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {SectionList} from 'react-native';
-import {Heading} from '../../../components/Heading';
-import {ValueRow, type ValueLine} from '../../../components/ValueRow';
+import {Heading} from './Heading';
+import {ValueRow, type ValueLine} from './ValueRow';
 
 export interface Table {
   title?: string;
@@ -23,6 +23,7 @@ export const TableList = ({
     sections={tables.filter(({data}) => data.length > 0)}
     ListHeaderComponent={header}
     initialNumToRender={30}
+    keyboardShouldPersistTaps="handled"
     windowSize={7}
     stickySectionHeadersEnabled={false}
     renderSectionHeader={({section: {title}}) =>
