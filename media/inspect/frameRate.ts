@@ -89,11 +89,12 @@ const usualRatesNear = (rate: number): Rational[] => {
   ].sort((a, b) => distance(a) - distance(b));
 };
 
-/** Undoes the rounding of a rate that is stored as a length in nanoseconds. */
+/** FFmpeg approximates some rates, giving 19001/317 for 60000/1001. */
 export const tidyRate = (stated: Rational) => {
   const [usual] = usualRatesNear(quotientOf(stated));
   const error = Math.abs(quotientOf(usual) / quotientOf(stated) - 1);
-  return error < 5e-7 ? usual : stated;
+  const isDecimal = 1e6 % stated.den === 0;
+  return error < 2e-5 && !isDecimal ? usual : stated;
 };
 
 /**
