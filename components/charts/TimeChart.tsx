@@ -2,7 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {GUTTER, useColors} from '../../helpers/theme';
 import {clamp} from '../../media/clamp';
 import {shortClockText} from '../../media/fields/units';
-import {Adjustable, type Range} from '../forms/Adjustable';
+import {Adjustable} from '../forms/Adjustable';
+import type {Range} from '../forms/useRangeControl';
 import {Text} from '../Text';
 import {TimePlot, type Plot} from './TimePlot';
 

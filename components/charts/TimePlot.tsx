@@ -6,7 +6,7 @@ import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {clamp} from '../../media/clamp';
 import type {Size} from '../../media/model/picture';
 import {Text} from '../Text';
-import {columnsOf} from './plot';
+import {columnsOf, stepsPath} from './plot';
 
 const MARK_HEIGHT = 8;
 
@@ -48,13 +48,8 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
       <Path d={shades.join('')} fill={colors.caution} fillOpacity={0.25} />
       <Path d={grid.join('')} stroke={colors.rule} />
       {series.map(({name, values, shape, color}) => {
-        const steps = columnsOf(values, i => xOf(plot.timesMs[i]), extreme)
-          .map(
-            ({column, value}, i) =>
-              `${i ? `H${column}V` : `M${column} `}${yOf(value)}`,
-          )
-          .concat(`H${width}`)
-          .join('');
+        const columns = columnsOf(values, i => xOf(plot.timesMs[i]), extreme);
+        const steps = stepsPath(columns, yOf, width);
         return (
           <Fragment key={name}>
             {shape === 'area' && (

@@ -1,4 +1,4 @@
-import {columnsOf, roundTicks} from './plot';
+import {columnsOf, roundTicks, stepsPath} from './plot';
 
 test('a spike of one frame survives in a crowded column', () => {
   const values = new Float32Array(180_000).fill(1);
@@ -8,6 +8,11 @@ test('a spike of one frame survives in a crowded column', () => {
   expect(columns.filter(({value}) => value > 1)).toEqual([
     {column: 205, value: 9},
   ]);
+});
+
+test('a frame with no value leaves a gap', () => {
+  const columns = columnsOf([1, 2, NaN, 3], i => i * 10, Math.min);
+  expect(stepsPath(columns, value => value, 40)).toBe('M0 1H10V2H20M30 3H40');
 });
 
 test.each([

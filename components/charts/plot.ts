@@ -20,6 +20,22 @@ export const columnsOf = (
   return kept;
 };
 
+/** An SVG path that holds each value until the next, with a gap for NaN. */
+export const stepsPath = (
+  columns: ReturnType<typeof columnsOf>,
+  yOf: (value: number) => number,
+  width: number,
+) =>
+  columns
+    .map(({column, value}, i) => {
+      const start = Number.isNaN(columns[i - 1]?.value ?? NaN)
+        ? `M${column} `
+        : 'V';
+      const end = columns[i + 1]?.column ?? width;
+      return Number.isNaN(value) ? '' : `${start}${yOf(value)}H${end}`;
+    })
+    .join('');
+
 /** Round values from 0 up to the first one that is not below `highest`. */
 export const roundTicks = (highest: number) => {
   if (!(highest > 0)) {

@@ -3,7 +3,7 @@ import {COLORS, RADIUS, TOUCH_SIZE} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {Icon} from '../icons/Icon';
 import {Touchable} from '../Touchable';
-import {placeOf, WHOLE} from './geometry';
+import {placeOf} from './geometry';
 import {messages} from './messages';
 import type {Zoom} from './useZoom';
 
@@ -21,7 +21,7 @@ export const PanArrows = ({zoom}: {zoom: Zoom}) => {
     return null;
   }
   const {frame} = zoom.geometry;
-  const {width, height} = placeOf(zoom.geometry, zoom.view, WHOLE);
+  const {width, height} = placeOf(zoom.geometry, zoom.view);
   return DIRECTIONS.filter(({x}) =>
     x ? width > frame.width + 1 : height > frame.height + 1,
   ).map(direction => (

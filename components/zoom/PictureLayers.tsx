@@ -8,9 +8,8 @@ import {
   overviewOf,
   type CloseUp,
   type DrawPicture,
-  type Placement,
 } from './drawPlan';
-import {WHOLE, type Viewpoint} from './geometry';
+import type {Viewpoint} from './geometry';
 import type {Zoom} from './useZoom';
 import {ZoomLayer} from './ZoomLayer';
 
@@ -27,8 +26,6 @@ interface Props {
   /** It is given a new target whenever the picture needs drawing again. */
   ref: Ref<PictureTarget>;
   zoom: Zoom;
-  /** Memoized. For a picture other than the zoom's own. */
-  placement?: Placement;
   testID?: string;
 }
 
@@ -57,7 +54,6 @@ type Slot = ReturnType<typeof createSlot>;
 export const PictureLayers = ({
   ref,
   zoom: {geometry, live, view},
-  placement,
   testID = 'picture',
 }: Props) => {
   const {PictureSurface} = useServices().surfaces;
@@ -79,25 +75,23 @@ export const PictureLayers = ({
         if (!geometry) {
           return () => {};
         }
-        const placed = placement ?? {size: geometry.picture, region: WHOLE};
-        const closeUp = closeUpOf(geometry, view, placed);
+        const closeUp = closeUpOf(geometry, view);
         const [whole, part] = await Promise.all([
-          draw(overviewOf(geometry, placed)),
+          draw(overviewOf(geometry)),
           closeUp && draw(closeUp.request),
         ]);
         return () => show(whole, closeUp && createSlot(view, closeUp), part);
       },
       clear: () => show(),
     };
-  }, [geometry, view, placement]);
+  }, [geometry, view]);
 
   if (!geometry) {
     return null;
   }
-  const shared = {geometry, live, region: placement?.region};
   return (
     <>
-      <ZoomLayer {...shared} hiddenAt={slot?.view}>
+      <ZoomLayer geometry={geometry} live={live} hiddenAt={slot?.view}>
         <PictureSurface
           ref={overview}
           testID={testID}
@@ -107,7 +101,8 @@ export const PictureLayers = ({
       {slot && (
         <ZoomLayer
           key={slot.key}
-          {...shared}
+          geometry={geometry}
+          live={live}
           part={slot.part}
           sharpAt={slot.view}>
           <PictureSurface

@@ -10,9 +10,7 @@ import {FIT, placeOf, WHOLE, type Geometry, type Viewpoint} from './geometry';
 interface Props {
   geometry: Geometry;
   live: SharedValue<Viewpoint>;
-  /** The fractions of what is zoomed that the layer's picture covers. */
-  region?: Rectangle;
-  /** The fractions of that picture that the layer covers. */
+  /** The fractions of the picture that the layer covers. */
   part?: Rectangle;
   /** The view for which it is laid out, and so needs no scaling. */
   sharpAt?: Viewpoint;
@@ -23,18 +21,17 @@ interface Props {
 export const ZoomLayer = ({
   geometry,
   live,
-  region = WHOLE,
   part = WHOLE,
   sharpAt = FIT,
   hiddenAt,
   children,
 }: PropsWithChildren<Props>) => {
-  const laidOut = placeOf(geometry, sharpAt, region);
+  const laidOut = placeOf(geometry, sharpAt);
   const width = laidOut.width * part.width;
   const height = laidOut.height * part.height;
   const motion = useAnimatedStyle(() => {
     const view = live.get();
-    const place = placeOf(geometry, view, region);
+    const place = placeOf(geometry, view);
     const scale = place.width / laidOut.width;
     // A transform scales about the centre.
     const growth = (scale - 1) / 2;

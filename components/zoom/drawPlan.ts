@@ -11,16 +11,10 @@ export interface PictureRequest {
 
 export type DrawPicture = (request: PictureRequest) => Promise<Picture>;
 
-/** A picture of `size` pixels that covers a `region` of what is zoomed. */
-export interface Placement {
-  size: Size;
-  region: Rectangle;
-}
-
 /** The part of a picture that is in view, at the screen's full sharpness. */
 export interface CloseUp {
   request: Required<PictureRequest>;
-  /** The fractions of its own picture that the crop covers. */
+  /** The fractions of the picture that the crop covers. */
   part: Rectangle;
   isPixelated: boolean;
 }
@@ -30,11 +24,8 @@ const drawnSize = (shown: Size, density: number, source: Size): Size => ({
   height: clamp(Math.round(shown.height * density), 1, source.height),
 });
 
-export const overviewOf = (
-  geometry: Geometry,
-  {size, region}: Placement,
-): PictureRequest => ({
-  size: drawnSize(placeOf(geometry, FIT, region), geometry.density, size),
+export const overviewOf = (geometry: Geometry): PictureRequest => ({
+  size: drawnSize(placeOf(geometry, FIT), geometry.density, geometry.picture),
 });
 
 const visibleSpan = (start: number, step: number, room: number, of: number) => {
@@ -45,10 +36,9 @@ const visibleSpan = (start: number, step: number, room: number, of: number) => {
 export const closeUpOf = (
   geometry: Geometry,
   view: Viewpoint,
-  {size, region}: Placement,
 ): CloseUp | undefined => {
-  const {frame, density} = geometry;
-  const place = placeOf(geometry, view, region);
+  const {frame, density, picture: size} = geometry;
+  const place = placeOf(geometry, view);
   const stepX = place.width / size.width;
   const stepY = place.height / size.height;
   const [x, width] = visibleSpan(place.x, stepX, frame.width, size.width);

@@ -56,23 +56,19 @@ const bounded = (geometry: Geometry, view: Viewpoint): Viewpoint => {
   };
 };
 
-/** Where a region of the picture lies in the frame, starting on a device pixel. */
-export const placeOf = (
-  geometry: Geometry,
-  view: Viewpoint,
-  region: Rectangle,
-): Rectangle => {
+/** Where the picture lies in the frame, starting on a device pixel. */
+export const placeOf = (geometry: Geometry, view: Viewpoint): Rectangle => {
   'worklet';
   const {frame, density} = geometry;
   const {x, y} = bounded(geometry, view);
   const {width, height} = shownSize(geometry, view.scale);
-  const left = frame.width / 2 + (region.x - x) * width;
-  const top = frame.height / 2 + (region.y - y) * height;
+  const left = frame.width / 2 - x * width;
+  const top = frame.height / 2 - y * height;
   return {
     x: Math.round(left * density) / density,
     y: Math.round(top * density) / density,
-    width: region.width * width,
-    height: region.height * height,
+    width,
+    height,
   };
 };
 
@@ -96,7 +92,7 @@ export const scaledTo = (
   if (scale === fit && scale !== 1) {
     return FIT;
   }
-  const before = placeOf(geometry, view, WHOLE);
+  const before = placeOf(geometry, view);
   const {width, height} = shownSize(geometry, scale);
   const {frame} = geometry;
   return bounded(geometry, {
@@ -111,7 +107,7 @@ export const scaledTo = (
 
 /** The picture's pixel under a point of the frame, if there is one. */
 export const pixelAt = (geometry: Geometry, view: Viewpoint, point: Point) => {
-  const place = placeOf(geometry, view, WHOLE);
+  const place = placeOf(geometry, view);
   const {width, height} = geometry.picture;
   const x = Math.floor(((point.x - place.x) / place.width) * width);
   const y = Math.floor(((point.y - place.y) / place.height) * height);

@@ -9,7 +9,7 @@ const TAP_SLOP = 10;
 
 export interface ZoomTouches {
   /** With the pixel touched, if any. It takes the place of the double tap. */
-  onTap?(pixel: Point | undefined): void;
+  onTap?(pixel: Point | undefined, inFrame: Point): void;
   /** A swipe over the fitted picture: 1 for the next, -1 for the one before. */
   onSwipe?(step: 1 | -1): void;
 }
@@ -60,7 +60,7 @@ export const zoomGesture = (zoom: Zoom, {onTap, onSwipe}: ZoomTouches) => {
         return;
       }
       if (onTap) {
-        onTap(pixelAt(geometry, zoom.view, {x, y}));
+        onTap(pixelAt(geometry, zoom.view, {x, y}), {x, y});
       } else if (isFitted) {
         zoom.scaleTo(zoom.scale < 1 ? 1 : Math.ceil(zoom.scale * 2), {x, y});
       } else {

@@ -13,7 +13,7 @@ const CROSS = 'M14 1v9M14 18v9M1 14h9M18 14h9';
 export const PixelMarker = ({zoom, pixel}: {zoom: Zoom; pixel: Point}) => {
   const {geometry, live} = zoom;
   const motion = useAnimatedStyle(() => {
-    const place = geometry ? placeOf(geometry, live.get(), WHOLE) : WHOLE;
+    const place = geometry ? placeOf(geometry, live.get()) : WHOLE;
     const {width, height} = geometry?.picture ?? WHOLE;
     return {
       transform: [

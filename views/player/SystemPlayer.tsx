@@ -19,6 +19,8 @@ interface Props {
   uri: string;
   playback: Playback;
   isHidden: boolean;
+  /** What to add to the transport's time for this file's own. */
+  shiftMs?: number;
 }
 
 /** How the play that began at one epoch of the transport is going. */
@@ -27,7 +29,7 @@ interface Run {
   state: 'rolling' | 'stalled' | 'ended';
 }
 
-const OpenPlayer = ({uri, playback, isHidden}: Props) => {
+const OpenPlayer = ({uri, playback, isHidden, shiftMs = 0}: Props) => {
   const {transport, setSystem, audioTrack} = playback;
   const {files} = useServices();
   const source = useMemo(() => ({uri: files.playbackUri(uri)}), [files, uri]);
@@ -38,16 +40,20 @@ const OpenPlayer = ({uri, playback, isHidden}: Props) => {
   const [run, setRun] = useState<Run>();
 
   const epoch = useLivePart(transport, state => state.epoch);
-  const {rate, timeMs} = transport.get();
+  const {rate} = transport.get();
   const state = run?.epoch === epoch ? run.state : undefined;
   const isRefused = hasFailed || state === 'stalled';
   // Asked to play from past its end, a player would start over.
-  const isOver =
-    state === 'ended' || timeMs >= (loaded?.duration || Infinity) * 1000;
+  const endMs = (loaded?.duration || Infinity) * 1000 - shiftMs;
+  const isWithin = useLivePart(
+    transport,
+    ({timeMs}) => timeMs >= -shiftMs && timeMs < endMs,
+  );
   const leads =
     loaded !== undefined &&
     !isRefused &&
-    !isOver &&
+    isWithin &&
+    state !== 'ended' &&
     isRolling(transport.get()) &&
     rate > 0 &&
     rate <= MAX_SYSTEM_RATE;
@@ -59,11 +65,11 @@ const OpenPlayer = ({uri, playback, isHidden}: Props) => {
   useEffect(
     () =>
       leads && player.current
-        ? leadClock(player.current, transport, next =>
+        ? leadClock(player.current, transport, shiftMs, next =>
             setRun({epoch, state: next}),
           )
         : undefined,
-    [leads, epoch, transport],
+    [leads, epoch, transport, shiftMs],
   );
   useEffect(() => {
     setSystem({showsPicture, isRefused, audioTracks});

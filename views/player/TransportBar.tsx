@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {rangeKeys} from '../../components/forms/Adjustable';
+import {rangeKeys} from '../../components/forms/useRangeControl';
 import {useLivePart} from '../../helpers/live';
 import {useKeys} from '../../helpers/useKeys';
 import {useLayoutSize} from '../../helpers/useLayoutSize';

@@ -13,6 +13,7 @@ const SEEK_SLACK_MS = 250;
 export const leadClock = (
   player: Pick<VideoRef, 'seek' | 'getCurrentPosition'>,
   transport: Transport,
+  shiftMs: number,
   onChange: (state: 'rolling' | 'stalled') => void,
 ) => {
   const {timeMs, rate} = transport.get();
@@ -24,7 +25,7 @@ export const leadClock = (
 
   const poll = async () => {
     const positionMs =
-      1000 * (await player.getCurrentPosition().catch(() => NaN));
+      1000 * (await player.getCurrentPosition().catch(() => NaN)) - shiftMs;
     if (isStopped) {
       return;
     }
@@ -46,7 +47,7 @@ export const leadClock = (
     setTimeout(() => isStopped || poll(), POLL_MS);
   };
 
-  player.seek(timeMs / 1000, 0);
+  player.seek((timeMs + shiftMs) / 1000, 0);
   poll();
   return () => {
     isStopped = true;

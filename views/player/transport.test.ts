@@ -47,7 +47,7 @@ describe('led by a system player', () => {
     };
     const onChange = jest.fn();
     transport.toggle();
-    const stop = leadClock(player, transport, onChange);
+    const stop = leadClock(player, transport, 0, onChange);
     return {transport, player, onChange, stop};
   };
 

@@ -1,4 +1,4 @@
-import type {Range} from '../../components/forms/Adjustable';
+import type {Range} from '../../components/forms/useRangeControl';
 import {useLivePart} from '../../helpers/live';
 import {isRolling} from './transport';
 import type {Playback} from './usePlayback';
