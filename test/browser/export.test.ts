@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {basename} from 'node:path';
 import {
   bitmapSubtitled,
   FONT_BYTES,
@@ -16,8 +17,8 @@ test('the Export sheet gives the report, chapters, subtitles and attachments', (
     await app.checkAccessibility();
 
     const json = await app.takeDownload(() => app.button('Share').click());
-    expect(json.name).toBe('Feature #1.report.json');
-    expect(JSON.parse(readFileSync(json.path, 'utf8'))).toMatchObject({
+    expect(basename(json)).toBe('Feature #1.report.json');
+    expect(JSON.parse(readFileSync(json, 'utf8'))).toMatchObject({
       item: {displayName: 'Feature #1.mkv', kind: 'video'},
       info: {container: 'matroska'},
     });
@@ -26,13 +27,13 @@ test('the Export sheet gives the report, chapters, subtitles and attachments', (
     const csv = await app.takeDownload(() =>
       app.button('Save to Files').click(),
     );
-    expect(readFileSync(csv.path, 'utf8')).toMatch(/^\ufeffsection,field/);
+    expect(readFileSync(csv, 'utf8')).toMatch(/^\ufeffsection,field/);
 
     const dialog = app.page.getByRole('dialog').last();
     const exportPart = async (name: RegExp) => {
       await app.screen.getByRole('button', {name}).click();
       await app.checkAccessibility();
-      const {path} = await app.takeDownload(() =>
+      const path = await app.takeDownload(() =>
         dialog.getByRole('button', {name: 'Share'}).click(),
       );
       return readFileSync(path);
