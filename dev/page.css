@@ -17,6 +17,16 @@ body,
   font: 16px system-ui;
 }
 
+/* Unhinted text, as phones draw it. */
+body,
+button,
+input,
+select,
+textarea {
+  text-rendering: geometricPrecision;
+  -webkit-font-smoothing: antialiased;
+}
+
 /* react-native-web's class for `flex: 0`, which on a phone keeps its own size. */
 .r-flex-1d9yedq,
 .r-1d9yedq {
