@@ -1,5 +1,6 @@
 import type {OpenFile} from '../core/Core';
 import {cadenceOf, frameRunsOf} from '../inspect/frameRate';
+import {rounded} from '../inspect/known';
 import {readPackets, type PacketTable} from '../inspect/packets';
 import type {JobOptions} from '../job';
 import type {Measured} from '../model/measured';
@@ -56,24 +57,17 @@ const longestGopOf = ({edgesMs, keyframes}: FrameSeries, video: Stream) => {
   };
 };
 
-/** When the first frame starts whose length differs by more than rounding. */
-const firstChangeMs = ({edgesMs}: FrameSeries) => {
-  const firstMs = edgesMs[1] - edgesMs[0];
-  return edgesMs.find(
-    (edge, i) => Math.abs(edgesMs[i + 1] - edge - firstMs) > 1.5,
-  );
-};
-
-const constancyOf = (table: PacketTable, series: FrameSeries): Measured => {
-  const isConstant = (runs: Float64Array[]) =>
-    cadenceOf(runs, table.timeBase)?.isConstant;
-  const column = table.pts.includes(NaN) ? 'dts' : 'pts';
-  const overAll = isConstant([series.ticks]);
-  // A cut can leave the last frame without those that were to come before it.
-  const constantFrameRate =
-    overAll || isConstant(frameRunsOf(table, column)) || overAll;
-  const atMs = constantFrameRate === false ? firstChangeMs(series) : undefined;
-  return {constantFrameRate, frameRateChangeAtMs: atMs && tidyMs(atMs)};
+const constancyOf = (table: PacketTable, {ticks, edgesMs}: FrameSeries): Measured => {
+  const {isConstant, firstChange = NaN} = cadenceOf([ticks], table.timeBase) ?? {};
+  // These runs forgive the hole that a cut can leave before the last frame.
+  const runs = () => frameRunsOf(table, table.pts.includes(NaN) ? 'dts' : 'pts');
+  if (isConstant || cadenceOf(runs(), table.timeBase)?.isConstant) {
+    return {constantFrameRate: true};
+  }
+  return {
+    constantFrameRate: isConstant,
+    frameRateChangeAtMs: rounded(edgesMs[ticks.indexOf(firstChange)], 3),
+  };
 };
 
 /** What the sizes and times of all of a video's packets tell, with no decode. */
