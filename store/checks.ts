@@ -1,8 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {CheckResult} from '../media/delivery/CheckResult';
+import type {CheckLine, CheckResult} from '../media/delivery/CheckResult';
 import type {Spec, SpecRule} from '../media/delivery/DeliverySpec';
-import {markOfResult, markWord, resultRows} from '../media/delivery/verdict';
-import {PLAIN} from '../media/fields/notation';
+import {fieldByKey} from '../media/fields/table';
 import type {MediaItem} from '../media/model/item';
 import {itemsRemoved} from './recents';
 import type {RecordFormat, Records} from './recordStorage';
@@ -35,14 +34,21 @@ export const whatChanged = (
     : 'specChanged';
 };
 
+const isLine = ({field, status, wanted}: CheckLine) =>
+  fieldByKey(field) &&
+  ['pass', 'fail', 'na'].includes(status) &&
+  wanted.value !== undefined;
+
 export const checkFormat: RecordFormat<KeptCheck> = {
   version: 1,
   revive: stored => {
     const kept = stored as unknown as KeptCheck;
-    // Wording a damaged result throws here, and not later on a screen.
-    markWord(markOfResult(kept.result));
-    resultRows(kept.result, PLAIN).forEach(row => markWord(row.mark));
-    return kept;
+    const {verdict, specName, ranAt, item, lines, advice} = kept.result;
+    return ['pass', 'fail'].includes(verdict) &&
+      [specName, ranAt, item.displayName].every(v => typeof v === 'string') &&
+      [...lines, ...advice].every(isLine)
+      ? kept
+      : undefined;
   },
 };
 

@@ -7,6 +7,7 @@ import type {Report} from '../model/report';
 import type {CheckResult} from './CheckResult';
 import type {Spec} from './DeliverySpec';
 import {judge} from './judge';
+import {restsOnSample} from './settleSamples';
 
 export interface CheckRequest {
   spec: Spec;
@@ -27,11 +28,14 @@ export const checkFile = async (
   {spec, item, audioTracks}: CheckRequest,
   options?: JobOptions,
 ): Promise<{result: CheckResult; report: Report}> => {
-  const measurements = measurementsFor(spec);
   let outcome: ReturnType<typeof judge> | undefined;
   const extend = async (file: OpenFile, read: Report) => {
     const programme = programmeOf(read.info, audioTracks);
     const report = {...read};
+    const measurements = measurementsFor(spec);
+    if (restsOnSample(spec.rules, read.info)) {
+ measurements.push('packets');
+}
     if (read.info && measurements.length > 0) {
       const {measure} = await import('../measure/measure');
       const request = {measurements, audioTracks};

@@ -7,6 +7,7 @@ import type {Report} from '../model/report';
 import type {Words} from '../phrase';
 import {messages} from './messages';
 import {streamTypeOf} from './ruleField';
+import {settled} from './settleSamples';
 
 /** A file, with the audio streams that make its programme. */
 export interface Delivery {
@@ -71,7 +72,7 @@ export const readingsOf = (
   if (!main) {
     return [{note: messages[`${type}Missing`]()}];
   }
-  const streams = type === 'audio' ? programme : [main];
+  const streams = type === 'audio' ? programme : [settled(main, report.measured)];
   const readings = streams.map(stream => readStream(field, report, stream));
   const judged = judgedWords(report, streams);
   if (field.key === 'channels' && streams.every(({channels}) => channels)) {

@@ -28,15 +28,13 @@ export const streamTypeOf = (field: Field) => {
 const isOfMedia = (field: Field) =>
   /overview|measured/.test(field.group) || streamTypeOf(field) !== undefined;
 
+const MEDIA_LABELS = FIELDS.filter(isOfMedia).map(({label}) => label.template);
+
 /** Away from its tab, "Codec" has to say whose. */
 export const ruleLabel = (field: Field) => {
   const {label, group} = field;
-  const hasTwin = FIELDS.some(
-    other =>
-      other !== field &&
-      other.label.template === label.template &&
-      isOfMedia(other),
-  );
+  const hasTwin =
+    MEDIA_LABELS.indexOf(label.template) !== MEDIA_LABELS.lastIndexOf(label.template);
   return group !== 'overview' && (hasTwin || !isOfMedia(field))
     ? qualified[group]({label})
     : label;

@@ -1,6 +1,7 @@
 import {copyFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {cutOffClip, faultyMaster, thirtyFpsClip} from '../fixtures/measuring';
+import {sumOf} from '../../media/inspect/known';
+import {cutOffClip, faultyMaster, generated, packetBits, thirtyFpsClip} from '../fixtures/measuring';
 import {nitpick} from '../support/command';
 import {scratchFolder} from '../support/fixture';
 
@@ -73,6 +74,15 @@ test('a measured failure gives its moment', () => {
     {status: 'fail', actual: '1200', atMs: 1000},
     {status: 'fail', actual: '2000', atMs: 3200},
   ]);
+});
+
+test('a bitrate that the header lacks is taken from every packet', () => {
+  const quietThenBusy = 'color=s=320x180:d=12,noise=alls=90:enable=gt(t\\,3)';
+  const path = generated('long.mkv', [quietThenBusy], '-c:v mjpeg -q:v 1 -qmin 1');
+  const [{info}] = nitpick(['inspect', '--format=json', path]).json();
+  expect(info.streams[0].sampled).toContain('bitrate');
+  const [{lines}] = checkJson(specFile(['bitrate', 'min', 0]), path).json();
+  expect(lines[0].actualValue).toBe(Math.round(sumOf(packetBits(path)) / 12));
 });
 
 test('an unreadable file gets its own row, and the rest go on', () => {

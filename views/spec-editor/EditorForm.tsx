@@ -9,6 +9,7 @@ import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
+import {readSpec} from '../../media/delivery/specFile';
 import {useNavigator} from '../../services/context';
 import {useStoreDispatch} from '../../store/hooks';
 import {specSaved} from '../../store/specs';
@@ -38,8 +39,9 @@ export const EditorForm = ({start, saved}: Props) => {
   const form = useFormik<SpecForm>({
     initialValues,
     validationSchema: useMemo(() => specSchema(t), [t]),
-    onSubmit: ({name, rules}) => {
-      dispatch(specSaved({...saved, name: name.trim(), rules: rulesOf(rules)}));
+    onSubmit: typed => {
+      const {name, rules} = readSpec({...typed, rules: rulesOf(typed.rules)});
+      dispatch(specSaved({...saved, name, rules}));
       navigator.back();
     },
   });
