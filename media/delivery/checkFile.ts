@@ -34,8 +34,8 @@ export const checkFile = async (
     const report = {...read};
     const measurements = measurementsFor(spec);
     if (restsOnSample(spec.rules, read.info)) {
- measurements.push('packets');
-}
+      measurements.push('packets');
+    }
     if (read.info && measurements.length > 0) {
       const {measure} = await import('../measure/measure');
       const request = {measurements, audioTracks};

@@ -72,7 +72,8 @@ export const readingsOf = (
   if (!main) {
     return [{note: messages[`${type}Missing`]()}];
   }
-  const streams = type === 'audio' ? programme : [settled(main, report.measured)];
+  const streams =
+    type === 'audio' ? programme : [settled(main, report.measured)];
   const readings = streams.map(stream => readStream(field, report, stream));
   const judged = judgedWords(report, streams);
   if (field.key === 'channels' && streams.every(({channels}) => channels)) {

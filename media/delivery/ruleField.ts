@@ -34,7 +34,8 @@ const MEDIA_LABELS = FIELDS.filter(isOfMedia).map(({label}) => label.template);
 export const ruleLabel = (field: Field) => {
   const {label, group} = field;
   const hasTwin =
-    MEDIA_LABELS.indexOf(label.template) !== MEDIA_LABELS.lastIndexOf(label.template);
+    MEDIA_LABELS.indexOf(label.template) !==
+    MEDIA_LABELS.lastIndexOf(label.template);
   return group !== 'overview' && (hasTwin || !isOfMedia(field))
     ? qualified[group]({label})
     : label;

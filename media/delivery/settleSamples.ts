@@ -9,7 +9,8 @@ const SETTLED_BY_PACKETS = ['bitrate', 'frameRateMode'];
 export const restsOnSample = (rules: SpecRule[], info: MediaInfo | undefined) =>
   mainStream(info, 'video')?.sampled?.some(
     key =>
-      SETTLED_BY_PACKETS.includes(key) && rules.some(({field}) => field === key),
+      SETTLED_BY_PACKETS.includes(key) &&
+      rules.some(({field}) => field === key),
   );
 
 /** A stream with measured values in place of its sampled ones. */

@@ -57,10 +57,15 @@ const longestGopOf = ({edgesMs, keyframes}: FrameSeries, video: Stream) => {
   };
 };
 
-const constancyOf = (table: PacketTable, {ticks, edgesMs}: FrameSeries): Measured => {
-  const {isConstant, firstChange = NaN} = cadenceOf([ticks], table.timeBase) ?? {};
+const constancyOf = (
+  table: PacketTable,
+  {ticks, edgesMs}: FrameSeries,
+): Measured => {
+  const {isConstant, firstChange = NaN} =
+    cadenceOf([ticks], table.timeBase) ?? {};
   // These runs forgive the hole that a cut can leave before the last frame.
-  const runs = () => frameRunsOf(table, table.pts.includes(NaN) ? 'dts' : 'pts');
+  const runs = () =>
+    frameRunsOf(table, table.pts.includes(NaN) ? 'dts' : 'pts');
   if (isConstant || cadenceOf(runs(), table.timeBase)?.isConstant) {
     return {constantFrameRate: true};
   }

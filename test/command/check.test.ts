@@ -1,7 +1,13 @@
 import {copyFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {sumOf} from '../../media/inspect/known';
-import {cutOffClip, faultyMaster, generated, packetBits, thirtyFpsClip} from '../fixtures/measuring';
+import {
+  cutOffClip,
+  faultyMaster,
+  generated,
+  packetBits,
+  thirtyFpsClip,
+} from '../fixtures/measuring';
 import {nitpick} from '../support/command';
 import {scratchFolder} from '../support/fixture';
 
@@ -78,7 +84,11 @@ test('a measured failure gives its moment', () => {
 
 test('a bitrate that the header lacks is taken from every packet', () => {
   const quietThenBusy = 'color=s=320x180:d=12,noise=alls=90:enable=gt(t\\,3)';
-  const path = generated('long.mkv', [quietThenBusy], '-c:v mjpeg -q:v 1 -qmin 1');
+  const path = generated(
+    'long.mkv',
+    [quietThenBusy],
+    '-c:v mjpeg -q:v 1 -qmin 1',
+  );
   const [{info}] = nitpick(['inspect', '--format=json', path]).json();
   expect(info.streams[0].sampled).toContain('bitrate');
   const [{lines}] = checkJson(specFile(['bitrate', 'min', 0]), path).json();
