@@ -69,11 +69,14 @@ textarea {
 @container (min-width: 640px) and (min-height: 500px) {
   .sheet {
     width: 560px;
-    height: min(760px, 100% - 48px);
+    height: min(820px, 100% - 48px);
     margin: auto;
     overflow: clip;
     border: 1px solid #383838;
     border-radius: 4px;
+  }
+  .sheet:has([data-screen='OpenUrl']) {
+    max-height: calc(400px * var(--text-scale));
   }
 }
 .surface {

@@ -45,6 +45,11 @@ export const Checkout = () => {
       };
   return (
     <>
+      <View aria-live="polite">
+        {problem && problem !== 'codeRefused' && (
+          <Notice tone={TONES[problem]} text={t(messages[problem]())} />
+        )}
+      </View>
       <View style={look.controls}>
         {mainAction && !isWaiting ? (
           <Button kind="primary" {...mainAction} />
@@ -74,17 +79,12 @@ export const Checkout = () => {
           </View>
         )}
       </View>
-      <View aria-live="polite">
-        {problem && problem !== 'codeRefused' && (
-          <Notice tone={TONES[problem]} text={t(messages[problem]())} />
-        )}
-      </View>
     </>
   );
 };
 
 const look = StyleSheet.create({
-  controls: {gap: 4, paddingHorizontal: GUTTER, paddingBottom: 4},
+  controls: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 8},
   others: {justifyContent: 'space-evenly'},
   code: {gap: 12, paddingBottom: 12},
   waiting: {

@@ -6,7 +6,7 @@ import type {Entitlement} from '../../../services/Billing';
 import {actionsOn} from './actions';
 import {launchChromium} from './chromium';
 import {PATIENCE_MS} from './eventually';
-import {serverAddress} from './server';
+import {awaitBundle, serverAddress} from './server';
 
 export const SIZES = {
   phone: {width: 360, height: 740},
@@ -36,8 +36,6 @@ export interface AppOptions {
   /** Another dev server than the run's own. */
   address?: string;
 }
-
-const BUNDLING_MS = 600_000;
 
 /** What react-native-svg's web version logs for the download's ring. */
 const LIBRARY_ERROR = /^Invalid DOM property.*transform-origin/;
@@ -70,6 +68,7 @@ const collectErrors = (page: Page, allowed: RegExp[] = []) => {
 export const openApp = async (options: AppOptions = {}) => {
   const {size = 'phone', devBar, production} = options;
   const origin = options.address ?? (await serverAddress());
+  await awaitBundle(origin, production);
   const browser = await launchChromium();
   const page = await browser.newPage({
     viewport: typeof size === 'string' ? SIZES[size] : size,
@@ -92,9 +91,7 @@ export const openApp = async (options: AppOptions = {}) => {
   /** Starts the app anew, with what it has stored. */
   const restart = async () => {
     const flags = [!devBar && 'bare', production && 'production'];
-    await page.goto(`${origin}/?${flags.filter(Boolean).join('&')}`, {
-      timeout: BUNDLING_MS,
-    });
+    await page.goto(`${origin}/?${flags.filter(Boolean).join('&')}`);
     await actions.waitForScreen('Library');
   };
 

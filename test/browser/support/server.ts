@@ -1,5 +1,9 @@
 import {fork, type ChildProcess} from 'node:child_process';
+import {once} from 'node:events';
+import {get} from 'node:http';
 import {join} from 'node:path';
+import {json} from 'node:stream/consumers';
+import {bundlePath} from '../../../dev/server/page';
 import {ROOT_FOLDER} from '../../../scripts/folders';
 
 let child: ChildProcess | undefined;
@@ -30,3 +34,14 @@ export const stopOwnServer = () => child?.connected && child.disconnect();
 
 /** For reading its memory and descriptors. A reused server has none. */
 export const ownServerPid = () => child?.pid;
+
+/** However long Metro takes. Throws with its reason if it can't bundle. */
+export const awaitBundle = async (address: string, production = false) => {
+  const request = get(address + bundlePath(production));
+  const [response] = await once(request, 'response');
+  if (response.statusCode !== 200) {
+    const {message} = (await json(response)) as Error;
+    throw new Error(`The app can't be bundled: ${message}`);
+  }
+  response.destroy();
+};
