@@ -1,13 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {boot, press, waitForScreen, waitForText} from '../test/phone/boot';
+import {clip} from '../test/phone/clip';
 import {bookmarked, createNatives} from '../test/phone/natives';
-import {ffmpeg, fixture} from '../test/support/fixture';
-
-const clip = fixture(
-  'Cut #3.mp4',
-  path =>
-    ffmpeg`-f lavfi -i testsrc2=size=320x180:rate=25:duration=1 -c:v mpeg4 ${path}`,
-);
 
 test("goes from the Library to a picked file's details, and back", async () => {
   const {picker} = await boot();

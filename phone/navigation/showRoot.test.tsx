@@ -74,13 +74,14 @@ test('Back is intercepted only while the screen is in front', async () => {
   const merge = jest.spyOn(Navigation, 'mergeOptions');
   const handler = jest.fn();
   await navigate(navigator => navigator.push('About', {}));
-  const undo = frontRoute().navigator.interceptBack(handler);
+  let undo = () => {};
+  await navigate(navigator => (undo = navigator.interceptBack(handler)));
   const pressBack = listen.mock.lastCall![1];
   expect(merge.mock.lastCall![1]).toMatchObject({popGesture: false});
   expect(pressBack()).toBe(true);
   await navigate(navigator => navigator.showSheet('OpenUrl', {}));
   expect(pressBack()).toBe(false);
   expect(handler).toHaveBeenCalledTimes(1);
-  undo();
+  act(undo);
   expect(merge.mock.lastCall![1]).toMatchObject({popGesture: true});
 });
