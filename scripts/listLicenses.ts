@@ -19,7 +19,8 @@ const bundledFolders = async () => {
 
 const termsOf = (folder: string) => {
   const read = (file: string) => readFileSync(join(folder, file), 'utf8');
-  const {name, version, license} = JSON.parse(read('package.json'));
+  const {name, version, ...terms} = JSON.parse(read('package.json'));
+  const license = terms.license ?? terms.licenses[0].type;
   const credits = readdirSync(folder)
     .filter(file => /^licen[cs]e/i.test(file))
     .flatMap(file => COPYRIGHT_LINE.exec(read(file))?.[1].trim() ?? []);

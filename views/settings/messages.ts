@@ -21,11 +21,11 @@ export const messages = phrases('settings', {
   storage: 'Storage',
   cache: 'Cache',
   cacheOfSize: 'Cache: {size}',
-  cacheText: 'Downloads, and the copies made for sharing.',
+  cacheText: 'Downloads, and copies of shared files.',
   clearCache: 'Clear Cache',
   clearTitle: 'Clear the cache?',
   clearText:
-    'Files that came from a URL are deleted and leave the Library. Your own files, stills and specs are not touched.',
+    'Downloads, and copies of files that other apps handed over, are deleted and leave the Library. Your own files, stills and specs are not touched.',
   clear: 'Clear',
   cleared: 'Cache cleared',
   notCleared: "The cache couldn't be cleared. {reason}",
