@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
 import {Page} from '../../components/Page';
 import {StateView} from '../../components/StateView';
+import {TableList} from '../../components/TableList';
 import {matcherOf} from '../../helpers/search';
 import {GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {ImageMeta} from '../../media/model/image';
-import {TableList} from '../media-detail/metadata/TableList';
 import {messages} from './messages';
 import {tagTablesOf} from './tagTables';
 
