@@ -5,7 +5,7 @@ import {shortClockText} from '../../media/fields/units';
 import {Adjustable} from '../forms/Adjustable';
 import type {Range} from '../forms/useRangeControl';
 import {Text} from '../Text';
-import {TimePlot, type Plot} from './TimePlot';
+import {TimePlot, ValueAxis, type Plot} from './TimePlot';
 
 interface Props {
   label: string;
@@ -23,44 +23,53 @@ export const TimeChart = ({label, plot, range, height = 120}: Props) => {
   const percent = clamp(range.value / durationMs, 0, 1) * 100;
   return (
     <View style={look.chart}>
-      <Adjustable {...range} label={label} max={durationMs} style={{height}}>
-        <TimePlot plot={plot} />
-        <View
-          style={[
-            look.playhead,
-            {left: `${percent}%`, backgroundColor: colors.ink},
-          ]}
-        />
-      </Adjustable>
-      <View style={look.foot}>
-        <Text variant="caption" color="muted">
-          {shortClockText(0)}
-        </Text>
-        <View style={look.legend}>
-          {[...series, ...(marks ? [marks] : [])].map(entry => (
-            <View key={entry.name} style={look.entry}>
-              <View
-                style={[
-                  look['shape' in entry ? entry.shape : 'mark'],
-                  {backgroundColor: colors[entry.color]},
-                ]}
-              />
-              <Text variant="caption" color="muted">
-                {entry.name}
-              </Text>
-            </View>
-          ))}
+      <ValueAxis plot={plot} height={height} />
+      <View style={look.body}>
+        <Adjustable {...range} label={label} max={durationMs} style={{height}}>
+          <TimePlot plot={plot} />
+          <View
+            style={[
+              look.playhead,
+              {left: `${percent}%`, backgroundColor: colors.ink},
+            ]}
+          />
+        </Adjustable>
+        <View style={look.foot}>
+          <Text variant="caption" color="muted">
+            {shortClockText(0)}
+          </Text>
+          <View style={look.legend}>
+            {[...series, ...(marks ? [marks] : [])].map(entry => (
+              <View key={entry.name} style={look.entry}>
+                <View
+                  style={[
+                    look['shape' in entry ? entry.shape : 'mark'],
+                    {backgroundColor: colors[entry.color]},
+                  ]}
+                />
+                <Text variant="caption" color="muted">
+                  {entry.name}
+                </Text>
+              </View>
+            ))}
+          </View>
+          <Text variant="caption" color="muted">
+            {shortClockText(durationMs)}
+          </Text>
         </View>
-        <Text variant="caption" color="muted">
-          {shortClockText(durationMs)}
-        </Text>
       </View>
     </View>
   );
 };
 
 const look = StyleSheet.create({
-  chart: {gap: 4, paddingHorizontal: GUTTER},
+  chart: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingTop: 8,
+    paddingHorizontal: GUTTER,
+  },
+  body: {flex: 1, gap: 4},
   playhead: {
     position: 'absolute',
     top: 0,

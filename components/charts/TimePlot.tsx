@@ -1,7 +1,7 @@
 import {Fragment, memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {themedLook, useColors, type ColorToken} from '../../helpers/theme';
+import {useColors, type ColorToken} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {clamp} from '../../media/clamp';
 import type {Size} from '../../media/model/picture';
@@ -82,34 +82,37 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
 };
 
 export const TimePlot = memo(({plot}: {plot: Plot}) => {
-  const look = useLook();
   const [size, onLayout] = useLayoutSize();
   return (
     <View aria-hidden style={look.plot} onLayout={onLayout}>
       {size && plot.timesMs.length > 0 && <Drawing plot={plot} size={size} />}
-      {plot.ticks
-        .filter(({value}) => value > plot.ticks[0].value)
-        .map(({value, label}) => (
-          <Text
-            key={value}
-            variant="caption"
-            color="muted"
-            maxFontSizeMultiplier={1.5}
-            style={[look.tick, {top: `${(1 - plot.heightOf(value)) * 100}%`}]}>
-            {label}
-          </Text>
-        ))}
     </View>
   );
 });
 
-const useLook = themedLook(colors => ({
-  plot: {flex: 1, pointerEvents: 'none'},
+/** The ticks' labels, each centred on its line. They also give it its width. */
+export const ValueAxis = memo(
+  ({plot, height}: {plot: Plot; height: number}) => (
+    <View aria-hidden>
+      {plot.ticks.map(({value, label}) => (
+        <View
+          key={value}
+          style={[look.tick, {top: (1 - plot.heightOf(value)) * height}]}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  ),
+);
+
+const look = StyleSheet.create({
+  plot: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   tick: {
-    position: 'absolute',
-    right: 0,
-    marginTop: 2,
-    paddingHorizontal: 2,
-    backgroundColor: colors.ground,
+    height: 24,
+    marginVertical: -12,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
-}));
+});

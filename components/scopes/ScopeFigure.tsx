@@ -26,12 +26,17 @@ const BACKDROP = [COLORS.dark.ground, COLORS.dark.stage];
 interface Props {
   kind: ScopeKind;
   channels: Channels;
+  /** Enlarges the middle of a vectorscope, graticule and all. */
+  magnification: number;
   reading: Live<Scopes | undefined>;
 }
 
-const captionOf = (kind: ScopeKind, channels: Channels, scale: CodeScale) =>
+const captionOf = ({kind, channels, magnification}: Props, scale: CodeScale) =>
   kind === 'vectorscope'
-    ? messages.targets({matrix: friendlyColorName(MATRICES, scale.matrix)})
+    ? messages.targets({
+        magnification,
+        matrix: friendlyColorName(MATRICES, scale.matrix),
+      })
     : messages.levelAxis({
         channels: messages[channels](),
         unit: levelGraticule(scale).unit,
@@ -40,7 +45,7 @@ const captionOf = (kind: ScopeKind, channels: Channels, scale: CodeScale) =>
         white: String(levelsOf(scale).white),
       });
 
-const Trace = ({kind, reading, size}: Props & {size: Size}) => {
+const Trace = ({kind, magnification, reading, size}: Props & {size: Size}) => {
   const {PictureSurface} = useServices().surfaces;
   const canvas = useRef<PictureCanvas>(null);
   useEffect(() => {
@@ -48,7 +53,7 @@ const Trace = ({kind, reading, size}: Props & {size: Size}) => {
     draw();
     return reading.subscribe(draw);
   }, [reading, kind]);
-  const {x, y, width, height} = plotIn(size, kind);
+  const {x, y, width, height} = plotIn(size, {kind, magnification});
   return (
     <PictureSurface
       ref={canvas}
@@ -65,11 +70,11 @@ const Instrument = memo((props: Props & Partial<CodeScale>) => {
   const [size, onLayout] = useLayoutSize();
   const {kind, channels} = props;
   const scale = props.bitDepth ? (props as CodeScale) : undefined;
-  const marks = size && scale && {plot: plotIn(size, kind), scale, channels};
+  const marks = size && scale && {plot: plotIn(size, props), scale, channels};
   return (
     <Gradient colors={BACKDROP} style={look.fill}>
       <Text variant="caption" color="muted" style={look.caption}>
-        {t(scale ? captionOf(kind, channels, scale) : messages[kind]())}
+        {t(scale ? captionOf(props, scale) : messages[kind]())}
       </Text>
       <View style={look.plot} onLayout={onLayout}>
         {marks && (
@@ -116,6 +121,6 @@ export const ScopeFigure = (props: Props) => {
 const look = StyleSheet.create({
   fill: {flex: 1},
   caption: {paddingTop: 4, paddingHorizontal: 8},
-  plot: {flex: 1},
+  plot: {flex: 1, overflow: 'hidden'},
   trace: {position: 'absolute'},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useLive, type Live} from '../../helpers/live';
 import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
@@ -16,6 +16,7 @@ export const ScopeSummary = ({
 }) => {
   const t = useTranslate();
   const notation = useNotation();
+  const isLargeText = useWindowDimensions().fontScale > 1.2;
   const {summary, scale} = useLive(reading) ?? {};
   const levelCell = (level: LumaLevel | undefined) => ({
     value: level && levelText(level, notation),
@@ -41,11 +42,16 @@ export const ScopeSummary = ({
   return (
     <View testID="scope-summary" style={look.row}>
       {cells.map(({label, value, note}) => (
-        <View key={label.id} accessible style={look.cell}>
+        <View
+          key={label.id}
+          accessible
+          style={isLargeText ? look.wideCell : look.cell}>
           <Text variant="caption" color="muted">
             {t(label)}
           </Text>
-          <Text variant="value">{value ?? '–'}</Text>
+          <Text variant="label" style={look.value}>
+            {value ?? '–'}
+          </Text>
           <Text variant="caption" color="muted">
             {note ? t(note) : ' '}
           </Text>
@@ -56,6 +62,13 @@ export const ScopeSummary = ({
 };
 
 const look = StyleSheet.create({
-  row: {flexDirection: 'row', paddingHorizontal: GUTTER, paddingVertical: 4},
-  cell: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
+  cell: {flex: 1, paddingRight: 4},
+  wideCell: {flexBasis: '50%'},
+  value: {fontVariant: ['tabular-nums']},
 });

@@ -17,7 +17,10 @@ export interface GraticuleProps {
 }
 
 /** Where a scope's trace goes, leaving room for its labels. */
-export const plotIn = ({width, height}: Size, kind: ScopeKind): Rectangle => {
+export const plotIn = (
+  {width, height}: Size,
+  {kind, magnification}: {kind: ScopeKind; magnification: number},
+): Rectangle => {
   const inset = (left: number, right: number, bottom: number) => ({
     x: left,
     y: MARGIN,
@@ -30,7 +33,7 @@ export const plotIn = ({width, height}: Size, kind: ScopeKind): Rectangle => {
   if (kind === 'histogram') {
     return inset(2 * MARGIN, 2 * MARGIN, AXIS_HEIGHT);
   }
-  const side = Math.floor(Math.min(width, height) - 2 * MARGIN);
+  const side = magnification * Math.floor(Math.min(width, height) - 2 * MARGIN);
   const [x, y] = [width, height].map(room => Math.round((room - side) / 2));
   return {x, y, width: side, height: side};
 };

@@ -11,7 +11,10 @@ export const messages = phrases('scopes', {
   intensity: 'Intensity',
   levelAxis:
     '{channels} in {unit, select, nits {nits} other {%}} · {range, select, full {full range} other {legal}} {black}–{white}',
-  targets: '{matrix} · 75% and 100%',
+  targets:
+    '{matrix} · {magnification, select, 1 {75% and 100% targets} other {magnified {magnification}×}}',
+  magnification: 'Vectorscope magnification',
+  times: '{times}×',
   skin: 'Skin',
   min: 'Min',
   average: 'Average',

@@ -26,6 +26,7 @@ export const useScopeChoices = (firstKind?: ScopeKind) => {
   const [kind, setKind] = useState(firstKind ?? defaultScope);
   const [channels, setChannels] = useState<Channels>('luma');
   const [intensity, setIntensity] = useState(0.5);
+  const [magnification, setMagnification] = useState(1);
   const [size, onLayout] = useLayoutSize();
   const arrangement: Arrangement = size ? arrangementIn(size) : 'single';
   const options = useMemo(() => {
@@ -33,7 +34,16 @@ export const useScopeChoices = (firstKind?: ScopeKind) => {
     const kinds = arrangement === 'single' ? [kind] : [kind, ...others];
     return {kinds, channels, intensity};
   }, [arrangement, kind, channels, intensity]);
-  return {options, arrangement, setKind, setChannels, setIntensity, onLayout};
+  return {
+    options,
+    arrangement,
+    magnification,
+    setMagnification,
+    setKind,
+    setChannels,
+    setIntensity,
+    onLayout,
+  };
 };
 
 export type ScopeChoices = ReturnType<typeof useScopeChoices>;

@@ -14,7 +14,12 @@ export const PixelReadout = ({pixel}: Pick<VideoFeed, 'pixel'>) => {
   const notation = useNotation();
   const reading = useLive(pixel);
   const cells = [
-    [messages.pixelPlace(), reading && `${reading.x} ${reading.y}`],
+    [
+      reading
+        ? messages.pixelPlace({bitDepth: reading.bitDepth})
+        : messages.pixel(),
+      reading && `${reading.x}, ${reading.y}`,
+    ],
     [messages.ycbcr(), reading?.ycbcr.join(' ')],
     [messages.rgb(), reading?.rgb.join(' ')],
     ...(reading?.alpha === undefined

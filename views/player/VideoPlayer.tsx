@@ -1,5 +1,4 @@
-import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ScopePanel} from '../../components/scopes/ScopePanel';
 import {useScopeChoices} from '../../components/scopes/useScopeChoices';
@@ -8,10 +7,9 @@ import {Toolbar} from '../../components/Toolbar';
 import {useZoom} from '../../components/zoom/useZoom';
 import {ZoomMenu} from '../../components/zoom/ZoomMenu';
 import {COLORS} from '../../helpers/theme';
-import {useKeys} from '../../helpers/useKeys';
 import {useRoom} from '../../helpers/useRoom';
 import {useTranslate} from '../../helpers/useTranslate';
-import {useNavigator, useServices} from '../../services/context';
+import {useServices} from '../../services/context';
 import {useCapture} from '../still/useCapture';
 import {BitrateChart} from './BitrateChart';
 import {ExposureKey} from './ExposureKey';
@@ -27,27 +25,6 @@ import {useVideoFeed} from './useVideoFeed';
 import {VideoPicture} from './VideoPicture';
 
 const TALL_FROM = 560;
-
-const useFullScreen = () => {
-  const navigator = useNavigator();
-  const [isFull, setFull] = useState(false);
-  const [isBare, setBare] = useState(false);
-  const toggle = () => {
-    setFull(!isFull);
-    setBare(false);
-  };
-  useKeys({f: toggle});
-  useEffect(
-    () => (isFull ? navigator.interceptBack(() => setFull(false)) : undefined),
-    [navigator, isFull],
-  );
-  return {
-    isFull,
-    toggle,
-    isBare: isFull && isBare,
-    toggleBare: () => setBare(!isBare),
-  };
-};
 
 interface Props {
   clip: VideoClip;
@@ -97,9 +74,12 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
       title={item.displayName}
       hideTopBar={isFull}
       actions={isShort ? [...tools, capture.tool] : []}>
-      <View style={[look.fill, isBeside && look.beside]}>
-        <View style={!isAboveScopes && look.fill}>
-          <View style={isAboveScopes ? {height: pictureHeight} : look.fill}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[look.body, isBeside && look.beside]}>
+        <View style={isBeside ? look.fill : !isAboveScopes && look.body}>
+          <View style={isAboveScopes ? {height: pictureHeight} : look.picture}>
             <VideoPicture
               clip={clip}
               feed={feed}
@@ -132,7 +112,7 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
         </View>
         {isShort && bitrate}
         {hasScopes && (
-          <View style={isBeside ? look.side : look.fill}>
+          <View style={isBeside ? look.side : look.below}>
             <ScopePanel
               choices={choices}
               reading={feed.scopes}
@@ -140,7 +120,7 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
             />
           </View>
         )}
-      </View>
+      </ScrollView>
       {!isShort && !isFull && <Toolbar tools={[...tools, capture.tool]} />}
       {capture.status}
     </Screen>
@@ -149,6 +129,9 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
 
 const look = StyleSheet.create({
   fill: {flex: 1},
+  body: {flexGrow: 1},
+  picture: {flex: 1, minHeight: 120},
+  below: {flex: 1, minHeight: 280},
   beside: {flexDirection: 'row'},
   side: {width: '46%', borderLeftWidth: 1, borderColor: COLORS.dark.rule},
   chart: {justifyContent: 'center', paddingVertical: 12},

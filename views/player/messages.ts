@@ -49,7 +49,7 @@ export const messages = phrases('player', {
   above: 'from {from}',
 
   pixel: 'Pixel',
-  pixelPlace: 'x, y',
+  pixelPlace: '{bitDepth}-bit pixel',
   ycbcr: 'Y′CbCr',
   rgb: 'RGB',
   alpha: 'Alpha',

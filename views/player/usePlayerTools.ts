@@ -29,7 +29,9 @@ export const usePlayerTools = (
   const t = useTranslate();
   const {isLocked} = useGate('scopes');
   const [chosen, setChosen] = useState<Shown>({scopes: showScopes});
-  const shown = isLocked ? {} : chosen;
+  // Turning the device can leave both on with room for only one.
+  const bitrate = chosen.bitrate && !(hasOnePanel && chosen.scopes);
+  const shown: Shown = isLocked ? {} : {...chosen, bitrate};
   const show = (changes: Shown) => setChosen({...shown, ...changes});
   const alone = hasOnePanel ? {scopes: false, bitrate: false} : {};
   const tool = (name: keyof Shown, icon: Tool['icon'], on: Shown): Tool => ({
