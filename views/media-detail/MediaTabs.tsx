@@ -64,12 +64,12 @@ export const MediaTabs = ({clip, ...file}: Props) => {
       : []),
   ].map(tab => ({...tab, label: t(messages[tab.key]())}));
   const [selected, setSelected] = useState<string>(tabs[0].key);
-  const shown = tabs.find(({key}) => key === selected);
+  const shown = tabs.find(({key}) => key === selected) ?? tabs[0];
   return (
     <>
-      <Tabs tabs={tabs} selected={selected} onSelect={setSelected} />
-      <View role="tabpanel" aria-label={shown?.label} style={look.panel}>
-        {shown?.panel}
+      <Tabs tabs={tabs} selected={shown.key} onSelect={setSelected} />
+      <View role="tabpanel" aria-label={shown.label} style={look.panel}>
+        {shown.panel}
       </View>
     </>
   );

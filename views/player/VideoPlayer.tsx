@@ -20,6 +20,7 @@ import {PixelReadout} from './PixelReadout';
 import {SoundControls} from './SoundControls';
 import {TransportBar} from './TransportBar';
 import type {VideoClip} from './useClip';
+import {useFullScreen} from './useFullScreen';
 import {usePlayerTools} from './usePlayerTools';
 import {useVideoFeed} from './useVideoFeed';
 import {VideoPicture} from './VideoPicture';
