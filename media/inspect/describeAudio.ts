@@ -10,8 +10,8 @@ const compressionOf = (
   {codec = '', canBeLossy, canBeLossless}: Track,
   profile = '',
 ): Stream['compression'] => {
-  if (codec === 'dts' && profile) {
-    return profile.includes('MA') ? 'lossless' : 'lossy';
+  if (codec === 'truehd' || (codec === 'dts' && profile)) {
+    return codec === 'truehd' || profile.includes('MA') ? 'lossless' : 'lossy';
   }
   if (codec.startsWith('dsd_') || (codec.startsWith('pcm_') && !canBeLossy)) {
     return 'none';

@@ -113,6 +113,12 @@ test.each<[string, string, string, Partial<Stream>]>([
     {bitDepth: 8, hasAlpha: true},
   ],
   [
+    'DV',
+    'dv',
+    `${PICTURE} -target ntsc-dv -frames:v 2`,
+    {frameRate: 29.97, chromaSubsampling: '4:1:1', fieldOrder: 'bottomFirst'},
+  ],
+  [
     'FFV1',
     'mkv',
     `${PICTURE} -c:v ffv1 -pix_fmt gbrp12le`,

@@ -14,11 +14,12 @@ export interface Pacing extends Partial<Cadence> {
 }
 
 const containerRateOf = (track: Track, scan: Scan) => {
-  // MXF states its rate as the length of a tick.
-  const tick = tablesOf(scan, track)[0]?.timeBase;
-  return scan.demuxer === 'mxf'
-    ? ratioOf(tick?.den, tick?.num)
-    : scan.hasTimestamps && track.frameRate;
+  if (scan.demuxer === 'mxf') {
+    const tick = tablesOf(scan, track)[0]?.timeBase;
+    return ratioOf(tick?.den, tick?.num);
+  }
+  // For a bare stream, DV among them, FFmpeg's rate is a default or its clock's.
+  return scan.hasTimestamps && scan.demuxer !== 'dv' && track.frameRate;
 };
 
 const measureCadence = (
