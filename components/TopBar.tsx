@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useRoom} from '../helpers/useRoom';
 import {useTranslate} from '../helpers/useTranslate';
 import {useNavigator} from '../services/context';
 import type {Action} from './Action';
@@ -6,6 +7,9 @@ import {Button} from './Button';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
 import {Text} from './Text';
+
+/** In points at the normal text size. */
+const MIN_ONE_LINE_WIDTH = 290;
 
 export interface TopBarProps {
   title: string;
@@ -42,30 +46,37 @@ const useWayOut = (): Action => {
 
 export const TopBar = ({title, actions = [], leading}: TopBarProps) => {
   const wayOut = useWayOut();
+  const {fontScale} = useWindowDimensions();
+  const {width} = useRoom();
+  const isCramped = fontScale > 1 && width / fontScale < MIN_ONE_LINE_WIDTH;
+  const isTitleBelow = isCramped && actions.some(({icon}) => !icon);
+  const heading = (
+    <Text
+      variant="title"
+      role="heading"
+      numberOfLines={isCramped ? 2 : 1}
+      ellipsizeMode={isCramped ? 'tail' : 'middle'}
+      style={look.title}>
+      {title}
+    </Text>
+  );
   return (
     <View style={look.bar}>
-      <BarButton {...(leading ?? wayOut)} />
-      <Text
-        variant="title"
-        role="heading"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={look.title}>
-        {title}
-      </Text>
-      {actions.map(action => (
-        <BarButton key={action.label} {...action} />
-      ))}
+      <View style={look.line}>
+        <BarButton {...(leading ?? wayOut)} />
+        <View style={look.fill}>{!isTitleBelow && heading}</View>
+        {actions.map(action => (
+          <BarButton key={action.label} {...action} />
+        ))}
+      </View>
+      {isTitleBelow && heading}
     </View>
   );
 };
 
 const look = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 52,
-    paddingHorizontal: 4,
-  },
-  title: {flex: 1, paddingHorizontal: 8},
+  bar: {paddingHorizontal: 4},
+  line: {flexDirection: 'row', alignItems: 'center', minHeight: 52},
+  fill: {flex: 1},
+  title: {paddingHorizontal: 8, paddingVertical: 4},
 });
