@@ -49,7 +49,8 @@ const cmake = (...args: string[]) => {
       `The media probe can't be built. ${missingPackagesAdvice() ?? `\n${stderr || stdout}`}`,
     );
   }
-  process.stderr.write(stderr);
+  // Passes on warnings, but not CMake's remark that a source file is new.
+  process.stderr.write(stderr.replace('-- GLOB mismatch!\n', ''));
 };
 
 /** Compiles what has changed. Its error names any package that is missing. */

@@ -2,8 +2,14 @@ export const viewOf = (bytes: Uint8Array) =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 /** A short signature or four-character code, one character a byte. */
-export const codeAt = (bytes: Uint8Array, offset: number, length = 4) =>
-  String.fromCharCode(...bytes.subarray(offset, offset + length));
+export const codeAt = (bytes: Uint8Array, offset: number, length = 4) => {
+  const end = Math.min(offset + length, bytes.length);
+  let code = '';
+  for (let at = Math.max(offset, 0); at < end; at++) {
+    code += String.fromCharCode(bytes[at]);
+  }
+  return code;
+};
 
 export const bytesOfCode = (code: string) =>
   Uint8Array.from(code, character => character.charCodeAt(0));

@@ -9,7 +9,8 @@ import {SvgDetail} from '../svg-detail/SvgDetail';
 import {TextDetail} from '../text-detail/TextDetail';
 
 const detailOfKind = (props: ItemProps) => {
-  switch (props.report.item.kind) {
+  // A container that holds only subtitle tracks still has streams to show.
+  switch (props.report.info ? 'video' : props.report.item.kind) {
     case 'image':
       return <ImageDetail {...props} />;
     case 'subtitle':

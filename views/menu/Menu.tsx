@@ -1,11 +1,10 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Brand} from '../../components/Brand';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
-import {Logo} from '../../components/icons/Logo';
 import {ListRow} from '../../components/ListRow';
 import {Stage} from '../../components/Stage';
-import {Text} from '../../components/Text';
 import {GUTTER, themedLook} from '../../helpers/theme';
 import {useGate} from '../../helpers/useGate';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -33,14 +32,8 @@ export const Menu = () => {
       contentContainerStyle={[look.content, {paddingBottom: bottom}]}>
       <Stage style={{paddingTop: top, paddingLeft: left}}>
         <View style={look.brand}>
-          <Logo size={48} />
           <View style={look.fill}>
-            <Text variant="display" role="heading">
-              {t(messages.appName())}
-            </Text>
-            <Text variant="small" color="muted">
-              {t(messages.tagline())}
-            </Text>
+            <Brand name={t(messages.appName())} text={t(messages.tagline())} />
           </View>
           <IconButton
             icon="close"
@@ -82,9 +75,7 @@ const useLook = themedLook(colors => ({
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingVertical: 24,
-    paddingLeft: GUTTER,
+    paddingVertical: 8,
     paddingRight: 4,
   },
   upgrade: {flexGrow: 1, justifyContent: 'flex-end', padding: GUTTER},
