@@ -4,14 +4,13 @@ import {
   failingClip,
   PAL_SPEC,
   passingClip,
+  STORED_PAL_SPEC,
   unreadableClip,
 } from '../fixtures/batch';
 import {withApp} from './support/app';
 
-const storage = {'nitpick:specs': JSON.stringify([1, PAL_SPEC])};
-
 test('a batch lists failures first, exports once and fills no recents', () =>
-  withApp({pro: true, storage}, async app => {
+  withApp({pro: true, storage: STORED_PAL_SPEC}, async app => {
     const rows = app.screen.getByTestId('batch-row');
     await app.button('Menu').click();
     await app.button('Batch').click();

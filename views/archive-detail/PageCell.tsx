@@ -46,13 +46,14 @@ export const PageCell = memo(({uri, entry, index, width, onPress}: Props) => {
     (canvas: PictureCanvas | null) => canvas?.draw(picture),
     [picture],
   );
+  // A black line is left all round, or a white page would have no edge.
   const fit = picture
-    ? Math.min(width / picture.width, height / picture.height)
+    ? Math.min((width - 2) / picture.width, (height - 2) / picture.height)
     : 0;
 
   return (
     <Touchable onPress={() => onPress(index)} style={look.cell}>
-      <View style={[look.frame, {width, height}]}>
+      <View style={[look.frame, picture && look.stage, {width, height}]}>
         {picture && (
           <surfaces.PictureSurface
             ref={show}
@@ -97,5 +98,6 @@ const useLook = themedLook(colors => ({
     gap: 4,
     backgroundColor: colors.pressed,
   },
+  stage: {backgroundColor: colors.stage},
   centered: {textAlign: 'center'},
 }));

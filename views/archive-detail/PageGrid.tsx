@@ -2,11 +2,13 @@ import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
+import {clamp} from '../../media/clamp';
 import type {ArchiveEntry} from '../../media/model/documents';
 import {CELL_PADDING, PageCell} from './PageCell';
 
 const EDGE = GUTTER - CELL_PADDING;
 const MIN_CELL_WIDTH = 130;
+const MAX_COLUMNS = 5;
 
 interface Props {
   uri: string;
@@ -20,10 +22,8 @@ export const PageGrid = ({uri, pages, notices, onOpen}: Props) => {
   const [size, onLayout] = useLayoutSize();
   const {fontScale} = useWindowDimensions();
   const room = (size?.width ?? 0) - 2 * EDGE;
-  const columns = Math.max(
-    1,
-    Math.floor(room / (MIN_CELL_WIDTH * Math.sqrt(fontScale))),
-  );
+  const fitting = room / (MIN_CELL_WIDTH * Math.sqrt(fontScale));
+  const columns = clamp(Math.floor(fitting), 1, MAX_COLUMNS);
   const width = Math.floor(room / columns) - 2 * CELL_PADDING;
   return (
     <View style={look.fill} onLayout={onLayout}>

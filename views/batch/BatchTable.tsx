@@ -22,8 +22,9 @@ import {selectSpec} from '../../store/specs';
 import {showToast} from '../../store/toast';
 import {DropTarget} from '../library/DropTarget';
 import {BatchExport} from './BatchExport';
-import {BatchLine, ColumnHeads} from './BatchLine';
+import {BatchLine} from './BatchLine';
 import {BatchSummary} from './BatchSummary';
+import {ColumnHeads} from './Columns';
 import {messages} from './messages';
 import {useBatchFiles} from './useBatchFiles';
 import {useBatchRows} from './useBatchRows';
@@ -86,7 +87,7 @@ export const BatchTable = (params: ScreenParams['Batch']) => {
               <SpecPicker specId={specId} onChange={setSpecId} />
             </View>
             {rows.length > 0 && <BatchSummary rows={rows} />}
-            {rows.length > 0 && <ColumnHeads />}
+            {rows.length > 0 && <ColumnHeads hasResults={spec !== undefined} />}
           </>
         }
         ListEmptyComponent={
