@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {GUTTER, themedLook} from '../helpers/theme';
+import {GUTTER, themedLook, type ColorToken} from '../helpers/theme';
 import {useAction, type Action} from './Action';
 import {Icon} from './icons/Icon';
 import {ProMark} from './ProMark';
@@ -9,6 +9,7 @@ import {Touchable} from './Touchable';
 
 interface Props extends Action {
   detail?: string;
+  iconColor?: ColorToken;
   /** Makes the row one of a set of choices. */
   choice?: {role: 'radio' | 'checkbox'; isChosen: boolean};
 }
@@ -17,6 +18,7 @@ interface Props extends Action {
 export const ListRow = ({
   detail,
   choice,
+  iconColor = choice?.isChosen ? 'accent' : 'muted',
   children,
   ...action
 }: PropsWithChildren<Props>) => {
@@ -36,13 +38,7 @@ export const ListRow = ({
             : undefined
         }
         style={look.main}>
-        {icon && (
-          <Icon
-            name={icon}
-            size={22}
-            color={choice?.isChosen ? 'accent' : 'muted'}
-          />
-        )}
+        {icon && <Icon name={icon} size={22} color={iconColor} />}
         <View style={look.words}>
           <Text numberOfLines={3}>{action.label}</Text>
           {detail !== undefined && (

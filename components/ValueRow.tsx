@@ -76,6 +76,6 @@ const useLook = themedLook(colors => ({
     paddingHorizontal: GUTTER,
   },
   stripe: {backgroundColor: colors.stripe},
-  label: {flex: 2, maxWidth: 240},
-  value: {flex: 3},
+  label: {flex: 2, minWidth: 0, maxWidth: 240},
+  value: {flex: 3, minWidth: 0},
 }));
