@@ -5,14 +5,24 @@ const INSIDE_APP = 'inside the app';
 
 /** Makes Escape and the browser's Back do what a phone's Back does. */
 export const followWaysBack = (navigation: Navigation) => {
-  // Text fields stop the event, so it is caught on its way down. It is judged
-  // once everything else has had the chance to use it.
+  // Text fields stop a key's events, so these are caught on their way down.
+  let escape: KeyboardEvent | undefined;
   window.addEventListener(
     'keydown',
     event => {
-      if (event.key === 'Escape' && !event.repeat && !isDialogOpen()) {
-        setTimeout(() => event.defaultPrevented || navigation.goBack());
+      escape = event.key === 'Escape' && !isDialogOpen() ? event : undefined;
+    },
+    {capture: true},
+  );
+  // Dialogs close on the release, which must not close one that going back opens.
+  window.addEventListener(
+    'keyup',
+    event => {
+      if (event.key === escape?.key && !escape.defaultPrevented) {
+        event.stopPropagation();
+        navigation.goBack();
       }
+      escape = undefined;
     },
     {capture: true},
   );
