@@ -9,6 +9,9 @@ const DUBLIN_CORE = 'http://purl.org/dc/elements/1.1/';
 const XMP_BASIC = 'http://ns.adobe.com/xap/1.0/';
 const XMP_PDF = 'http://ns.adobe.com/pdf/1.3/';
 
+/** An editing history can swell XMP to most of the file. */
+const MAX_XMP_BYTES = 1e6;
+
 /** Each fact's key in the Info dictionary, and its property in XMP. */
 const PLACES = [
   ['title', 'Title', DUBLIN_CORE, 'title'],
@@ -46,7 +49,7 @@ const textOf = (string: PdfString) =>
 const xmpOf = (pdf: PDF) => {
   try {
     const stream = pdf.getCatalog().get('Metadata', ref => pdf.getObject(ref));
-    return stream instanceof PdfStream
+    return stream instanceof PdfStream && stream.data.length <= MAX_XMP_BYTES
       ? parseXml(legacyHookDecode(stream.getDecodedData()))
       : undefined;
   } catch {

@@ -1,6 +1,6 @@
 import type {Locator} from 'playwright-core';
 import {comic, COMIC_PAGES, packedContentOf, zipOf} from '../fixtures/archives';
-import {fileWith} from '../support/documents';
+import {scratchFile} from '../fixtures/inspecting';
 import {withApp} from './support/app';
 import {eventually} from './support/eventually';
 
@@ -44,7 +44,7 @@ test('a protected or oversized page says why it is not shown', () =>
       {...COMIC_PAGES[0], encrypted: true},
       {...COMIC_PAGES[1], statedSize: 2e9},
     ]);
-    await app.importFile(fileWith('pages.zip', archive));
+    await app.importFile(scratchFile('pages.zip', archive));
     await app.screen.getByText('archive is protected by a password').waitFor();
     await app.screen.getByText('2,000,000,000 B uncompressed').waitFor();
     await app.checkAccessibility();

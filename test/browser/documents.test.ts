@@ -5,7 +5,7 @@ import {createServer, type AddressInfo} from 'node:net';
 import {PNG} from 'pngjs';
 import {pdfOf, THREE_PAGES} from '../fixtures/pdfs';
 import {CUES, SUBTITLE_FILES} from '../fixtures/subtitleFiles';
-import {fileWith} from '../support/documents';
+import {scratchFile} from '../fixtures/inspecting';
 import {openApp, withApp, type App} from './support/app';
 import {eventually} from './support/eventually';
 
@@ -20,7 +20,7 @@ describe('with Pro', () => {
     `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
 
   const open = async (name: string, content: string | Uint8Array) => {
-    await app.openInPlace(fileWith(name, content));
+    await app.openInPlace(scratchFile(name, content));
     await app.screen.getByRole('heading', {name}).waitFor();
   };
   const openTab = (name: string) => app.screen.getByRole('tab', {name}).click();
@@ -147,7 +147,7 @@ Lost`;
 
 test("a free user reads a document's details, and Export leads to Upgrade", () =>
   withApp({size: 'tablet'}, async app => {
-    await app.importFile(fileWith('film.vtt', SUBTITLE_FILES.WebVTT));
+    await app.importFile(scratchFile('film.vtt', SUBTITLE_FILES.WebVTT));
     await app.screen.getByText('Overlapping cues').waitFor();
     expect(await app.button(/locked$/).count()).toBe(1);
     await app.button('Export Pro, locked').click();

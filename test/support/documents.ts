@@ -1,13 +1,10 @@
 import fc from 'fast-check';
-import {writeFileSync} from 'node:fs';
-import {join} from 'node:path';
 import {withOpenFile} from '../../media/core/Core';
 import {documentReaders} from '../../media/documents/documentReaders';
 import {Failure} from '../../media/failure';
 import {HEAD_BYTES, type ReportParts} from '../../media/inspect/KindReader';
 import {core} from './core';
 import {damagedCopiesOf, FUZZ} from './damage';
-import {scratchFolder} from './fixture';
 
 type Content = string | Uint8Array;
 
@@ -47,10 +44,3 @@ export const checkDamagedCopies = (
     }),
     FUZZ,
   );
-
-/** Gives the path of a new file with this name and content. */
-export const fileWith = (name: string, content: Content) => {
-  const path = join(scratchFolder(), name);
-  writeFileSync(path, content);
-  return path;
-};

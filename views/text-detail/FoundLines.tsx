@@ -1,7 +1,7 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
+import {JobProgress} from '../../components/JobProgress';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
-import {LoadingView} from '../../components/StateView';
 import {matcherOf} from '../../helpers/search';
 import {useLoaded} from '../../helpers/useLoaded';
 import {useNotation} from '../../helpers/useNotation';
@@ -21,18 +21,20 @@ interface Props {
   uri: string;
   encoding: string;
   query: string;
+  onCancel(): void;
 }
 
-export const FoundLines = ({uri, encoding, query}: Props) => {
+export const FoundLines = ({uri, encoding, query, onCancel}: Props) => {
   const t = useTranslate();
   const notation = useNotation();
   const {core} = useServices();
+  const [progress, onProgress] = useState(0);
   const {value: found, failure} = useLoaded(
     useCallback(
       async (options: JobOptions) => {
         await new Promise<void>(resolve => setTimeout(resolve, PAUSE_MS));
         return withOpenFile(core.open(uri), file =>
-          findLines(file, encoding, matcherOf(query), options),
+          findLines(file, encoding, matcherOf(query), {...options, onProgress}),
         );
       },
       [core, encoding, query, uri],
@@ -41,10 +43,19 @@ export const FoundLines = ({uri, encoding, query}: Props) => {
   if (failure !== undefined) {
     return <Notice tone="fail" text={t(failure)} />;
   }
-  if (!found?.lines.length) {
+  if (!found) {
+    return (
+      <JobProgress
+        label={t(messages.searching())}
+        progress={progress}
+        onCancel={onCancel}
+      />
+    );
+  }
+  if (found.lines.length === 0) {
     return (
       <Page>
-        {found ? <NoMatch /> : <LoadingView label={t(messages.searching())} />}
+        <NoMatch />
       </Page>
     );
   }

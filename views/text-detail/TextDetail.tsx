@@ -50,7 +50,13 @@ export const TextDetail = (props: ItemProps) => {
         style={look.search}
       />
       {query.trim() ? (
-        <FoundLines uri={uri} encoding={encoding} query={query.trim()} />
+        <FoundLines
+          key={query.trim()}
+          uri={uri}
+          encoding={encoding}
+          query={query.trim()}
+          onCancel={() => setQuery('')}
+        />
       ) : (
         <TextParts
           uri={uri}
