@@ -40,7 +40,6 @@ export const addHeaders = (
   chunk: Uint8Array,
 ) => {
   const view = viewOf(chunk);
-  const characters = latin1toString(chunk);
 
   const applyZip64 = (entry: ArchiveEntry, from: number, end: number) => {
     let at = from;
@@ -76,7 +75,7 @@ export const addHeaders = (
     const nameAt = at + DIRECTORY_HEADER.length;
     const flags = view.getUint16(at + 8, true);
     const entry: ArchiveEntry = {
-      name: characters.slice(nameAt, extrasAt),
+      name: latin1toString(chunk.subarray(nameAt, extrasAt)),
       compressedBytes: view.getUint32(at + 20, true),
       sizeBytes: view.getUint32(at + 24, true),
       method: methodName(view.getUint16(at + 10, true)),
