@@ -44,10 +44,10 @@ export const DevBar = ({server, controls}: Props) => {
       )}
       <div className="strip">
         <div className="samples" role="group" aria-label="Samples">
-          <span>Samples</span>
           {setup.hasFolders && (
             <FolderFiles server={server} onChoose={openInPlace} />
           )}
+          <span>Samples</span>
           {samples.map(({label, open}) => (
             <button key={label} onClick={open}>
               {label}

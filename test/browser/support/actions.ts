@@ -1,8 +1,13 @@
 import {realpathSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Download, Locator, Page} from 'playwright-core';
+import {messages} from '../../../components/messages';
 import {cannedUri} from '../../../dev/stand-ins/cannedProbe';
-import type {DevControls, Switches} from '../../../dev/switches';
+import {
+  SWITCHES_KEY,
+  type DevControls,
+  type Switches,
+} from '../../../dev/switches';
 import {uriOfPath} from '../../../media/fileUri';
 import type {MediaItem} from '../../../media/model/item';
 import type {ScreenName, ScreenParams} from '../../../services/Navigator';
@@ -19,6 +24,16 @@ export const actionsOn = (page: Page) => {
     name: Name,
     ...args: Parameters<DevControls[Name]>
   ) => page.evaluate<void>(`devControls.${name}(...${JSON.stringify(args)})`);
+
+  const waitForScreen = (name: ScreenName) =>
+    page.locator(`[data-front][data-screen=${name}]`).waitFor();
+  /** The detail screen replaces the loading one, and any press begun on that. */
+  const waitUntilRead = async () => {
+    await waitForScreen('Detail');
+    await screen
+      .getByText(String(messages.reading()))
+      .waitFor({state: 'hidden'});
+  };
 
   /** Presses `opener`, and chooses the files in the picker that it opens. */
   const pick = async (opener: Locator, paths: string | string[]) => {
@@ -62,12 +77,15 @@ export const actionsOn = (page: Page) => {
     recents,
     takeDownload: async (act: () => Promise<unknown>) =>
       (await takeDownloads(1, act))[0],
-    waitForScreen: (name: ScreenName) =>
-      page.locator(`[data-front][data-screen=${name}]`).waitFor(),
+    waitForScreen,
+    waitUntilRead,
     /** From the Library: Open File, up to the detail screen. Gives the item's id. */
     importFile: async (path: string) => {
       await pick(button('Open File').first(), path);
-      await page.locator('[data-front][data-screen=Detail]').waitFor();
+      const isHeldBack = await page.evaluate(
+        `JSON.parse(localStorage['${SWITCHES_KEY}']).probeDelayMs > 0`,
+      );
+      await (isHeldBack ? waitForScreen('Detail') : waitUntilRead());
       return page.evaluate<string>(
         'devNavigation.getStacks().flat().at(-1).params.itemId',
       );
