@@ -54,6 +54,7 @@ export const TopBar = ({title, actions = [], leading}: TopBarProps) => {
     <Text
       variant="title"
       role="heading"
+      aria-level={1}
       numberOfLines={isCramped ? 2 : 1}
       ellipsizeMode={isCramped ? 'tail' : 'middle'}
       style={look.title}>
