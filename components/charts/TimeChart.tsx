@@ -19,7 +19,12 @@ interface Props {
 /** Values over the length of a clip, with a playhead. A tap or a drag seeks. */
 export const TimeChart = ({label, plot, range, height = 120}: Props) => {
   const colors = useColors();
-  const {durationMs, series, marks} = plot;
+  const {durationMs, series, marks, spans} = plot;
+  const legend = [
+    ...series,
+    ...(marks ? [{...marks, shape: 'mark' as const}] : []),
+    ...(spans?.stretches.length ? [{...spans, shape: 'span' as const}] : []),
+  ];
   const percent = clamp(range.value / durationMs, 0, 1) * 100;
   return (
     <View style={look.chart}>
@@ -39,11 +44,11 @@ export const TimeChart = ({label, plot, range, height = 120}: Props) => {
             {shortClockText(0)}
           </Text>
           <View style={look.legend}>
-            {[...series, ...(marks ? [marks] : [])].map(entry => (
+            {legend.map(entry => (
               <View key={entry.name} style={look.entry}>
                 <View
                   style={[
-                    look['shape' in entry ? entry.shape : 'mark'],
+                    look[entry.shape],
                     {backgroundColor: colors[entry.color]},
                   ]}
                 />
@@ -88,5 +93,6 @@ const look = StyleSheet.create({
   entry: {flexDirection: 'row', alignItems: 'center', gap: 4},
   area: {width: 10, height: 10},
   line: {width: 12, height: 2},
+  span: {width: 10, height: 10, opacity: 0.35},
   mark: {width: 2, height: 10},
 });

@@ -4,6 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useColors, type ColorToken} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {clamp} from '../../media/clamp';
+import type {Stretch} from '../../media/model/measured';
 import type {Size} from '../../media/model/picture';
 import {Text} from '../Text';
 import {columnsOf, stepsPath} from './plot';
@@ -27,25 +28,31 @@ export interface Plot {
   ticks: {value: number; label: string}[];
   marks?: {name: string; timesMs: ArrayLike<number>; color: ColorToken};
   /** Stretches to shade. */
-  spans?: {startMs: number; endMs: number}[];
+  spans?: {name: string; stretches: Stretch[]; color: ColorToken};
 }
 
 const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
   const colors = useColors();
   const {width, height} = size;
-  const {series, ticks, marks, spans = [], extreme = Math.max} = plot;
+  const {series, ticks, marks, spans, extreme = Math.max} = plot;
   const yOf = (value: number) =>
     Math.round((height - 1) * (1 - clamp(plot.heightOf(value), 0, 1))) + 0.5;
   const xOf = (timeMs: number) =>
     Math.floor(clamp((timeMs / plot.durationMs) * width, 0, width - 1));
   const grid = ticks.map(({value}) => `M0 ${yOf(value)}H${width}`);
-  const shades = spans.map(
+  const shades = (spans?.stretches ?? []).map(
     span => `M${xOf(span.startMs)} 0V${height}H${xOf(span.endMs) + 1}V0Z`,
   );
   const markColumns = new Set(Array.from(marks?.timesMs ?? [], xOf));
   return (
     <Svg {...size}>
-      <Path d={shades.join('')} fill={colors.caution} fillOpacity={0.25} />
+      {spans && (
+        <Path
+          d={shades.join('')}
+          fill={colors[spans.color]}
+          fillOpacity={0.16}
+        />
+      )}
       <Path d={grid.join('')} stroke={colors.rule} />
       {series.map(({name, values, shape, color}) => {
         const columns = columnsOf(values, i => xOf(plot.timesMs[i]), extreme);

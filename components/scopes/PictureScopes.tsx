@@ -10,14 +10,15 @@ import {useScopeChoices} from './useScopeChoices';
 
 interface Props {
   reader: Pick<PictureReader, 'scopes' | 'color'>;
-  /** In place of the default from Settings. */
+  /** Shows this scope, with no choice of another. */
+  only?: ScopeKind;
   firstKind?: ScopeKind;
 }
 
 /** The scopes of a picture that doesn't move. It fills its parent. */
-export const PictureScopes = ({reader, firstKind}: Props) => {
+export const PictureScopes = ({reader, firstKind, only = firstKind}: Props) => {
   const t = useTranslate();
-  const choices = useScopeChoices(firstKind);
+  const choices = useScopeChoices(only);
   const [reading] = useState(() => createLive<Scopes | undefined>(undefined));
   const failure = useNewest(
     useCallback(

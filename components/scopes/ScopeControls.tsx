@@ -42,20 +42,22 @@ export const ScopeControls = ({choices}: {choices: ScopeChoices}) => {
           onChange={choices.setMagnification}
         />
       )}
-      <View style={look.intensity}>
-        <Text aria-hidden variant="caption" color="muted">
-          {t(messages.intensity())}
-        </Text>
-        <Slider
-          label={t(messages.intensity())}
-          value={percent}
-          max={100}
-          onStep={steps => setPercent(percent + steps * INTENSITY_STEP)}
-          valueText={t(common.percent({percent}))}
-          onChange={setPercent}
-          style={look.slider}
-        />
-      </View>
+      {kinds.some(kind => kind !== 'histogram') && (
+        <View style={look.intensity}>
+          <Text aria-hidden variant="caption" color="muted">
+            {t(messages.intensity())}
+          </Text>
+          <Slider
+            label={t(messages.intensity())}
+            value={percent}
+            max={100}
+            onStep={steps => setPercent(percent + steps * INTENSITY_STEP)}
+            valueText={t(common.percent({percent}))}
+            onChange={setPercent}
+            style={look.slider}
+          />
+        </View>
+      )}
     </View>
   );
 };

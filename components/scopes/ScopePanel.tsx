@@ -43,11 +43,13 @@ export const ScopePanel = ({choices, reading, color}: Props) => {
   );
   return (
     <Stage style={look.fill} onLayout={choices.onLayout}>
-      <Tabs<ScopeKind>
-        tabs={SCOPE_KINDS.map(key => ({key, label: t(messages[key]())}))}
-        selected={kinds[0]}
-        onSelect={choices.setKind}
-      />
+      {choices.hasTabs && (
+        <Tabs<ScopeKind>
+          tabs={SCOPE_KINDS.map(key => ({key, label: t(messages[key]())}))}
+          selected={kinds[0]}
+          onSelect={choices.setKind}
+        />
+      )}
       <Page fullWidth contentContainerStyle={look.content}>
         {color.unreadable ? (
           <Notice tone="caution" text={t(color.unreadable)} />

@@ -21,14 +21,15 @@ const arrangementIn = ({width, height}: Size): Arrangement => {
 };
 
 /** What the person has chosen in a `ScopePanel`, as `options` for a reading. */
-export const useScopeChoices = (firstKind?: ScopeKind) => {
+export const useScopeChoices = (only?: ScopeKind) => {
   const {defaultScope} = useStored(selectSettings);
-  const [kind, setKind] = useState(firstKind ?? defaultScope);
+  const [kind, setKind] = useState(only ?? defaultScope);
   const [channels, setChannels] = useState<Channels>('luma');
   const [intensity, setIntensity] = useState(0.5);
   const [magnification, setMagnification] = useState(1);
   const [size, onLayout] = useLayoutSize();
-  const arrangement: Arrangement = size ? arrangementIn(size) : 'single';
+  const arrangement: Arrangement =
+    size && !only ? arrangementIn(size) : 'single';
   const options = useMemo(() => {
     const others = SCOPE_KINDS.filter(other => other !== kind);
     const kinds = arrangement === 'single' ? [kind] : [kind, ...others];
@@ -37,6 +38,7 @@ export const useScopeChoices = (firstKind?: ScopeKind) => {
   return {
     options,
     arrangement,
+    hasTabs: !only,
     magnification,
     setMagnification,
     setKind,

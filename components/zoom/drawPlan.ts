@@ -28,9 +28,15 @@ export const overviewOf = (geometry: Geometry): PictureRequest => ({
   size: drawnSize(placeOf(geometry, FIT), geometry.density, geometry.picture),
 });
 
+/** Keeps a rounding error from adding a row or a column that is out of view. */
+const SLIVER = 1e-6;
+
 const visibleSpan = (start: number, step: number, room: number, of: number) => {
-  const first = clamp(Math.floor(-start / step), 0, of);
-  return [first, clamp(Math.ceil((room - start) / step), 0, of) - first];
+  const first = clamp(Math.floor(SLIVER - start / step), 0, of);
+  return [
+    first,
+    clamp(Math.ceil((room - start) / step - SLIVER), 0, of) - first,
+  ];
 };
 
 export const closeUpOf = (

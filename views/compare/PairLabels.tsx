@@ -17,7 +17,10 @@ const SourceLabel = ({files, feed, side}: Props & {side: Side}) => {
   const t = useTranslate();
   const timecode = useLivePart(feed.pair, pair => pair?.stamps[side]?.timecode);
   return (
-    <View accessible testID={`source-${side}`} style={look.source}>
+    <View
+      accessible
+      testID={`source-${side}`}
+      style={[look.source, side === 'b' && look.last]}>
       <Text variant="title" color="accent">
         {t(messages[side]())}
       </Text>
@@ -75,7 +78,6 @@ const look = StyleSheet.create({
     right: 8,
     bottom: 4,
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: 8,
     pointerEvents: 'none',
   },
@@ -89,5 +91,6 @@ const look = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: COLORS.dark.scrim,
   },
+  last: {marginLeft: 'auto'},
   words: {flexShrink: 1},
 });

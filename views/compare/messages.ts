@@ -60,6 +60,7 @@ export const messages = phrases('compare', {
   scoreVideo: 'Score Whole Video',
   scoring: 'Scoring every frame…',
   chart: '{name} over time',
+  changed: 'Changed',
   changes:
     '{count, plural, =0 {No changed stretches} one {# changed stretch} other {# changed stretches}}',
   stretch: '{start} – {end}',

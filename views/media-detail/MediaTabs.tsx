@@ -6,7 +6,6 @@ import {Tabs} from '../../components/Tabs';
 import {useTranslate} from '../../helpers/useTranslate';
 import {useStored} from '../../store/hooks';
 import {selectStillsOf} from '../../store/stills';
-import {timeOfMark} from '../player/ruler';
 import type {Clip} from '../player/useClip';
 import {StillList} from '../still/StillList';
 import {HdrTab} from './hdr/HdrTab';
@@ -30,8 +29,8 @@ export const MediaTabs = ({clip, ...file}: Props) => {
     state => selectStillsOf(state, file.item.id),
     shallowEqual,
   );
-  const onJump = (timeMs: number) =>
-    clip.playback.transport.seek(timeOfMark(timeMs));
+  const {transport, ruler} = clip.playback;
+  const onJump = (timeMs: number) => transport.seek(ruler.timeOfMark(timeMs));
   const tabs = [
     {key: 'overview' as const, panel: <OverviewTab {...file} />},
     ...(['video', 'audio', 'subtitle'] as const).map(key => ({

@@ -11,7 +11,6 @@ import {useTranslate} from '../../helpers/useTranslate';
 import {clamp} from '../../media/clamp';
 import type {Chapter} from '../../media/model/mediaInfo';
 import {messages} from './messages';
-import {timeOfMark} from './ruler';
 import type {Playback} from './usePlayback';
 
 const MAX_LISTED_CHAPTERS = 100;
@@ -83,8 +82,8 @@ export const GoToDialog = ({playback, chapters, onClose}: Props) => {
         <ListRow
           key={index}
           label={title || t(messages.chapter({number: index + 1}))}
-          detail={ruler.textAt(timeOfMark(startMs))}
-          onPress={() => goTo(timeOfMark(startMs))}
+          detail={ruler.textAt(ruler.timeOfMark(startMs))}
+          onPress={() => goTo(ruler.timeOfMark(startMs))}
         />
       ))}
     </Dialog>

@@ -47,7 +47,7 @@ export const TimeReadout = ({
         index: `${timeline.isExact ? '' : '≈'}${timeline.indexAt(timeMs)}`,
         last: String(timeline.frameCount - 1),
       })
-    : ruler.textAt(ruler.endMs);
+    : messages.timeOf({duration: ruler.textAt(ruler.endMs)});
   const detail = t(rate === 0 || rate === 1 ? place : messages.rate({rate}));
   return (
     <>

@@ -8,6 +8,7 @@ export const messages = phrases('player', {
     '{unit, select, frame {Next frame} other {Forward {seconds} seconds}}',
   position: 'Position',
   frameOf: 'Frame {index} / {last}',
+  timeOf: 'of {duration}',
   rate: '{rate}×',
   mute: 'Mute',
   audioTrack: 'Audio track',

@@ -11,6 +11,8 @@ export interface Ruler {
   /** Nothing for text that names no time in the clip. */
   timeOfText(text: string): number | undefined;
   stepFrom(timeMs: number, steps: number): number;
+  /** A chapter's time can fall just short of the frame that it means. */
+  timeOfMark(timeMs: number): number;
 }
 
 /** The sound can last longer than the frames. */
@@ -24,6 +26,14 @@ export const frameRuler = (timeline: Timeline, durationMs = 0): Ruler => ({
   },
   stepFrom: (timeMs, steps) =>
     timeline.middleOf(timeline.indexAt(timeMs) + steps),
+  timeOfMark: timeMs => {
+    const index = timeline.indexAt(timeMs);
+    const nextMs = timeline.timeOf(index + 1);
+    const isJustShort =
+      timeMs > timeline.middleOf(index) &&
+      (nextMs - timeMs) * timeline.frameRate < 500;
+    return isJustShort ? Math.max(nextMs, timeMs) : timeMs;
+  },
 });
 
 export const timeRuler = (endMs: number): Ruler => ({
@@ -39,7 +49,5 @@ export const timeRuler = (endMs: number): Ruler => ({
     return isTime && seconds * 1000 <= endMs ? seconds * 1000 : undefined;
   },
   stepFrom: (timeMs, steps) => timeMs + steps * AUDIO_STEP_SECONDS * 1000,
+  timeOfMark: timeMs => timeMs,
 });
-
-/** A time that was rounded to milliseconds can fall just short of its frame. */
-export const timeOfMark = (timeMs: number) => timeMs + 1;

@@ -47,13 +47,17 @@ export const ScoreChart = ({scores, measure, playback}: Props) => {
             ? t(psnrText(value, notation, 0))
             : notation.number(value, 2),
       })),
-      spans: changes.map(({startMs, last}) => ({
-        startMs,
-        endMs:
-          last + 1 < timeline.frameCount
-            ? timeline.timeOf(last + 1)
-            : timeline.endMs,
-      })),
+      spans: {
+        name: t(messages.changed()),
+        color: 'caution',
+        stretches: changes.map(({startMs, last}) => ({
+          startMs,
+          endMs:
+            last + 1 < timeline.frameCount
+              ? timeline.timeOf(last + 1)
+              : timeline.endMs,
+        })),
+      },
     };
   }, [scores, measure, t, notation]);
   return (

@@ -58,5 +58,5 @@ const look = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: GUTTER,
   },
-  cell: {flexGrow: 1, minWidth: 100},
+  cell: {flexGrow: 1, minWidth: '31%'},
 });

@@ -6,7 +6,6 @@ import {useNotation} from '../../../helpers/useNotation';
 import {useTranslate} from '../../../helpers/useTranslate';
 import {amountText} from '../../../media/fields/units';
 import type {Measured} from '../../../media/model/measured';
-import {timeOfMark} from '../../player/ruler';
 import type {Clip} from '../../player/useClip';
 import {LIGHT_LEVELS} from './lightFindings';
 import {messages} from './messages';
@@ -42,7 +41,7 @@ export const LightTable = ({
         ))}
       </View>
       {LIGHT_LEVELS.map((key, index) => {
-        const timeMs = timeOfMark(measured[`${key}AtMs`] ?? 0);
+        const timeMs = ruler.timeOfMark(measured[`${key}AtMs`] ?? 0);
         const texts = {
           name: t(messages[key]()),
           declared: nitsText(clip.stream?.[key] || undefined),
