@@ -4,7 +4,8 @@ import {Icon} from '../icons/Icon';
 import {Text} from '../Text';
 
 export interface LabelledProps {
-  label: string;
+  /** Absent where a heading right above the control names it. */
+  label?: string;
   hint?: string;
   error?: string;
 }
@@ -33,9 +34,11 @@ export const Labelled = ({
   children,
 }: PropsWithChildren<LabelledProps>) => (
   <View style={look.field}>
-    <Text variant="small" color="muted">
-      {label}
-    </Text>
+    {label !== undefined && (
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+    )}
     {children}
     <Remark hint={hint} error={error} />
   </View>

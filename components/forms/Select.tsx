@@ -10,11 +10,12 @@ import type {ChoiceProps} from './Option';
 /** A labelled field whose choices open in a dialog. */
 export const Select = <Value,>({
   label,
-  accessibilityLabel = label,
+  accessibilityLabel = label ?? '',
   hint,
   error,
   ...choice
-}: ChoiceProps<Value> & LabelledProps & {accessibilityLabel?: string}) => {
+}: Omit<ChoiceProps<Value>, 'label'> &
+  LabelledProps & {accessibilityLabel?: string}) => {
   const look = useFieldLook();
   const [isOpen, setOpen] = useState(false);
   const shown =

@@ -52,5 +52,8 @@ export const actualWords = (
   const looksLikeLimit = [value]
     .flat()
     .some(limit => String(valueText(field, limit, notation)) === String(words));
-  return looksLikeLimit ? limitWords(field, actual, notation) : words;
+  const isBrief = field.unit === 'milliseconds' && Number(actual) < 60000;
+  return looksLikeLimit || isBrief
+    ? limitWords(field, actual, notation)
+    : words;
 };

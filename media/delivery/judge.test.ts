@@ -82,6 +82,7 @@ test.each<[string, string, Partial<Stream>, string]>([
   ['codec', 'avc', {}, 'pass'],
   ['codec', 'H.265', {}, 'fail'],
   ['codec', 'h265', {codec: 'hevc'}, 'pass'],
+  ['profile', 'ProRes 422 HQ', {profile: 'HQ'}, 'pass'],
   ['profile', 'high', {profile: 'High'}, 'pass'],
   ['profile', 'High', {profile: 'High 10'}, 'fail'],
   ['colorSpace', 'Rec. 709', {colorSpace: 'bt709'}, 'pass'],
@@ -154,6 +155,14 @@ describe('the verdict', () => {
     expect(String(summaryWords(result))).toBe(
       'Nothing could be checked, 1 n/a',
     );
+  });
+
+  test('also when only the presence of a track was', () => {
+    const hasSound: Rule = ['audioTracks', 'min', 1];
+    const markOf = (...rules: Rule[]) =>
+      markOfResult(check(rules, {streams: [audio()]}));
+    expect(markOf(hasSound, ['truePeakDbtp', 'max', -1])).toBe('unchecked');
+    expect(markOf(hasSound)).toBe('pass');
   });
 
   test('is never a pass for a cut-off file', () => {

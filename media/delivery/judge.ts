@@ -56,6 +56,16 @@ const judgeRule = (rule: SpecRule, delivery: Delivery): CheckLine => {
   return {...worst, atMs: momentOf(field.key, delivery.report.measured)};
 };
 
+/** That a track is there says nothing of it, if every rule on it was n/a. */
+const checksNothing = (lines: CheckLine[]) => {
+  const telling = lines.filter(
+    ({field, status}) => status !== 'pass' || !field.endsWith('Tracks'),
+  );
+  return (telling.length > 0 ? telling : lines).every(
+    ({status}) => status === 'na',
+  );
+};
+
 export const judge = (
   rules: SpecRule[],
   delivery: Delivery,
@@ -71,8 +81,7 @@ export const judge = (
     .map(rule => judgeRule(rule, delivery));
   return {
     verdict: lines.some(({status}) => status === 'fail') ? 'fail' : 'pass',
-    nothingChecked:
-      [...lines, ...advice].every(({status}) => status === 'na') || undefined,
+    nothingChecked: checksNothing([...lines, ...advice]) || undefined,
     lines,
     advice,
   };

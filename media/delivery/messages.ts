@@ -59,6 +59,8 @@ export const problems = phrases('specProblem', {
   negative: 'This cannot be negative.',
   positiveLoudness: 'Loudness is below zero. Write it like {example}.',
   notAChoice: '“{typed}” is not one of {choices}.',
+  hasProfile:
+    '“{typed}” also names a profile. Give only the codec here, and add a rule on the profile.',
   notOneValue: 'This takes one value. For a list, use “in”.',
   notAPair: 'A range takes a minimum and a maximum.',
   minAboveMax: 'The minimum is above the maximum.',

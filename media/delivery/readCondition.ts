@@ -26,8 +26,17 @@ const EXAMPLES: Record<Unit | 'none', string> = {
   none: '2',
 };
 
-const exampleOf = ({key, unit}: Field) =>
-  key.endsWith('Aspect') ? '16:9' : EXAMPLES[unit ?? 'none'];
+export const exampleOf = (field: Field) => {
+  const [name = ''] = knownNames(field);
+  if (field.type !== 'number') {
+    return name && valueText(field, name, PLAIN);
+  }
+  return field.key.endsWith('Aspect') ? '16:9' : EXAMPLES[field.unit ?? 'none'];
+};
+
+/** Delivery sheets name the two together: ProRes 422 HQ, AAC-LC, H.264 High. */
+const CODEC_WITH_PROFILE =
+  /prores\s*(4|hq|lt|proxy)|aac.?lc|he.?aac|\s(high|main|baseline)/i;
 
 /** Below these, a bare number may well be meant in a larger unit. */
 const NEEDS_UNIT_BELOW: Partial<Record<Unit, number>> = {
@@ -81,6 +90,9 @@ const readValue = (field: Field, typed: unknown): FieldValue => {
   const text = textOf(typed ?? '');
   if (!text) {
     throw new Failure(problems.noValue());
+  }
+  if (/codec$/i.test(field.key) && CODEC_WITH_PROFILE.test(text)) {
+    throw new Failure(problems.hasProfile({typed: text}));
   }
   const choices = choicesOf(field);
   const meant = (choices ?? knownNames(field)).filter(value =>

@@ -91,6 +91,7 @@ describe('a malformed spec is refused with the field named', () => {
     ['frameRate', 'eq', '25/0', 'is not a number'],
     ['loudnessLufs', 'eq', 23, 'below zero'],
     ['codec', 'min', 'h264', '“op” must be one of eq or in'],
+    ['codec', 'eq', 'ProRes 422 HQ', 'also names a profile'],
     ['codec', 'in', [], 'Enter a value'],
     ['hdrFormat', 'eq', 'HDR11', 'is not one of SDR, HDR10'],
     ['fps', 'eq', 25, 'no such field'],

@@ -46,6 +46,15 @@ const COLOR_SYSTEMS: Aliases = {
 const ALIASES: Record<string, Aliases | undefined> = {
   codec: VIDEO_CODECS,
   audioCodec: AUDIO_CODECS,
+  profile: {
+    High: '',
+    HQ: '422hq prores422hq proreshq',
+    Standard: '422 prores422',
+    LT: '422lt prores422lt proreslt',
+    Proxy: '422proxy prores422proxy proresproxy',
+    XQ: '4444xq prores4444xq',
+  },
+  audioProfile: {LC: 'aaclc'},
   container: {
     mp4: 'mpeg4 m4v m4a m4b',
     mov: 'quicktime qt',

@@ -2,13 +2,14 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import fc from 'fast-check';
 import {
   generated,
+  hourOfSound,
   pattern,
   sine,
   thirtyFpsClip,
 } from '../../test/fixtures/measuring';
 import {core, withPath} from '../../test/support/core';
 import {damagedCopiesOf, FUZZ} from '../../test/support/damage';
-import {ffmpeg, fixture} from '../../test/support/fixture';
+import {fixture} from '../../test/support/fixture';
 import {measuredOf} from '../../test/support/measured';
 import {withOpenFile} from '../core/Core';
 import {Cancelled, Failure} from '../failure';
@@ -35,13 +36,10 @@ test('every measurement together takes one decode', () =>
   }));
 
 test('stops midway when cancelled', async () => {
-  const hour = fixture('hour.mp4', path => {
-    ffmpeg`-stream_loop 899 -i ${thirtyFpsClip()} -vn -c copy ${path}`;
-  });
   const controller = new AbortController();
   const onProgress = jest.fn((_: number) => controller.abort());
   await expect(
-    measuredOf(hour(), {}, {signal: controller.signal, onProgress}),
+    measuredOf(hourOfSound(), {}, {signal: controller.signal, onProgress}),
   ).rejects.toBeInstanceOf(Cancelled);
   expect(onProgress.mock.calls[0][0]).toBeLessThan(1);
 });

@@ -22,13 +22,10 @@ export interface MeasureRequest {
 const PACKETS_SHARE = 0.1;
 
 /** Half of a stereo pair reads 3 LU too low. */
-const loneMonoNote = (info: MediaInfo, [track]: Stream[]) => {
-  const all = streamsOf(info, 'audio');
-  const words = {track: all.indexOf(track) + 1, count: all.length};
-  return all.length > 1 && track.channels === 1
-    ? noted(['loudness'], messages.oneOfSeveral(words))
+const loneMonoNote = (info: MediaInfo, [track]: Stream[]) =>
+  streamsOf(info, 'audio').length > 1 && track.channels === 1
+    ? noted(['loudness'], messages.oneOfSeveral())
     : {};
-};
 
 /** Reads a whole file. It takes long, so give it an `OpenFile` of its own. */
 export const measure = async (

@@ -3,7 +3,7 @@ import {phrases} from '../phrase';
 export const messages = phrases('measure', {
   noSuchTrack: 'There is no audio track {track}. The file has {count}.',
   oneOfSeveral:
-    'Only audio track {track} of {count}, which is mono. Choose the tracks if more belong to the programme.',
+    'One mono track was measured alone. Choose the tracks if more belong to the programme.',
   assumedOrder: 'The channels are assumed to be {order}.',
   unknownLayout:
     'The file does not say which loudspeakers these {count} channels are for.',

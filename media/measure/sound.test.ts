@@ -95,7 +95,7 @@ describe('channels', () => {
   test('two monos make a pair, and one alone says so', async () => {
     const one = await loudnessOf(faultyMaster());
     expect(one).toMatchObject({loudnessLufs: -26, audioStreams: [1]});
-    expect(String(one.notes?.loudness)).toMatch('Only audio track 1 of 2');
+    expect(String(one.notes?.loudness)).toMatch('measured alone');
     expect(await loudnessOf(faultyMaster(), [1, 2])).toMatchObject({
       loudnessLufs: -23,
       audioStreams: [1, 2],

@@ -5,7 +5,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import {join} from 'node:path';
-import {faultyMaster, thirtyFpsClip} from '../fixtures/measuring';
+import {faultyMaster, hourOfSound, thirtyFpsClip} from '../fixtures/measuring';
 import {scratchFolder} from '../support/fixture';
 import {withApp, type App} from './support/app';
 
@@ -38,7 +38,7 @@ test('acceptance 5: a 30 fps file fails a spec that requires 25', () =>
       /Fail\s+Wanted\s+25.000 fps\s+Actual\s+30.000/,
     );
     await app.checkAccessibility();
-    await app.button('Export Results').click();
+    await app.button('Export').click();
     const [result] = JSON.parse(readFileSync(await exported(app), 'utf8'));
     expect(result.verdict).toBe('fail');
     expect(result.lines[1]).toMatchObject({status: 'fail', actual: '30.000'});
@@ -86,9 +86,9 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
   withApp({pro: true, size: 'tablet'}, async app => {
     const itemId = await app.importFile(faultyMaster());
     await app.show('SpecCheck', {itemId, specId: 'ebu-r128'});
-    expect(await lineOf(app, 'Integrated')).toMatch(/Fail[^]*-26.0 LUFS/);
+    expect(await lineOf(app, 'Integrated')).toMatch(/-26.0 LUFS[^]*Fail/);
     await app.button(/^Programme audio/).click();
-    await app.page.getByRole('checkbox', {name: 'Track 2'}).click();
+    await app.page.getByRole('checkbox', {name: 'Track 2'}).press('Space');
     await app.checkAccessibility();
     await app.button('Check with These Tracks').click();
     await seeVerdict(app, /Pass/);
@@ -100,6 +100,8 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
     await app.button('Duplicate').click();
     await app.button('Add Measured Rule').click();
     await app.button('Longest black').click();
+    await app.button('Longest black: At most').press('Enter');
+    await app.page.getByRole('radio', {name: 'Between'}).press('Enter');
     await type(app, 'Longest black: Maximum', '1 s');
     await app.button('Save').click();
     await see(app, 'This is a preset');
@@ -108,6 +110,17 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
     await app.button('Show at 00:00:01.000').click();
     await app.waitForScreen('Player');
     await see(app, '00:00:01:00');
+  }));
+
+test('a long measurement shows progress, and is cancelled from the keyboard', () =>
+  withApp({pro: true}, async app => {
+    await app.openInPlace(hourOfSound());
+    await app.button('Check Spec').press('Enter');
+    await app.button(/^EBU R 128/).press('Enter');
+    await app.screen.getByRole('progressbar', {name: 'Measuring'}).waitFor();
+    await app.button('Cancel').press('Enter');
+    await see(app, 'Not checked yet');
+    await app.checkAccessibility();
   }));
 
 test('specs are imported, refused when wrong, shared and deleted', () =>

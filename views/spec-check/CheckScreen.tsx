@@ -105,7 +105,7 @@ export const CheckScreen = (subject: CheckSubject) => {
       />
       {isExporting && result && (
         <ExportDialog
-          title={t(messages.export())}
+          title={t(messages.exportTitle())}
           formats={formatsOf(result)}
           onClose={() => setExporting(false)}
         />

@@ -51,8 +51,8 @@ export const ProgrammeRow = ({spec, report, tracks, onChange}: Props) => {
     <>
       <ListRow
         icon="sound"
-        label={t(messages.programme())}
-        detail={t(
+        detail={t(messages.changeTracks({count: streams.length}))}
+        label={t(
           messages.programmeTracks({
             count: programme.length,
             tracks: numbersOf(programme).join(' + '),

@@ -1,8 +1,9 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {VerdictMark} from '../../components/delivery/VerdictMark';
 import {Text} from '../../components/Text';
 import {GUTTER, themedLook} from '../../helpers/theme';
+import {useRoom} from '../../helpers/useRoom';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {ResultRow} from '../../media/delivery/verdict';
 import {clockText} from '../../media/fields/units';
@@ -10,10 +11,14 @@ import type {Words} from '../../media/phrase';
 import {useNavigator} from '../../services/context';
 import {messages} from './messages';
 
+const MIN_VALUE_WIDTH = 130;
+
 const Value = ({label, words}: {label: Words; words: Words}) => {
   const t = useTranslate();
+  const look = useLook();
+  const flexBasis = MIN_VALUE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={useLook().value}>
+    <View style={[look.value, {flexBasis}]}>
       <Text variant="caption" color="muted">
         {t(label)}
       </Text>
@@ -34,8 +39,15 @@ export const ResultLine = ({row, index, itemId}: Props) => {
   const t = useTranslate();
   const look = useLook();
   const navigator = useNavigator();
+  const {isWide} = useRoom();
   const {judged, note, atMs, status} = row.line;
   const remarks = [judged, note].flatMap(words => (words ? t(words) : []));
+  const values = (
+    <View style={look.values}>
+      <Value label={messages.wanted()} words={row.wanted} />
+      <Value label={messages.actual()} words={row.actual ?? '–'} />
+    </View>
+  );
   return (
     <View role="listitem" style={[look.line, index % 2 === 0 && look.stripe]}>
       <View accessible style={look.facts}>
@@ -43,12 +55,12 @@ export const ResultLine = ({row, index, itemId}: Props) => {
           <Text variant="strong" style={look.label}>
             {t(row.label)}
           </Text>
-          <VerdictMark mark={row.mark} />
+          {isWide && <View style={look.columns}>{values}</View>}
+          <View style={isWide && look.mark}>
+            <VerdictMark mark={row.mark} />
+          </View>
         </View>
-        <View style={look.row}>
-          <Value label={messages.wanted()} words={row.wanted} />
-          <Value label={messages.actual()} words={row.actual ?? '–'} />
-        </View>
+        {!isWide && values}
         {remarks.length > 0 && (
           <Text variant="caption" color="muted">
             {remarks.join(' · ')}
@@ -71,8 +83,11 @@ const useLook = themedLook(colors => ({
   line: {gap: 8, paddingVertical: 12, paddingHorizontal: GUTTER},
   stripe: {backgroundColor: colors.stripe},
   facts: {gap: 4},
-  row: {flexDirection: 'row', columnGap: 12},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  columns: {flex: 2.4},
+  mark: {minWidth: 72},
+  values: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4},
   label: {flex: 1},
-  value: {flex: 1},
+  value: {flexGrow: 1, flexShrink: 1},
   moment: {alignSelf: 'flex-start'},
 }));

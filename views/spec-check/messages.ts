@@ -22,13 +22,16 @@ export const messages = phrases('specCheck', {
   idleText: 'The check stopped before it had a result.',
   edit: 'Edit Spec',
   view: 'View Spec',
-  export: 'Export Results',
+  export: 'Export',
+  exportTitle: 'Export Results',
   checkedAt: 'Checked {date}',
   actual: 'Actual',
   wanted: 'Wanted',
   showAt: 'Show at {time}',
   programme: 'Programme audio',
-  programmeTracks: '{count, plural, one {Track} other {Tracks}} {tracks}',
+  programmeTracks:
+    'Programme audio: {count, plural, one {track} other {tracks}} {tracks}',
+  changeTracks: 'Choose among the {count} tracks',
   programmeHelp:
     'Choose the tracks that are heard together, such as two monos that make a stereo pair.',
   track: 'Track {number}',

@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {FormGroup} from '../../components/forms/FormGroup';
+import {Heading} from '../../components/Heading';
+import {GUTTER, themedLook} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {ruleField} from '../../media/delivery/ruleField';
 import {MAX_RULES} from '../../media/delivery/specFile';
@@ -26,22 +27,27 @@ export const RuleSection = ({
   onChange,
 }: Props) => {
   const t = useTranslate();
+  const look = useLook();
   const [isAdding, setAdding] = useState(false);
   const replace = (old: RuleDraft, ...next: RuleDraft[]) =>
     onChange(drafts.flatMap(draft => (draft === old ? next : draft)));
   return (
-    <FormGroup title={t(messages[section]())}>
+    <View>
+      <Heading title={t(messages[section]())} />
       {drafts
         .filter(({field}) => sectionOf(ruleField(field)) === section)
-        .map(draft => (
-          <RuleRow
+        .map((draft, index) => (
+          <View
             key={draft.id}
-            draft={draft}
-            drafts={drafts}
-            wasSubmitted={wasSubmitted}
-            onChange={change => replace(draft, {...draft, ...change})}
-            onRemove={() => replace(draft)}
-          />
+            style={[look.rule, index % 2 === 0 && look.stripe]}>
+            <RuleRow
+              draft={draft}
+              drafts={drafts}
+              wasSubmitted={wasSubmitted}
+              onChange={change => replace(draft, {...draft, ...change})}
+              onRemove={() => replace(draft)}
+            />
+          </View>
         ))}
       <Button
         icon="plus"
@@ -57,8 +63,12 @@ export const RuleSection = ({
           onChoose={key => onChange([...drafts, emptyDraft(key)])}
         />
       )}
-    </FormGroup>
+    </View>
   );
 };
 
-const look = StyleSheet.create({add: {alignSelf: 'flex-start'}});
+const useLook = themedLook(colors => ({
+  rule: {paddingHorizontal: GUTTER, paddingBottom: 12},
+  stripe: {backgroundColor: colors.stripe},
+  add: {alignSelf: 'flex-start', marginHorizontal: GUTTER, marginVertical: 12},
+}));

@@ -2,6 +2,7 @@ import {Select} from '../../components/forms/Select';
 import {TextEntry} from '../../components/forms/TextEntry';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
+import {exampleOf} from '../../media/delivery/readCondition';
 import {ruleField, ruleLabel} from '../../media/delivery/ruleField';
 import {choicesOf} from '../../media/delivery/typedName';
 import type {FieldValue} from '../../media/fields/Field';
@@ -38,11 +39,12 @@ export const RuleValue = ({
   const field = ruleField(draft.field);
   const label = LABELS[part === 'max' ? 'max' : draft.op]();
   const names = {
-    label: t(label),
+    label: draft.op === 'range' ? t(label) : undefined,
     accessibilityLabel: t(
       messages.part({field: ruleLabel(field), part: label}),
     ),
   };
+  const example = exampleOf(field);
   const choices = draft.op === 'eq' ? choicesOf(field) : undefined;
   return choices ? (
     <Select<FieldValue>
@@ -61,7 +63,11 @@ export const RuleValue = ({
     <TextEntry
       {...names}
       isWrong={isWrong}
-      placeholder={t(messages.any())}
+      placeholder={t(
+        example && draft.op !== 'range'
+          ? messages.anyOr({example})
+          : messages.any(),
+      )}
       value={draft[part]}
       onChangeText={onChange}
       onFocus={() => onTyping(true)}

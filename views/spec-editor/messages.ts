@@ -22,6 +22,7 @@ export const messages = phrases('specEditor', {
   maximum: 'Maximum',
   part: '{field}: {part}',
   any: 'Any',
+  anyOr: 'Any (e.g. {example})',
   required: 'Required: {wanted}',
   recommended: 'Recommended: {wanted}',
   adviceOnly: 'Advice only',

@@ -23,5 +23,5 @@ export const messages = phrases('specs', {
   requirements: 'Requirements',
   recommendations: 'Recommendations',
   source: 'Source',
-  notChecked: 'Not checked',
+  notChecked: 'What this spec can’t check',
 });
