@@ -61,12 +61,12 @@ const factsOf = (pdf: PDF, headerVersion = ''): PdfMeta => {
   // An incremental update can't change the header, so it says so here.
   const updated = catalog.getName('Version', resolve)?.value ?? '';
   const found = pdf.getPageCount();
-  const declared =
-    catalog.getDict('Pages', resolve)?.getNumber('Count', resolve)?.value ??
-    found;
+  const declared = catalog
+    .getDict('Pages', resolve)
+    ?.getNumber('Count', resolve)?.value;
   const warnings = [
     ...(pdf.recoveredViaBruteForce ? [messages.pdfRebuilt()] : []),
-    ...(declared === found || needsPassword
+    ...(declared === undefined || declared === found || needsPassword
       ? []
       : [messages.pdfPagesDiffer({declared, found})]),
   ];

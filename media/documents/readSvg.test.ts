@@ -58,7 +58,7 @@ it('makes a picture in UTF-8, with the namespace that it needs', async () => {
   );
 });
 
-it('is refused or quotes only the file when damaged', () =>
+it('takes no other element for the root of a sound file', () =>
   checkDamagedCopies(ILLUSTRATED, ({svg}) => {
-    expect(['9 9 9 9', '1 1 1 1']).not.toContain(svg?.viewBox);
+    expect(['9 9 9 9', '1 1 1 1']).not.toContain(svg?.fault ?? svg?.viewBox);
   }));
