@@ -100,6 +100,11 @@ export interface ImageOperations {
   };
   /** Finds where a run of PNG chunks of one type ends. */
   skipPngChunks: {params: {offset: number}; result: {end: number}};
+  /** Whether the bytes from `offset` on are those of the other file's ranges. */
+  isCopyOf: {
+    params: {offset: number; otherHandle: number; ranges: ByteRange[]};
+    result: boolean;
+  };
   /** Finds ASCII text within a range. */
   findText: {params: ByteRange & {text: string}; result: {offset?: number}};
 }

@@ -3,6 +3,7 @@ import type {Encoding, Layer, Turn} from '../core/imageOperations';
 import {packLayers} from '../image/layers';
 import {isUpright} from '../image/orientation';
 import type {Findings} from './Findings';
+import type {MeasureScan} from './jpeg/scanMeasurer';
 
 export interface Cleaning {
   file: OpenFile;
@@ -11,6 +12,7 @@ export interface Cleaning {
   /** The main picture's ICC profile: its own, or the one that EXIF implies. */
   profile?: Uint8Array;
   findings: Findings;
+  measureScan: MeasureScan;
 }
 
 /**

@@ -3,10 +3,9 @@ import type {FilePart, OpenFile} from '../core/Core';
 import {Failure} from '../failure';
 import type {ImageFacts} from '../image/imageMeta';
 import {turnedSize, turnOf} from '../image/orientation';
-import type {JobOptions} from '../job';
 import {isGainMapTag} from './gainMapNumbers';
 import {messages} from './messages';
-import {survey, type Contents} from './survey';
+import {survey, type Contents, type SurveyOptions} from './survey';
 
 const isMadeOf = async (file: ByteSource, parts: FilePart[]) => {
   let offset = 0;
@@ -47,7 +46,7 @@ const shapeOf = (image: ImageFacts) => {
 export const proveClean = async (
   copy: OpenFile,
   original: ImageFacts,
-  options: JobOptions = {},
+  options: SurveyOptions,
 ) => {
   const {contents, parts, file} = await survey(copy, options);
   if (

@@ -1,6 +1,7 @@
 import {withOpenFile, type Core} from '../core/Core';
 import type {JobOptions} from '../job';
 import type {Treatment} from './Findings';
+import {scanMeasurer} from './jpeg/scanMeasurer';
 import {proveClean} from './proof';
 import {survey, type Contents} from './survey';
 
@@ -25,21 +26,15 @@ export const stripPhoto = async (
   options: JobOptions = {},
 ): Promise<StripResult> => {
   try {
-    const {contents: before, treatment} = await withOpenFile(
-      core.open(uri),
-      async source => {
-        const plan = await survey(source, options);
-        await core.write(draft.uri, plan.parts, {
-          signal: options.signal,
-          source,
-        });
-        return plan;
-      },
-    );
-    const after = await withOpenFile(core.open(draft.uri), copy =>
-      proveClean(copy, before.image, options),
-    );
-    return {before, after, treatment};
+    return await withOpenFile(core.open(uri), async source => {
+      const job = {...options, measureScan: scanMeasurer(source)};
+      const {contents: before, parts, treatment} = await survey(source, job);
+      await core.write(draft.uri, parts, {signal: options.signal, source});
+      const after = await withOpenFile(core.open(draft.uri), copy =>
+        proveClean(copy, before.image, job),
+      );
+      return {before, after, treatment};
+    });
   } catch (error) {
     await draft.discard();
     throw error;

@@ -5,6 +5,7 @@ import {imageMetaOf, type ImageFacts} from '../image/imageMeta';
 import {turnOf} from '../image/orientation';
 import {profileOf} from '../image/statedColor';
 import type {JobOptions} from '../job';
+import type {Cleaning} from './Cleaner';
 import {cleanGif} from './cleanGif';
 import {cleanWebp} from './cleanWebp';
 import {Findings, type NeededKind, type Surplus} from './Findings';
@@ -31,8 +32,10 @@ export interface Contents {
   surplus: Surplus[];
 }
 
+export type SurveyOptions = JobOptions & Pick<Cleaning, 'measureScan'>;
+
 /** Goes through a whole file, and gives its contents and the parts of a clean copy. */
-export const survey = async (opened: OpenFile, options: JobOptions) => {
+export const survey = async (opened: OpenFile, options: SurveyOptions) => {
   const structure = await readStructure(opened, options);
   const image = await imageMetaOf(structure);
   if (image.colorModel === 'raw') {
@@ -44,6 +47,7 @@ export const survey = async (opened: OpenFile, options: JobOptions) => {
     turn: turnOf(image.orientation),
     profile: profileOf(structure, image),
     findings,
+    measureScan: options.measureScan,
   });
   const traits: [NeededKind, unknown][] = [
     ['transparency', image.hasAlpha],

@@ -30,12 +30,16 @@ export const standardName = (name: string) =>
     (_, id) => `0x${Number(id).toString(16).toUpperCase().padStart(4, '0')}`,
   );
 
-const entriesOf = (group: TagGroup = {}, prefix = '') =>
-  Object.entries(group).flatMap(([name, tag]): TagEntry[] =>
-    !tag || UNLISTED.test(name) || tag.description === FAULTY
-      ? []
-      : [[prefix + standardName(name), readableValue(name, tag)]],
-  );
+const entriesOf = (group: TagGroup = {}, prefix = '') => {
+  const entries: TagEntry[] = [];
+  for (const name in group) {
+    const tag = group[name];
+    if (tag && !UNLISTED.test(name) && tag.description !== FAULTY) {
+      entries.push([prefix + standardName(name), readableValue(name, tag)]);
+    }
+  }
+  return entries;
+};
 
 /** Formats put up to two short prefixes before the TIFF header. */
 export const readExif = async (block: Uint8Array) => {

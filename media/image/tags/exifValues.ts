@@ -87,48 +87,28 @@ const encodedText = (bytes: Uint8Array) => {
     : textOf(bytes.subarray(encoding.startsWith('ASCII') ? 8 : 0));
 };
 
+const listOf = (value: unknown): unknown[] =>
+  Array.isArray(value) ? value : [value];
+
 /** Degrees, minutes and seconds. Some cameras leave the last ones as 0/0. */
 export const degreesOf = (tag?: ReadTag) => {
-  const [whole, minutes, rest] = [tag?.computed].flat() as (number | null)[];
+  const [whole, minutes, rest] = listOf(tag?.computed);
   return typeof whole === 'number'
-    ? whole + (minutes ?? 0) / 60 + (rest ?? 0) / 3600
+    ? whole + Number(minutes ?? 0) / 60 + Number(rest ?? 0) / 3600
     : undefined;
 };
 
-/** Gives an empty text for a tag that holds nothing. */
-export const readableValue = (name: string, tag: ReadTag): string | number => {
-  const {value, computed} = tag;
-  const description = String(tag.description);
-  const write = WRITERS[name];
-  if (write && typeof computed === 'number') {
-    return write(computed);
-  }
-  if (/^GPS(Dest)?L(at|ong)itude$/.test(name)) {
-    const angle = degreesOf(tag);
-    return angle === undefined ? '' : `${rounded(angle, 6)}°`;
-  }
-  if (isNumbers(value) && ENCODED_TEXTS.includes(name)) {
-    return tidied(encodedText(Uint8Array.from(value)));
-  }
-  if (isNumbers(value) && name.startsWith('XP') && name !== 'XPosition') {
-    return tidied(utf16Text(Uint8Array.from([0xff, 0xfe, ...value])));
-  }
-  if (Array.isArray(value) && value.some(item => typeof item === 'string')) {
-    const text = value.filter(Boolean).map(tidied).filter(Boolean).join(', ');
-    const isPlain =
-      description === 'Unknown' || description === value.join(', ');
-    const status = name === 'GPSStatus' ? GPS_STATUSES[text] : undefined;
-    return status ?? tidied(isPlain || write ? text : description);
-  }
-  const numbers = [computed].flat();
-  if (numbers.length > MAX_LISTED_NUMBERS || name === 'MakerNote') {
-    return isNumbers(value) && value.every(item => item === (item & 255))
-      ? binaryValue(numbers.length)
-      : `(${numbers.length} values)`;
-  }
-  if (numbers.every(number => typeof number !== 'number')) {
-    return '';
-  }
+const textValue = (name: string, texts: string[], description: string) => {
+  const text = texts.map(tidied).filter(Boolean).join(', ');
+  const isPlain =
+    description === 'Unknown' ||
+    description === texts.join(', ') ||
+    name in WRITERS;
+  const status = name === 'GPSStatus' ? GPS_STATUSES[text] : undefined;
+  return status ?? tidied(isPlain ? text : description);
+};
+
+const numericValue = (numbers: unknown[], description: string) => {
   const text = (
     /^Unknown$|^\[|NaN|undefined/.test(description)
       ? numbers.map(number => number ?? '?').join(', ')
@@ -139,4 +119,40 @@ export const readableValue = (name: string, tag: ReadTag): string | number => {
   return String(Number(text)) === text && text !== 'Infinity'
     ? Number(text)
     : text;
+};
+
+/** Gives an empty text for a tag that holds nothing. */
+export const readableValue = (name: string, tag: ReadTag): string | number => {
+  const {value, computed} = tag;
+  const write = WRITERS[name];
+  if (write && typeof computed === 'number') {
+    return write(computed);
+  }
+  if (/^GPS(Dest)?L(at|ong)itude$/.test(name)) {
+    const angle = degreesOf(tag);
+    return angle === undefined ? '' : `${rounded(angle, 6)}°`;
+  }
+  if (isNumbers(value)) {
+    if (ENCODED_TEXTS.includes(name)) {
+      return tidied(encodedText(Uint8Array.from(value)));
+    }
+    if (/^XP[A-Z]/.test(name)) {
+      return tidied(utf16Text(Uint8Array.from([0xff, 0xfe, ...value])));
+    }
+    if (name === 'MakerNote') {
+      return binaryValue(value.length);
+    }
+  } else if (
+    Array.isArray(value) &&
+    value.some(item => typeof item === 'string')
+  ) {
+    return textValue(name, value, String(tag.description));
+  }
+  const numbers = listOf(computed);
+  if (numbers.length > MAX_LISTED_NUMBERS) {
+    return `(${numbers.length} values)`;
+  }
+  return numbers.some(number => typeof number === 'number')
+    ? numericValue(numbers, String(tag.description))
+    : '';
 };

@@ -99,7 +99,7 @@ export class ScanReader {
     return {
       header: body.subarray(0, body.length - cursor.remaining),
       scan,
-      bytes,
+      tables: bytes,
     };
   }
 

@@ -12,7 +12,7 @@ import {cleanGainMap, withGainMap} from './gainMap';
 
 export const cleanJpeg: Cleaner = async cleaning => {
   const {file, findings} = cleaning;
-  const main = await readCodedPicture(file, await readSegments(file, 0));
+  const main = await readCodedPicture(cleaning, await readSegments(file, 0));
   const {opening, coded} = await cleanPicture(cleaning, main);
   // An editor may leave the index stale, so the next picture is looked at too.
   const extras = [

@@ -3,6 +3,7 @@ import {Failure} from '../../failure';
 import {damaged} from '../../image/failures';
 import {frameOf, isFrameHeader} from '../../image/jpeg/frame';
 import {MARKER, readSegments, type Segment} from '../../image/jpeg/segments';
+import type {Cleaning} from '../Cleaner';
 import {messages} from '../messages';
 import {definitionsIn} from './definitions';
 import {ScanReader} from './ScanReader';
@@ -24,7 +25,10 @@ const readSegmentsAfterScan = async (file: OpenFile, offset: number) => {
  * Gives the parts that a decoder uses, from the first table to the end marker:
  * no table that no scan refers to, and no byte between or after the scans.
  */
-export const readCodedPicture = async (file: OpenFile, header: Segment[]) => {
+export const readCodedPicture = async (
+  {file, measureScan}: Cleaning,
+  header: Segment[],
+) => {
   const frame = frameOf(header);
   if (!FOLLOWED_PROCESSES.includes(frame.process)) {
     throw new Failure(messages.uncleanable({kind: `${frame.process} JPEG`}));
@@ -46,9 +50,8 @@ export const readCodedPicture = async (file: OpenFile, header: Segment[]) => {
       const length = 6 + 3 * frame.components.length;
       writers.push(() => [segmentOf(marker, body.subarray(0, length))]);
     } else if (marker === MARKER.scan) {
-      const {header: scanHeader, scan, bytes} = reader.read(segment);
-      const {ranges} = (await file.run('measureJpegScan', scan, {bytes}))
-        .result;
+      const {header: scanHeader, scan, tables} = reader.read(segment);
+      const ranges = await measureScan(file, scan, tables);
       writers.push(() => [segmentOf(marker, scanHeader), ...ranges]);
       end = ranges.at(-1)!.offset + ranges.at(-1)!.length;
       segments.push(...(await readSegmentsAfterScan(file, end)));

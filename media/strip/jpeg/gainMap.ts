@@ -36,7 +36,7 @@ export const cleanGainMap = async (
     return undefined;
   }
   try {
-    const picture = await readCodedPicture(cleaning.file, segments);
+    const picture = await readCodedPicture(cleaning, segments);
     const {opening, coded} = await cleanPicture(
       {...cleaning, profile: iccOf(segments)},
       picture,
