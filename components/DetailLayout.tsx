@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsKeyboardUp} from '../helpers/useIsKeyboardUp';
 import {useRoom} from '../helpers/useRoom';
 import {Stage} from './Stage';
 import {Toolbar, type Tool} from './Toolbar';
@@ -24,13 +25,19 @@ export const DetailLayout = ({
 }: PropsWithChildren<Props>) => {
   const {width, height, isWide, isLandscape} = useRoom();
   const isBeside = isWide || isLandscape;
+  const isTyping = useIsKeyboardUp();
   const pictureHeight = Math.min(
     Math.max(width / aspect, MIN_PICTURE_HEIGHT),
     height * MAX_SHARE_OF_HEIGHT,
   );
   return (
     <View style={[look.fill, isBeside && look.beside]}>
-      <Stage style={isBeside ? look.fill : {height: pictureHeight}}>
+      <Stage
+        style={
+          isBeside
+            ? look.fill
+            : [{height: pictureHeight}, isTyping && look.collapsed]
+        }>
         {picture}
       </Stage>
       <View style={isBeside ? look.column : look.fill}>
@@ -44,5 +51,7 @@ export const DetailLayout = ({
 const look = StyleSheet.create({
   fill: {flex: 1},
   beside: {flexDirection: 'row'},
+  // It stays mounted, so a player or a decoded photo is not lost.
+  collapsed: {height: 0, overflow: 'hidden'},
   column: {width: '48%', maxWidth: 600},
 });
