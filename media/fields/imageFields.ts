@@ -79,8 +79,10 @@ const FREE = fieldsOf(false, {
   HasLocation: {
     ...FLAG,
     label: messages.hasLocation(),
-    // Metadata that could not be read may hold one.
-    read: image => image.hasLocation || (image.warnings ? undefined : false),
+    // An embedded video, or metadata that could not be read, may hold one.
+    read: image =>
+      image.hasLocation ||
+      (image.warnings || image.hasEmbeddedVideo ? undefined : false),
   },
   HasGainMap: {
     ...FLAG,

@@ -37,7 +37,9 @@ export const readJpeg = async (file: OpenFile): Promise<ImageStructure> => {
   const segments = await readSegments(file, 0);
   const frame = frameOf(segments);
   const {width, height, bitDepth, components} = frame;
-  const extraPictures = await readExtraPictures(file, segments);
+  const gainMaps = (await readExtraPictures(file, segments)).filter(
+    ({isGainMap}) => isGainMap,
+  );
   // Only a file that goes on after its last picture is searched for a video.
   const hasTrailer =
     codeAt(await file.read(file.sizeBytes - 2, 2), 0) !== '\xff\xd9';
@@ -51,14 +53,18 @@ export const readJpeg = async (file: OpenFile): Promise<ImageStructure> => {
       compression: frame.process,
       colorModel: COLOR_MODELS[components.length],
       chromaSubsampling: components.length === 3 ? chromaOf(frame) : undefined,
-      hasGainMap: extraPictures.some(picture => picture.isGainMap),
+      hasGainMap: gainMaps.length > 0,
       hasEmbeddedVideo:
         hasTrailer && (await hasVideoAfter(file, segments.at(-1)!.end)),
       hasContentCredentials: hasCredentials(segments),
     },
     icc: iccOf(segments),
     exif: bodiesOf(segments, 'exif')[0],
-    xmp: [...bodiesOf(segments, 'xmp'), ...extendedXmpOf(segments)],
+    xmp: [
+      ...bodiesOf(segments, 'xmp'),
+      ...extendedXmpOf(segments),
+      ...gainMaps.flatMap(map => bodiesOf(map.segments, 'xmp')),
+    ],
     iptc: photoshop.length > 0 ? joinBytes(photoshop) : undefined,
     comments: bodiesOf(segments, 'comment').map(text => ['Comment', text]),
     layers: async () => [

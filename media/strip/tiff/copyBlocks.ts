@@ -40,7 +40,7 @@ const copyJpegBlocks = async (cleaning: Cleaning, page: Directory) => {
   const blocks: FilePart[][] = [];
   for (const {range} of blocksOf(page)) {
     const own = await readSegments(file, range.offset);
-    const picture = await readCodedPicture(file, [...shared, ...own]);
+    const picture = await readCodedPicture(cleaning, [...shared, ...own]);
     const {opening, coded} = await cleanPicture(
       {...cleaning, profile: undefined},
       picture,
