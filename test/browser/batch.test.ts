@@ -49,6 +49,10 @@ test('a batch lists failures first, exports once and fills no recents', () =>
       'pal.mp4',
     ]);
     expect(await app.recents()).toEqual([]);
+
+    await rows.first().click();
+    await app.waitForScreen('SpecCheck');
+    await app.screen.getByText('30.000').waitFor();
   }));
 
 test('a batch can be cancelled and continued', () =>

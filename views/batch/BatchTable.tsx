@@ -46,12 +46,12 @@ export const BatchTable = (params: ScreenParams['Batch']) => {
     (id: string) =>
       dispatch(importFile(files.find(file => file.id === id)!)).then(
         ({id: itemId}) =>
-          specId
-            ? navigator.push('SpecCheck', {itemId, specId})
+          spec
+            ? navigator.push('SpecCheck', {itemId, specId: spec.id})
             : navigator.push('Detail', {itemId}),
         error => dispatch(showToast(reasonOf(error))),
       ),
-    [dispatch, files, navigator, specId],
+    [dispatch, files, navigator, spec],
   );
 
   const listed = failuresFirst(rows);
@@ -84,7 +84,7 @@ export const BatchTable = (params: ScreenParams['Batch']) => {
         ListHeaderComponent={
           <>
             <View style={look.picker}>
-              <SpecPicker specId={specId} onChange={setSpecId} />
+              <SpecPicker specId={spec?.id} onChange={setSpecId} />
             </View>
             {rows.length > 0 && <BatchSummary rows={rows} />}
             {rows.length > 0 && <ColumnHeads hasResults={spec !== undefined} />}

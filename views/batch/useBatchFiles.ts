@@ -11,7 +11,7 @@ import {useStored} from '../../store/hooks';
 import {selectRecents} from '../../store/recents';
 
 /** A file of the batch. It is obtained once, however often it is read. */
-export interface HeldFile extends BatchFile, IncomingFile {
+interface HeldFile extends BatchFile, IncomingFile {
   location?: FileLocation;
 }
 
