@@ -39,6 +39,7 @@ export const OutcomeList = ({outcomes, onChoose}: Props) => {
       renderItem={({item: outcome}) => (
         <ListRow
           icon={outcome.copy ? 'check-circle' : 'close-circle'}
+          iconColor={outcome.copy ? 'pass' : 'fail'}
           label={outcome.item.displayName}
           detail={summaryOf(outcome).map(t).join(' ')}
           onPress={() => onChoose(outcome)}

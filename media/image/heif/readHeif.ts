@@ -1,5 +1,5 @@
-import {boxesIn, type Box} from '../../bytes/boxes';
-import {codeAt} from '../../bytes/bytes';
+import type {Box} from '../../bytes/boxes';
+import {codeAt, viewOf} from '../../bytes/bytes';
 import type {OpenFile} from '../../core/Core';
 import {hasVideoAfter} from '../embeddedVideo';
 import type {ImageStructure} from '../ImageStructure';
@@ -16,12 +16,14 @@ import {
 } from './properties';
 import {frameCountOf, readSequence} from './sequence';
 
+const MAX_BRAND_BYTES = 1000;
+const MAX_XMP_ITEMS = 16;
 const STILL_BRANDS = /^(mif[12]|hei[cxms]|avif)$/;
 const CREDENTIALS_UUID = '\xd8\xfe\xc3\xd6\x1b\x0e\x48\x3c';
 
 export const brandsOf = (head: Uint8Array) => {
-  const [ftyp] = codeAt(head, 4) === 'ftyp' ? boxesIn(head, 0, 1024) : [];
-  const text = ftyp ? codeAt(head, ftyp.body, ftyp.end - ftyp.body) : '';
+  const end = codeAt(head, 4) === 'ftyp' ? viewOf(head).getUint32(0) : 0;
+  const text = codeAt(head.subarray(0, end), 8, MAX_BRAND_BYTES);
   // The second word is a version.
   return text.match(/.{4}/gs)?.filter((_, index) => index !== 1) ?? [];
 };
@@ -68,7 +70,10 @@ export const readHeif = async (file: OpenFile): Promise<ImageStructure> => {
     ...colorOf(primary),
     exif: exif && (await readItem(file, exif)),
     xmp: await Promise.all(
-      ownFirst.filter(isXmp).map(item => readItem(file, item)),
+      ownFirst
+        .filter(isXmp)
+        .slice(0, MAX_XMP_ITEMS)
+        .map(item => readItem(file, item)),
     ),
     layers: () =>
       Promise.all(

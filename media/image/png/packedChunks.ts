@@ -5,10 +5,10 @@ import {textOf} from '../tags/text';
 import {dataOf, type Chunk} from './chunks';
 
 /** Deflate grows at most 1,032 times, so a step can't go far past the limit. */
-const STEP_BYTES = 4096;
+const STEP_BYTES = 1024;
 
 /** Gives nothing for data that is damaged or unpacks past the limit. */
-const inflated = async (packed: Uint8Array) => {
+const inflated = async (packed: Uint8Array, maxBytes = MAX_BLOCK_BYTES) => {
   const {Unzlib} = await import('fflate');
   const pieces: Uint8Array[] = [];
   let length = 0;
@@ -17,13 +17,13 @@ const inflated = async (packed: Uint8Array) => {
     length += piece.length;
   });
   try {
-    for (let at = 0; at < packed.length && length <= MAX_BLOCK_BYTES;) {
+    for (let at = 0; at < packed.length && length <= maxBytes;) {
       stream.push(packed.subarray(at, (at += STEP_BYTES)), at >= packed.length);
     }
   } catch {
     return undefined;
   }
-  return length <= MAX_BLOCK_BYTES ? joinBytes(pieces) : undefined;
+  return length <= maxBytes ? joinBytes(pieces) : undefined;
 };
 
 export const readProfile = async (chunks: Chunk[]) => {
@@ -36,19 +36,19 @@ export const isText = ({type}: Chunk) => /^(tEX|zTX|iTX)t$/.test(type);
 export const keywordOf = ({data}: Chunk) =>
   codeAt(new Cursor(data).terminated(), 0, 79);
 
-export const readText = async ({type, data}: Chunk) => {
+export const readText = async ({type, data}: Chunk, maxBytes: number) => {
   const rest = data.subarray(data.indexOf(0) + 1);
   if (data.length === 0) {
     return undefined;
   }
   if (type !== 'iTXt') {
-    return type === 'zTXt' ? inflated(rest.subarray(1)) : rest;
+    return type === 'zTXt' ? inflated(rest.subarray(1), maxBytes) : rest;
   }
   // A language and a translated keyword come first.
   const cursor = new Cursor(rest.subarray(2));
   cursor.terminated();
   cursor.terminated();
-  return rest[0] ? inflated(cursor.bytes()) : cursor.bytes();
+  return rest[0] ? inflated(cursor.bytes(), maxBytes) : cursor.bytes();
 };
 
 /** ImageMagick stores a block as text: its name, its length, then hex digits. */

@@ -3,7 +3,7 @@ import type {FilePart, OpenFile} from '../../core/Core';
 import type {ColorCodes} from '../../core/imageOperations';
 import {PNG_SIGNATURE, pngChunk} from '../../png/chunks';
 import {hasVideoAfter} from '../embeddedVideo';
-import type {ImageStructure} from '../ImageStructure';
+import {MAX_BLOCK_BYTES, type ImageStructure} from '../ImageStructure';
 import {untiledLayer} from '../layers';
 import {
   dataOf,
@@ -34,10 +34,11 @@ const readTexts = async (chunks: Chunk[]) => {
   const blocks: Record<string, Uint8Array[]> = {exif: [], xmp: [], iptc: []};
   const comments: [string, Uint8Array][] = [];
   let hasUnreadMetadata = false;
-  for (const chunk of chunks.filter(isText)) {
+  const texts = chunks.filter(isText);
+  for (const chunk of texts) {
     const keyword = keywordOf(chunk);
     const kind = BLOCK_KEYWORDS.get(keyword);
-    const text = await readText(chunk);
+    const text = await readText(chunk, MAX_BLOCK_BYTES / texts.length);
     if (!text) {
       hasUnreadMetadata = true;
     } else if (kind) {

@@ -99,7 +99,12 @@ export const degreesOf = (tag?: ReadTag) => {
 };
 
 const textValue = (name: string, texts: string[], description: string) => {
-  const text = texts.map(tidied).filter(Boolean).join(', ');
+  // Only a copyright has a second part. Elsewhere, that is left-over memory.
+  const text = texts
+    .slice(0, name === 'Copyright' ? 2 : 1)
+    .map(tidied)
+    .filter(Boolean)
+    .join(', ');
   const isPlain =
     description === 'Unknown' ||
     description === texts.join(', ') ||

@@ -1,5 +1,6 @@
 import {codeAt} from '../../bytes/bytes';
 import type {ByteSource} from '../../bytes/ByteSource';
+import {damaged} from '../failures';
 import {MAX_BLOCK_BYTES} from '../ImageStructure';
 import {Directory, TYPE_BYTES, uintAt, type TiffField} from './Directory';
 import {LARGE_TAGS} from './tags';
@@ -20,6 +21,7 @@ export const isTiff = (head: Uint8Array) => codeAt(head, 0) in OFFSET_BYTES;
 export class TiffFile {
   readonly isLittleEndian: boolean;
   readonly firstOffset: number;
+  private readBytes = 0;
 
   private constructor(
     private readonly source: ByteSource,
@@ -40,12 +42,12 @@ export class TiffFile {
   async readTable(offset: number) {
     const countBytes = this.offsetBytes === 8 ? 8 : 2;
     const entryBytes = 4 + 2 * this.offsetBytes;
-    const header = await this.source.read(offset, countBytes);
+    const header = await this.read(offset, countBytes);
     const count = this.uint(header, 0, countBytes);
     if (offset < 8 || count === 0 || count > MAX_FIELDS) {
       return undefined;
     }
-    const table = await this.source.read(
+    const table = await this.read(
       offset + countBytes,
       count * entryBytes + this.offsetBytes,
     );
@@ -81,9 +83,18 @@ export class TiffFile {
       length <=
         (LARGE_TAGS.has(tag) ? MAX_BLOCK_BYTES : MAX_ORDINARY_VALUE_BYTES);
     const value = isReadable
-      ? await this.source.read(offset, length)
+      ? await this.read(offset, length)
       : new Uint8Array();
     return {tag, type, value};
+  }
+
+  /** Directories can overlap, so a small file could ask for endless reading. */
+  private read(offset: number, length: number) {
+    this.readBytes += length;
+    if (this.readBytes > 2 * this.source.sizeBytes + MAX_BLOCK_BYTES) {
+      throw damaged('TIFF');
+    }
+    return this.source.read(offset, length);
   }
 
   private uint(bytes: Uint8Array, offset: number, length = this.offsetBytes) {
