@@ -16,6 +16,11 @@ const watchFront = () => {
   return () => listener.mock.lastCall[0];
 };
 
+const showSheet = async () => {
+  await navigate(navigator => navigator.showSheet('OpenUrl', {}));
+  await waitForScreen('OpenUrl');
+};
+
 beforeEach(() => boot());
 
 test('the menu leads to a screen over the Library', async () => {
@@ -28,7 +33,7 @@ test('the menu leads to a screen over the Library', async () => {
 
 test('a sheet covers its screen, and has a stack of its own', async () => {
   const isLibraryInFront = watchFront();
-  await navigate(navigator => navigator.showSheet('OpenUrl', {}));
+  await showSheet();
   await navigate(navigator => navigator.push('About', {}));
   await navigate(navigator => navigator.back());
   expect(frontRoute().navigator.place).toBe('sheet');
@@ -48,7 +53,7 @@ test('a second tap neither opens nor leaves a second screen', async () => {
 test('showing from the Library closes every sheet and screen', async () => {
   const isLibraryInFront = watchFront();
   await navigate(navigator => navigator.push('Specs', {}));
-  await navigate(navigator => navigator.showSheet('OpenUrl', {}));
+  await showSheet();
   await navigate(navigator => {
     navigator.showFromLibrary('Library', {});
     navigator.showFromLibrary('About', {});
@@ -79,7 +84,7 @@ test('Back is intercepted only while the screen is in front', async () => {
   const pressBack = listen.mock.lastCall![1];
   expect(merge.mock.lastCall![1]).toMatchObject({popGesture: false});
   expect(pressBack()).toBe(true);
-  await navigate(navigator => navigator.showSheet('OpenUrl', {}));
+  await showSheet();
   expect(pressBack()).toBe(false);
   expect(handler).toHaveBeenCalledTimes(1);
   act(undo);

@@ -9,6 +9,9 @@ import type {createRoutes, Route} from './routes';
 
 type Screen = [name: Route['name'], params: Route['params']];
 
+/** A dialog hides when it is covered. On iOS it would take a sheet over it along. */
+const DIALOG_HIDING_MS = 100;
+
 /** Shows the side menu around the Library's stack, and leads on from there. */
 export const showRoot = (
   routes: ReturnType<typeof createRoutes>,
@@ -19,6 +22,13 @@ export const showRoot = (
   const showMenu = (visible: boolean) => {
     Keyboard.dismiss();
     Navigation.mergeOptions(library.id, {sideMenu: {left: {visible}}});
+  };
+
+  const present = async (sheet: Route) => {
+    await new Promise<void>(resolve => setTimeout(resolve, DIALOG_HIDING_MS));
+    if (routes.has(sheet)) {
+      await Navigation.showModal(stackLayout(sheet, shade()));
+    }
   };
 
   const open = async (route: Route) => {
@@ -32,7 +42,7 @@ export const showRoot = (
     routes.add(route);
     try {
       await (route.navigator.place === 'sheet'
-        ? Navigation.showModal(stackLayout(route, shade()))
+        ? present(route)
         : Navigation.push(route.stackId, screenLayout(route, shade())));
     } catch (error) {
       routes.remove(route.id);
@@ -50,8 +60,12 @@ export const showRoot = (
     // In turn, since iOS ignores a change of screens during another.
     returning = Promise.allSettled([returning]).then(async () => {
       showMenu(false);
+      const hasSheets = routes.front()?.stackId !== library.stackId;
       routes.keepOnly(library);
-      await Navigation.dismissAllModals(AT_ONCE);
+      // Otherwise iOS would close the Library's own dialog without telling it.
+      if (hasSheets) {
+        await Navigation.dismissAllModals(AT_ONCE);
+      }
       await Navigation.popToRoot(library.id, AT_ONCE);
       if (screen[0] !== 'Library') {
         push(library, screen);

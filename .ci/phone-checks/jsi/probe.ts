@@ -13,6 +13,7 @@ declare const finish: (problem: string) => void;
 
 const binding = turboBinding(nativeCore);
 const core = createCore(binding, async uri => openPath(pathOfUri(uri)));
+const probe = createMediaProbe(core);
 const clipUri = uriOfPath(path);
 
 const expectSame = (actual: unknown, expected: unknown) => {
@@ -25,7 +26,7 @@ const expectSame = (actual: unknown, expected: unknown) => {
 };
 
 const probesTheClip = async () => {
-  const info = await createMediaProbe(core).probe('clip', clipUri);
+  const info = await probe.probe('clip', clipUri);
   const [{codec, width, height, frameRate}, audio] = info.streams;
   expectSame(
     [info.durationMs, codec, width, height, frameRate, audio.codec],
@@ -42,9 +43,27 @@ const passesPartOfABuffer = () => {
   });
 };
 
+const decodesAFrame = async () => {
+  const {index, picture} = await probe.frameAt('clip', 1000);
+  expectSame([index, picture.rgba.byteLength], [25, 320 * 180 * 4]);
+};
+
+/** Slowed to 40 seconds, the job is certain to be running at its first report. */
+const cancelsAtFirstProgress = () =>
+  withOpenFile(core.open(clipUri), async ({handle}) => {
+    const graph = '[in0]realtime=speed=0.05';
+    const graphs = [{streams: [0], graph, series: [], summaries: []}];
+    const request = JSON.stringify({handle, streams: [0], graphs});
+    binding.onProgress(jobId => binding.cancel(jobId));
+    const {json} = await binding.call(2 ** 40, 'measure', request);
+    expectSame(JSON.parse(json).error?.code, 'cancelled');
+  });
+
 const check = async () => {
   await probesTheClip();
+  await decodesAFrame();
   await passesPartOfABuffer();
+  await cancelsAtFirstProgress();
 };
 
 check().then(
