@@ -78,7 +78,7 @@ const Histogram = ({photo}: Props) => {
     </Page>
   ) : (
     <WhenDecoded photo={photo}>
-      {reader => <PictureScopes reader={reader} firstKind="histogram" />}
+      {reader => <PictureScopes reader={reader} only="histogram" />}
     </WhenDecoded>
   );
 };
