@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, useColors} from '../../helpers/theme';
-import {clamp} from '../../media/clamp';
 import {shortClockText} from '../../media/fields/units';
 import {Adjustable} from '../forms/Adjustable';
-import type {Range} from '../forms/useRangeControl';
+import {percentAlong, type Range} from '../forms/useRangeControl';
 import {Text} from '../Text';
 import {TimePlot, ValueAxis, type Plot} from './TimePlot';
 
@@ -19,29 +18,29 @@ interface Props {
 /** Values over the length of a clip, with a playhead. A tap or a drag seeks. */
 export const TimeChart = ({label, plot, range, height = 120}: Props) => {
   const colors = useColors();
-  const {durationMs, series, marks, spans} = plot;
+  const {timesMs, endMs, series, marks, spans} = plot;
   const legend = [
     ...series,
     ...(marks ? [{...marks, shape: 'mark' as const}] : []),
     ...(spans?.stretches.length ? [{...spans, shape: 'span' as const}] : []),
   ];
-  const percent = clamp(range.value / durationMs, 0, 1) * 100;
+  const plotted = {...range, min: timesMs[0] ?? 0, max: endMs};
   return (
     <View style={look.chart}>
       <ValueAxis plot={plot} height={height} />
       <View style={look.body}>
-        <Adjustable {...range} label={label} max={durationMs} style={{height}}>
+        <Adjustable {...plotted} label={label} style={{height}}>
           <TimePlot plot={plot} />
           <View
             style={[
               look.playhead,
-              {left: `${percent}%`, backgroundColor: colors.ink},
+              {left: percentAlong(plotted), backgroundColor: colors.ink},
             ]}
           />
         </Adjustable>
         <View style={look.foot}>
           <Text variant="caption" color="muted">
-            {shortClockText(0)}
+            {shortClockText(plotted.min)}
           </Text>
           <View style={look.legend}>
             {legend.map(entry => (
@@ -59,7 +58,7 @@ export const TimeChart = ({label, plot, range, height = 120}: Props) => {
             ))}
           </View>
           <Text variant="caption" color="muted">
-            {shortClockText(durationMs)}
+            {shortClockText(endMs)}
           </Text>
         </View>
       </View>

@@ -12,7 +12,7 @@ import {columnsOf, stepsPath} from './plot';
 const MARK_HEIGHT = 8;
 
 export interface Plot {
-  durationMs: number;
+  endMs: number;
   /** When each value of a series starts. It lasts until the next. */
   timesMs: ArrayLike<number>;
   series: {
@@ -37,8 +37,15 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
   const {series, ticks, marks, spans, extreme = Math.max} = plot;
   const yOf = (value: number) =>
     Math.round((height - 1) * (1 - clamp(plot.heightOf(value), 0, 1))) + 0.5;
+  const startMs = plot.timesMs[0];
   const xOf = (timeMs: number) =>
-    Math.floor(clamp((timeMs / plot.durationMs) * width, 0, width - 1));
+    Math.floor(
+      clamp(
+        ((timeMs - startMs) / (plot.endMs - startMs)) * width,
+        0,
+        width - 1,
+      ),
+    );
   const grid = ticks.map(({value}) => `M0 ${yOf(value)}H${width}`);
   const shades = (spans?.stretches ?? []).map(
     span => `M${xOf(span.startMs)} 0V${height}H${xOf(span.endMs) + 1}V0Z`,
@@ -61,7 +68,7 @@ const Drawing = ({plot, size}: {plot: Plot; size: Size}) => {
           <Fragment key={name}>
             {shape === 'area' && (
               <Path
-                d={`${steps}V${height}H${xOf(plot.timesMs[0])}Z`}
+                d={`${steps}V${height}H0Z`}
                 fill={colors[color]}
                 fillOpacity={0.3}
               />

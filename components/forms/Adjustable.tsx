@@ -19,11 +19,11 @@ export const Adjustable = ({
   children,
   ...range
 }: PropsWithChildren<AdjustableProps>) => {
-  const {max, onChange, onDragChange} = range;
+  const {min, max, onChange, onDragChange} = range;
   const [size, onLayout] = useLayoutSize();
   const control = useRangeControl(label, range);
   const moveTo = ({x}: {x: number}) =>
-    size && onChange(clamp(x / size.width, 0, 1) * max);
+    size && onChange(min + clamp(x / size.width, 0, 1) * (max - min));
 
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {themedLook, TOUCH_SIZE} from '../../helpers/theme';
-import {clamp} from '../../media/clamp';
 import {Adjustable, type AdjustableProps} from './Adjustable';
+import {percentAlong} from './useRangeControl';
 
 /**
  * ui-lib's slider has no value for a screen reader and no keys; this does. Its
@@ -14,13 +14,13 @@ export const Slider = ({
   ...range
 }: PropsWithChildren<AdjustableProps>) => {
   const look = useLook();
-  const percent = clamp(range.value / (range.max || 1), 0, 1) * 100;
+  const percent = percentAlong(range);
   return (
     <Adjustable {...range} style={[look.slider, style]}>
       <View style={look.track}>
-        <View style={[look.filled, {width: `${percent}%`}]} />
+        <View style={[look.filled, {width: percent}]} />
         {children}
-        <View style={[look.thumb, {left: `${percent}%`}]} />
+        <View style={[look.thumb, {left: percent}]} />
       </View>
     </Adjustable>
   );

@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import type {ViewProps} from 'react-native';
 import {useKeys} from '../../helpers/useKeys';
+import {clamp} from '../../media/clamp';
 
 const STEPS_WITH_SHIFT = 10;
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-/** A value from 0 to `max`. */
 export interface Range {
   value: number;
+  min: number;
   max: number;
   /** The value as a screen reader should say it. */
   valueText: string;
@@ -17,16 +18,21 @@ export interface Range {
   onDragChange?(isDragging: boolean): void;
 }
 
+/** How far along its range a value is, as a style takes it. */
+export const percentAlong = ({value, min, max}: Range) =>
+  `${clamp((value - min) / (max - min || 1), 0, 1) * 100}%` as const;
+
 export const rangeKeys = ({
+  min,
   max,
   onChange,
   onStep,
-}: Pick<Range, 'max' | 'onChange' | 'onStep'>): Parameters<
+}: Pick<Range, 'min' | 'max' | 'onChange' | 'onStep'>): Parameters<
   typeof useKeys
 >[0] => ({
   ArrowLeft: ({shift}) => onStep(shift ? -STEPS_WITH_SHIFT : -1),
   ArrowRight: ({shift}) => onStep(shift ? STEPS_WITH_SHIFT : 1),
-  Home: () => onChange(0),
+  Home: () => onChange(min),
   End: () => onChange(max),
 });
 
@@ -39,7 +45,7 @@ export const useRangeControl = (label: string, range: Range): ViewProps => {
     role: 'slider',
     tabIndex: 0,
     'aria-label': label,
-    'aria-valuemin': 0,
+    'aria-valuemin': Math.round(range.min),
     'aria-valuemax': Math.round(range.max),
     'aria-valuenow': Math.round(range.value),
     'aria-valuetext': range.valueText,

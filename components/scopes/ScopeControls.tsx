@@ -42,7 +42,7 @@ export const ScopeControls = ({choices}: {choices: ScopeChoices}) => {
           onChange={choices.setMagnification}
         />
       )}
-      {kinds.some(kind => kind !== 'histogram') && (
+      {!choices.isLone && (
         <View style={look.intensity}>
           <Text aria-hidden variant="caption" color="muted">
             {t(messages.intensity())}
@@ -50,6 +50,7 @@ export const ScopeControls = ({choices}: {choices: ScopeChoices}) => {
           <Slider
             label={t(messages.intensity())}
             value={percent}
+            min={0}
             max={100}
             onStep={steps => setPercent(percent + steps * INTENSITY_STEP)}
             valueText={t(common.percent({percent}))}

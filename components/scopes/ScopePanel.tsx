@@ -43,7 +43,7 @@ export const ScopePanel = ({choices, reading, color}: Props) => {
   );
   return (
     <Stage style={look.fill} onLayout={choices.onLayout}>
-      {choices.hasTabs && (
+      {!choices.isLone && (
         <Tabs<ScopeKind>
           tabs={SCOPE_KINDS.map(key => ({key, label: t(messages[key]())}))}
           selected={kinds[0]}

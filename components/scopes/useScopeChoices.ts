@@ -38,7 +38,7 @@ export const useScopeChoices = (only?: ScopeKind) => {
   return {
     options,
     arrangement,
-    hasTabs: !only,
+    isLone: only !== undefined,
     magnification,
     setMagnification,
     setKind,

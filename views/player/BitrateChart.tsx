@@ -45,7 +45,7 @@ export const BitrateChart = ({
     const peak = values.reduce((a, b) => Math.max(a, b), 0);
     const ticks = roundTicks(peak);
     return {
-      durationMs: value.endMs,
+      endMs: value.endMs,
       series: [
         {
           name: t(messages.bitratePeak({peak: rateText(peak)})),

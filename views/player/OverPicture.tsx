@@ -3,7 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../helpers/theme';
 import {useServices} from '../../services/context';
 
-const FADE = ['#00000000', COLORS.dark.scrim, COLORS.dark.stage];
+const FADE = [
+  '#00000000',
+  COLORS.dark.scrim,
+  COLORS.dark.scrim,
+  COLORS.dark.stage,
+];
 
 interface Props {
   isOver: boolean;

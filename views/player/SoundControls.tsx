@@ -1,13 +1,11 @@
 import {useState} from 'react';
 import {ChoiceDialog} from '../../components/forms/ChoiceDialog';
-import {IconButton} from '../../components/IconButton';
+import type {Option} from '../../components/forms/Option';
 import {PictureLabel} from '../../components/PictureLabel';
 import {useKeys} from '../../helpers/useKeys';
 import {useTranslate} from '../../helpers/useTranslate';
 import {streamsOf} from '../../media/inspect/mainStream';
 import type {MediaInfo} from '../../media/model/mediaInfo';
-import {useStoreDispatch} from '../../store/hooks';
-import {showToast} from '../../store/toast';
 import {messages} from './messages';
 import {TransportButton} from './TransportButton';
 import type {Playback} from './usePlayback';
@@ -26,51 +24,69 @@ export const NoSoundLabel = ({info, playback}: Props) => {
   ) : null;
 };
 
-/** Mute, and the choice of track for a file that has several. */
+type Heard = number | 'default' | 'none';
+
+const TrackDialog = ({
+  playback,
+  onClose,
+}: {
+  playback: Playback;
+  onClose(): void;
+}) => {
+  const t = useTranslate();
+  const {audioTracks = []} = playback.system;
+  const canSwitch = audioTracks.length > 1;
+  const tracks: Option<Heard>[] = canSwitch
+    ? audioTracks.map(({index, title, language}, place) => ({
+        value: index,
+        label: title || t(messages.track({number: place + 1})),
+        detail: language || undefined,
+      }))
+    : [
+        {
+          value: 'default',
+          label: t(messages.defaultTrack()),
+          detail: t(messages.defaultTrackOnly()),
+        },
+      ];
+  const heard = canSwitch
+    ? (playback.audioTrack ?? audioTracks.find(({selected}) => selected)?.index)
+    : 'default';
+  return (
+    <ChoiceDialog<Heard>
+      label={t(messages.audioTrack())}
+      options={[...tracks, {value: 'none', label: t(messages.mute())}]}
+      value={playback.isMuted ? 'none' : heard}
+      onChange={track => {
+        playback.setMuted(track === 'none');
+        if (typeof track === 'number') {
+          playback.setAudioTrack(track);
+        }
+      }}
+      onClose={onClose}
+    />
+  );
+};
+
+/** Mute or, for a file with several tracks, the choice of one or none. */
 export const SoundControls = ({info, playback}: Props) => {
   const t = useTranslate();
-  const dispatch = useStoreDispatch();
   const [isChoosing, setChoosing] = useState(false);
-  const {audioTracks = [], isRefused} = playback.system;
-  useKeys({m: playback.toggleMute});
-  if (isRefused || trackCountOf(info) === 0) {
+  const {isMuted, setMuted} = playback;
+  const toggle = () => setMuted(!isMuted);
+  useKeys({m: toggle});
+  if (playback.system.isRefused || trackCountOf(info) === 0) {
     return null;
   }
+  const action =
+    trackCountOf(info) > 1
+      ? {label: t(messages.audioTrack()), onPress: () => setChoosing(true)}
+      : {label: t(messages.mute()), onPress: toggle, isOn: isMuted};
   return (
     <>
-      {trackCountOf(info) > 1 && (
-        <IconButton
-          icon="customer-service"
-          size={20}
-          label={t(messages.audioTrack())}
-          onPress={() =>
-            audioTracks.length > 1
-              ? setChoosing(true)
-              : dispatch(showToast(messages.defaultTrackOnly()))
-          }
-        />
-      )}
-      <TransportButton
-        glyph={playback.isMuted ? 'muted' : 'sound'}
-        label={t(messages.mute())}
-        isOn={playback.isMuted}
-        onPress={playback.toggleMute}
-      />
+      <TransportButton glyph={isMuted ? 'muted' : 'sound'} {...action} />
       {isChoosing && (
-        <ChoiceDialog
-          label={t(messages.audioTrack())}
-          options={audioTracks.map(({index, title, language}, place) => ({
-            value: index,
-            label: title || t(messages.track({number: place + 1})),
-            detail: language || undefined,
-          }))}
-          value={
-            playback.audioTrack ??
-            audioTracks.find(({selected}) => selected)?.index
-          }
-          onChange={playback.setAudioTrack}
-          onClose={() => setChoosing(false)}
-        />
+        <TrackDialog playback={playback} onClose={() => setChoosing(false)} />
       )}
     </>
   );

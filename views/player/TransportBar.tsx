@@ -29,7 +29,12 @@ export const TransportBar = ({
     j: () => transport.shuttle(-1),
     k: transport.pause,
     l: () => transport.shuttle(1),
-    ...rangeKeys({max: ruler.endMs, onChange: transport.stopAt, onStep: step}),
+    ...rangeKeys({
+      min: ruler.startMs,
+      max: ruler.endMs,
+      onChange: transport.stopAt,
+      onStep: step,
+    }),
   });
 
   return (

@@ -8,7 +8,7 @@ const FRAME_MS = 40;
 const GOP_FRAMES = 25;
 
 const start = (costMs: number, brokenIndex?: number) => {
-  const transport = createTransport(0, 60_000);
+  const transport = createTransport(0, {startMs: 0, endMs: 60_000});
   const indexAt = (timeMs: number) => Math.floor(timeMs / FRAME_MS);
   const shown: {index: number; behindMs: number}[] = [];
   const onFailure = jest.fn();

@@ -3,7 +3,10 @@ import type {Transport} from './transport';
 
 const POLL_MS = 10;
 const STALL_MS = 4000;
-const SEEK_SLACK_MS = 250;
+const NEAR_MS = 60;
+
+/** A player that is still playing elsewhere after this long is followed there. */
+const SEEK_MS = 1000;
 
 /**
  * Sends a system player to the transport's time, then moves the transport by
@@ -23,15 +26,21 @@ export const leadClock = (
   let hasStarted = false;
   let isStopped = false;
 
-  const poll = async () => {
+  const poll = async (polledMs?: number) => {
     const positionMs =
       1000 * (await player.getCurrentPosition().catch(() => NaN)) - shiftMs;
     if (isStopped) {
       return;
     }
+    // A seek costs a decode from the keyframe, which resuming doesn't need.
+    if (polledMs === undefined && !(Math.abs(positionMs - timeMs) < NEAR_MS)) {
+      player.seek((timeMs + shiftMs) / 1000, 0);
+    }
     const waitedMs = Date.now() - movedAt;
     // Until its seek lands, a player still reports where it was before.
-    const hasLanded = positionMs < timeMs + waitedMs * rate + SEEK_SLACK_MS;
+    const hasLanded =
+      positionMs < timeMs + waitedMs * rate + NEAR_MS ||
+      (waitedMs > SEEK_MS && positionMs !== polledMs);
     if (positionMs > reachedMs + 1 && (hasStarted || hasLanded)) {
       if (!hasStarted) {
         hasStarted = true;
@@ -44,10 +53,9 @@ export const leadClock = (
       onChange('stalled');
       return;
     }
-    setTimeout(() => isStopped || poll(), POLL_MS);
+    setTimeout(() => isStopped || poll(positionMs), POLL_MS);
   };
 
-  player.seek((timeMs + shiftMs) / 1000, 0);
   poll();
   return () => {
     isStopped = true;

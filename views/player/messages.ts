@@ -13,6 +13,7 @@ export const messages = phrases('player', {
   mute: 'Mute',
   audioTrack: 'Audio track',
   track: 'Track {number}',
+  defaultTrack: 'Default track',
   defaultTrackOnly:
     "This device's player can't switch between the audio tracks of this file.",
   fullScreen: 'Full screen',

@@ -1,12 +1,14 @@
 import {clockText} from '../../media/fields/units';
+import {mainStream} from '../../media/inspect/mainStream';
+import type {Stretch} from '../../media/model/measured';
+import type {MediaInfo} from '../../media/model/mediaInfo';
 import type {Timeline} from '../../media/picture/timeline';
 
 export const AUDIO_STEP_SECONDS = 5;
 
 /** How the times of a clip are written, typed and stepped through. */
-export interface Ruler {
+export interface Ruler extends Stretch {
   unit: 'frame' | 'time';
-  endMs: number;
   textAt(timeMs: number): string;
   /** Nothing for text that names no time in the clip. */
   timeOfText(text: string): number | undefined;
@@ -15,10 +17,14 @@ export interface Ruler {
   timeOfMark(timeMs: number): number;
 }
 
-/** The sound can last longer than the frames. */
-export const frameRuler = (timeline: Timeline, durationMs = 0): Ruler => ({
+/** A file's clock need not start at 0, and its sound can outlast its frames. */
+export const frameRuler = (timeline: Timeline, info?: MediaInfo): Ruler => ({
   unit: 'frame',
-  endMs: Math.max(timeline.endMs, durationMs),
+  startMs: Math.max(
+    timeline.timeOf(0) - (mainStream(info, 'video')?.delayMs ?? 0),
+    0,
+  ),
+  endMs: Math.max(timeline.endMs, info?.durationMs ?? 0),
   textAt: timeMs => timeline.timecodeOf(timeline.indexAt(timeMs)),
   timeOfText: text => {
     const index = timeline.indexOfTimecode(text);
@@ -38,6 +44,7 @@ export const frameRuler = (timeline: Timeline, durationMs = 0): Ruler => ({
 
 export const timeRuler = (endMs: number): Ruler => ({
   unit: 'time',
+  startMs: 0,
   endMs,
   textAt: clockText,
   timeOfText: text => {

@@ -5,7 +5,7 @@ import {createTransport} from './transport';
 jest.useFakeTimers();
 
 test('J and L double the speed up to 8×, and turn round at 1×', () => {
-  const transport = createTransport(5000, 10_000);
+  const transport = createTransport(5000, {startMs: 0, endMs: 10_000});
   const rates = ([1, 1, 1, 1, 1, -1, -1, 1] as const).map(direction => {
     transport.shuttle(direction);
     return transport.get().rate;
@@ -14,7 +14,7 @@ test('J and L double the speed up to 8×, and turn round at 1×', () => {
 });
 
 test('play stops at either end, and starts over from the last', () => {
-  const transport = createTransport(9000, 10_000);
+  const transport = createTransport(9000, {startMs: 0, endMs: 10_000});
   transport.toggle();
   transport.advance(2000);
   expect(transport.get()).toMatchObject({timeMs: 10_000, rate: 0});
@@ -26,7 +26,7 @@ test('play stops at either end, and starts over from the last', () => {
 });
 
 test('the clock waits under a finger, and goes on when it lifts', () => {
-  const transport = createTransport(0, 10_000);
+  const transport = createTransport(0, {startMs: 0, endMs: 10_000});
   transport.toggle();
   transport.setScrubbing(true);
   transport.seek(3000);
@@ -39,7 +39,7 @@ test('the clock waits under a finger, and goes on when it lifts', () => {
 
 describe('led by a system player', () => {
   const start = (firstSeconds: number) => {
-    const transport = createTransport(2000, 60_000);
+    const transport = createTransport(2000, {startMs: 0, endMs: 60_000});
     const player = {
       seconds: firstSeconds,
       seek: jest.fn(),
@@ -61,6 +61,16 @@ describe('led by a system player', () => {
     await jest.advanceTimersByTimeAsync(20);
     expect(transport.get().timeMs).toBe(2125);
     expect(onChange.mock.calls).toEqual([['rolling']]);
+    stop();
+  });
+
+  test('a player that plays on from elsewhere is followed there', async () => {
+    const {transport, player, stop} = start(30);
+    for (let step = 0; step < 16; step++) {
+      player.seconds += 0.125;
+      await jest.advanceTimersByTimeAsync(125);
+    }
+    expect(transport.get().timeMs).toBe(32_000);
     stop();
   });
 

@@ -1,5 +1,6 @@
 import {createLive} from '../../helpers/live';
 import {clamp} from '../../media/clamp';
+import type {Stretch} from '../../media/model/measured';
 
 const MAX_RATE = 8;
 
@@ -20,11 +21,11 @@ export const isRolling = ({rate, isScrubbing}: TransportState) =>
   rate !== 0 && !isScrubbing;
 
 /** The clock of a clip: its own, or a system player's while one leads it. */
-export const createTransport = (firstMs: number, firstEndMs: number) => {
-  let endMs = firstEndMs;
+export const createTransport = (firstMs: number, firstSpan: Stretch) => {
+  let {startMs, endMs} = firstSpan;
   let isLed = false;
   const {get, set, subscribe} = createLive<TransportState>({
-    timeMs: Math.max(firstMs, 0),
+    timeMs: Math.max(firstMs, startMs),
     rate: 0,
     isScrubbing: false,
     epoch: 0,
@@ -39,14 +40,14 @@ export const createTransport = (firstMs: number, firstEndMs: number) => {
   };
   const play = (rate: number) => {
     const isAtEnd = rate > 0 && get().timeMs >= endMs - END_MARGIN_MS;
-    change(isAtEnd ? {rate, timeMs: 0} : {rate});
+    change(isAtEnd ? {rate, timeMs: startMs} : {rate});
   };
   const rollTo = (timeMs: number) => {
     if (!isRolling(get())) {
       return;
     }
-    if (timeMs < 0 || timeMs >= endMs) {
-      change({rate: 0, timeMs: clamp(timeMs, 0, endMs)});
+    if (timeMs < startMs || timeMs >= endMs) {
+      change({rate: 0, timeMs: clamp(timeMs, startMs, endMs)});
     } else {
       set({...get(), timeMs});
     }
@@ -60,12 +61,15 @@ export const createTransport = (firstMs: number, firstEndMs: number) => {
     /** J and L: each press in the same direction doubles the speed. */
     shuttle: (direction: 1 | -1) =>
       play(direction * clamp(2 * direction * get().rate, 1, MAX_RATE)),
-    seek: (timeMs: number) => change({timeMs: clamp(timeMs, 0, endMs)}),
+    seek: (timeMs: number) => change({timeMs: clamp(timeMs, startMs, endMs)}),
     stopAt: (timeMs: number) =>
-      change({rate: 0, timeMs: clamp(timeMs, 0, endMs)}),
+      change({rate: 0, timeMs: clamp(timeMs, startMs, endMs)}),
     setScrubbing: (isScrubbing: boolean) => change({isScrubbing}),
-    setEnd: (timeMs: number) => {
-      endMs = timeMs;
+    setSpan: (span: Stretch) => {
+      ({startMs, endMs} = span);
+      if (get().timeMs < startMs) {
+        change({timeMs: startMs});
+      }
     },
     advance: (elapsedMs: number) => {
       if (!isLed) {

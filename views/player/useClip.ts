@@ -42,7 +42,7 @@ export const useClip = ({item, info, uri}: ClipFile, firstMs?: number) => {
   const ruler = useMemo(
     () =>
       facts
-        ? frameRuler(facts.timeline, info.durationMs)
+        ? frameRuler(facts.timeline, info)
         : timeRuler(info.durationMs ?? 0),
     [facts, info],
   );

@@ -17,14 +17,14 @@ export interface SystemStatus {
 
 /** A running clock, with the choices and the state of its system player. */
 export const usePlayback = (ruler: Ruler, firstMs = 0) => {
-  const [transport] = useState(() => createTransport(firstMs, ruler.endMs));
+  const [transport] = useState(() => createTransport(firstMs, ruler));
   const [system, setSystem] = useState<SystemStatus>({});
   const [isMuted, setMuted] = useState(false);
   const [audioTrack, setAudioTrack] = useState<number>();
   const isInFront = useIsInFront();
   const isMoving = useLivePart(transport, isRolling);
 
-  useEffect(() => transport.setEnd(ruler.endMs), [transport, ruler]);
+  useEffect(() => transport.setSpan(ruler), [transport, ruler]);
 
   useEffect(() => {
     if (!isInFront) {
@@ -58,7 +58,7 @@ export const usePlayback = (ruler: Ruler, firstMs = 0) => {
     system,
     setSystem,
     isMuted,
-    toggleMute: () => setMuted(!isMuted),
+    setMuted,
     audioTrack,
     setAudioTrack,
   };

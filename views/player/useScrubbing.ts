@@ -9,12 +9,16 @@ const MIN_PLAYHEAD_STEP_MS = 50;
 
 /** The clip's time as the range of a slider or a chart. */
 export const useScrubbing = ({transport, ruler, step}: Playback): Range => {
-  const grainMs = Math.max(ruler.endMs / PLAYHEAD_STEPS, MIN_PLAYHEAD_STEP_MS);
+  const grainMs = Math.max(
+    (ruler.endMs - ruler.startMs) / PLAYHEAD_STEPS,
+    MIN_PLAYHEAD_STEP_MS,
+  );
   const timeMs = useLivePart(transport, state =>
     isRolling(state) ? state.timeMs - (state.timeMs % grainMs) : state.timeMs,
   );
   return {
     value: timeMs,
+    min: ruler.startMs,
     max: ruler.endMs,
     valueText: ruler.textAt(timeMs),
     onChange: transport.seek,

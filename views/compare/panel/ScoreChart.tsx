@@ -33,7 +33,7 @@ export const ScoreChart = ({scores, measure, playback}: Props) => {
     const ticks = measure === 'psnr' ? PSNR_TICKS : ssimTicks(values);
     const [low, high] = [ticks[0], ticks[ticks.length - 1]];
     return {
-      durationMs: timeline.endMs,
+      endMs: timeline.endMs,
       timesMs: values.map((_, index) => timeline.timeOf(index)),
       series: [
         {name: t(messages[measure]()), values, shape: 'line', color: 'accent'},

@@ -21,10 +21,10 @@ interface Props {
 export const LightChart = ({points, playback}: Props) => {
   const t = useTranslate();
   const notation = useNotation();
-  const durationMs = playback.ruler.endMs;
+  const endMs = playback.ruler.endMs;
   const plot = useMemo(
     (): Plot => ({
-      durationMs,
+      endMs,
       timesMs: points.map(({timeMs}) => timeMs),
       series: [
         {
@@ -46,7 +46,7 @@ export const LightChart = ({points, playback}: Props) => {
         label: amountText(value, 'nits', notation),
       })),
     }),
-    [points, durationMs, t, notation],
+    [points, endMs, t, notation],
   );
   return (
     <>
