@@ -67,7 +67,9 @@ export const colorOfStream = (stream: Partial<Stream>): ColorDescription => {
     transfer: stream.transfer,
     primaries: stream.primaries,
   };
-  const matrix = stated.matrix ?? convention.matrix;
+  const matrix = stream.pixelFormat?.startsWith('xyz')
+    ? 'XYZ'
+    : (stated.matrix ?? convention.matrix);
   return {
     matrix,
     range: stated.range ?? convention.range,

@@ -25,7 +25,8 @@ export const areTagsAlike = (a: Tags, b: Tags) =>
 
 /**
  * Reads a stream's frames by the tags that its report shows. A frame's own tag
- * fills a gap in those, and outranks them where it changes along the stream.
+ * fills a gap in those, and outranks them where it changes along the stream
+ * or says that the pixels are RGB.
  */
 export const readFrames = (
   file: OpenFile,
@@ -35,7 +36,9 @@ export const readFrames = (
 ) => {
   const chosen = TAGS.map(tag => [
     tag,
-    tags[tag] === firstTags[tag] ? (stream[tag] ?? tags[tag]) : tags[tag],
+    tags[tag] === firstTags[tag] && tags[tag] !== 'gbr'
+      ? (stream[tag] ?? tags[tag])
+      : tags[tag],
   ]);
   return readCurrentPicture(
     file,

@@ -9,6 +9,7 @@ import {
 import {join} from 'node:path';
 import fc from 'fast-check';
 import * as clips from '../../test/fixtures/awkwardClips';
+import {fieldCoded} from '../../test/fixtures/fieldCoded';
 import {numberedDropFrame, numberShown} from '../../test/fixtures/numbered';
 import {damagedCopiesOf, FUZZ} from '../../test/support/damage';
 import {ffmpeg, fixture, scratchFolder} from '../../test/support/fixture';
@@ -46,6 +47,8 @@ test.each([
   ['no container', clips.bareStream, 0, 60],
   ['a repeated timestamp', clips.repeatedTime, 0, 60],
   ['a clock that starts again', clips.joined, 0, 60],
+  ['hidden frames', clips.hiddenFrames, 0, 60],
+  ['a packet for each field', fieldCoded, 0, 20],
   ['ProRes', numberedDropFrame, 0, 30],
 ])(
   'jumps and steps give the right frames with %s',
