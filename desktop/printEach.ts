@@ -61,5 +61,9 @@ export const printEach = async <Result>(
     },
   );
   await print(writer.end);
+  if (count === 0) {
+    complain('No files were found.');
+    return EXIT.trouble;
+  }
   return status;
 };

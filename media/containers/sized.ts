@@ -18,9 +18,13 @@ export const readWave64: ContainerReader = (_, head) => {
 export const readAsf: ContainerReader = (_, head) => {
   const at = codeAt(head, 0, head.length).indexOf(ASF_FILE_PROPERTIES);
   const isBroadcast = head[at + 88] & 1;
-  return at < 0 || isBroadcast
-    ? {}
-    : {promisedBytes: Number(viewOf(head).getBigUint64(at + 40, true))};
+  if (at < 0 || isBroadcast) {
+    return {};
+  }
+  const [promisedBytes, playTime, prerollMs] = [40, 64, 80].map(offset =>
+    Number(viewOf(head).getBigUint64(at + offset, true)),
+  );
+  return {promisedBytes, durationMs: Math.max(0, playTime / 1e4 - prerollMs)};
 };
 
 export const readCaf: ContainerReader = async source => {

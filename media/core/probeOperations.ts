@@ -55,8 +55,6 @@ export interface CodingFacts extends ColorCodes {
   };
   /** An `AVFieldOrder`. */
   fieldOrder?: number;
-  /** An `AVChromaLocation`. */
-  chromaLocation?: number;
   frameRate?: Rational;
   isFieldCoded?: boolean;
 }
@@ -73,7 +71,6 @@ export interface StreamFacts extends LightFacts {
   isBitmap: boolean;
   startMs?: number;
   durationMs?: number;
-  frameCount?: number;
   frameRate?: Rational;
   dispositions: string[];
   tags: TagFacts;

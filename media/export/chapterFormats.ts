@@ -1,4 +1,4 @@
-import {clockText, shortClockText} from '../fields/units';
+import {clockText} from '../fields/units';
 import type {Chapter} from '../model/mediaInfo';
 import {printable} from '../printable';
 import {escapeVtt, VTT, vttFile} from './cueFiles';
@@ -9,16 +9,8 @@ import {messages} from './messages';
 const titleOf = ({title, index}: Chapter) =>
   title || String(messages.untitledChapter({number: index + 1}));
 
-const timestampsFile = (
-  chapters: Chapter[],
-  timeText: (ms: number) => string,
-) =>
-  chapters
-    .map(
-      chapter =>
-        `${timeText(chapter.startMs)} ${printable(titleOf(chapter))}\n`,
-    )
-    .join('');
+const timestampOf = (chapter: Chapter) =>
+  `${clockText(chapter.startMs)} ${printable(titleOf(chapter))}\n`;
 
 const ffmetadataOf = ({startMs, endMs, title}: Chapter) => [
   '[CHAPTER]',
@@ -40,14 +32,7 @@ export const chapterFormats = (
     detail: messages.timestampsDetail(),
     fileName: `${stem}.chapters.txt`,
     mimeType: 'text/plain',
-    content: () => timestampsFile(chapters, clockText),
-  },
-  {
-    label: 'YouTube',
-    detail: messages.youtubeDetail(),
-    fileName: `${stem}.youtube.txt`,
-    mimeType: 'text/plain',
-    content: () => timestampsFile(chapters, shortClockText),
+    content: () => chapters.map(timestampOf).join(''),
   },
   {
     ...VTT,

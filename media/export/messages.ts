@@ -9,7 +9,6 @@ export const messages = phrases('exportFormat', {
   textDetail: 'For reading, or for pasting into a message.',
   timestamps: 'Timestamps',
   timestampsDetail: 'A start time and a title on each line.',
-  youtubeDetail: 'Whole seconds, for pasting into a description.',
   chapterTrackDetail: 'A chapter track, for web players.',
   ffmetadataDetail: 'For adding the chapters to another file with FFmpeg.',
   untitledChapter: 'Chapter {number}',

@@ -6,6 +6,8 @@ import {messages} from './messages';
 
 /** No display is this dim, so such a peak was written in the wrong unit. */
 const LOWEST_PEAK_NITS = 5;
+/** Three standards name one curve. */
+const BT709_CURVE = /^BT\.(601|709|2020)/;
 /** The transfer that each kind of Dolby Vision base layer must have. */
 const BASE_LAYERS: Record<number, string | undefined> = {
   1: 'PQ',
@@ -18,7 +20,13 @@ const disagreementsOf = ({colorSources}: VideoDetails) => {
   const inBitstream = colorTexts(colorSources?.bitstream ?? {}, PLAIN);
   return (Object.keys(inContainer) as (keyof ColorStatement)[]).flatMap(key => {
     const [container, bitstream] = [inContainer[key], inBitstream[key]];
-    return container && bitstream && String(container) !== String(bitstream)
+    const isSameCurve =
+      key === 'transfer' &&
+      [container, bitstream].every(name => BT709_CURVE.test(String(name)));
+    return container &&
+      bitstream &&
+      !isSameCurve &&
+      String(container) !== String(bitstream)
       ? messages.disagree({subject: messages[key](), container, bitstream})
       : [];
   });

@@ -29,7 +29,10 @@ const volumeOfTrack = (
   if (exact || !tally || !isPictureOrSound(track)) {
     return {bitrate: exact, sizeBytes};
   }
-  const playMs = Math.max(tally.playMs, (scan.isIndex && durationMs) || 0);
+  // An index also counts the packets that an edit list hides.
+  const playMs = scan.isIndex
+    ? Math.max(tally.playMs, durationMs ?? 0)
+    : (scan.isWhole && durationMs) || tally.playMs;
   return {
     bitrate: (8000 * tally.bytes) / playMs,
     sizeBytes,
@@ -70,7 +73,8 @@ export const volumesOf = (
 ) => {
   const counted = scan.isWhole ? undefined : statisticsOf(scan);
   const volumes = scan.tracks.map((track, i): Volume => {
-    const {durationMs} = durations.tracks[i];
+    const isAllThere = scan.isIndex || wholeBytes === scan.sizeBytes;
+    const durationMs = isAllThere ? durations.tracks[i].durationMs : undefined;
     const volume = volumeOfTrack(track, tallies[i], durationMs, scan);
     const bitrate = volume.isSampled ? counted?.[i].bitrate : volume.bitrate;
     return counted ? {...counted[i], bitrate} : volume;

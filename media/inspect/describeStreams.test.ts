@@ -73,6 +73,33 @@ test.each(['mkv', 'mp4', 'ts'])(
   },
 );
 
+test.each([
+  ['mp4', `${H264} -bf 0 -movflags frag_keyframe+empty_moov`],
+  ['mp4', `${H264} -bsf:v setts=pts=PTS:dts=DTS-mod(N\\,2)*100`],
+  ['ts', `${H264} -bsf:v setts=pts=PTS:dts=DTS-mod(N\\,2)*100`],
+])(
+  'takes no quirk of %s for a variable rate: %s',
+  async (extension, options) => {
+    const source = `-f lavfi -i testsrc2=s=96x64:r=25:d=2 ${SOUND}`;
+    expect(
+      await videoOf(encoded(extension, `${source} ${options}`)),
+    ).toMatchObject({frameRate: 25, frameRateMode: 'constant', frameCount: 50});
+  },
+);
+
+test("does not count VP8's unseen reference frames", async () => {
+  const twoPass = fixture('references.webm', path => {
+    for (const pass of [1, 2]) {
+      ffmpeg`-f lavfi -i testsrc2=s=96x64:r=25:d=2 -c:v libvpx -auto-alt-ref 1
+        -lag-in-frames 16 -b:v 40k -pass ${pass} -passlogfile ${path} ${path}`;
+    }
+  });
+  expect(await videoOf(twoPass())).toMatchObject({
+    frameRateMode: 'constant',
+    frameCount: 50,
+  });
+});
+
 test('counts only the frames that an edit list shows', async () => {
   const trimmed = fixture(
     'trimmed.mp4',

@@ -60,7 +60,7 @@ test.each<[string, string, string, Partial<Stream>]>([
   [
     'interlaced H.264',
     'ts',
-    `${PICTURE} ${H264} ${FIELDS}=bff -top 0`,
+    `${PICTURE} ${H264} ${FIELDS}=bff -x264-params bff=1`,
     {scanType: 'interlaced', fieldOrder: 'bottomFirst', frameRate: 25},
   ],
   [
@@ -103,7 +103,7 @@ test.each<[string, string, string, Partial<Stream>]>([
   [
     'anamorphic ProRes in MXF',
     'mxf',
-    `${PICTURE} -c:v prores_ks -aspect 2:1`,
+    `${PICTURE} -c:v prores -profile:v 2 -aspect 2:1`,
     {displayAspect: {num: 2, den: 1}},
   ],
   [

@@ -44,7 +44,10 @@ const lengthOfTrack = (
   if (tally && scan.structure.isFragmented) {
     // A fragment's clock need not start at 0, and FFmpeg gives where it ends.
     const untilEndMs = (track.durationMs ?? 0) - Math.max(0, tally.startMs);
-    return {durationMs: scan.isWhole ? tally.playMs : untilEndMs};
+    const isOff =
+      scan.isWhole &&
+      Math.abs(untilEndMs - tally.playMs) >= tally.playMs / tally.count;
+    return {durationMs: isOff && tally.count > 1 ? tally.playMs : untilEndMs};
   }
   if (track.durationMs && !hasTrait(scan, 'noStreamLengths')) {
     return {durationMs: track.durationMs};
@@ -53,7 +56,9 @@ const lengthOfTrack = (
     return {};
   }
   if (scan.isWhole) {
-    return {durationMs: tally.playMs};
+    // Sound can stop early in its last packet.
+    const limitMs = (track.type === 'audio' && scan.durationMs) || Infinity;
+    return {durationMs: Math.min(tally.playMs, limitMs)};
   }
   if (!scan.streamsAtEnd.includes(track.index)) {
     return {};
@@ -91,10 +96,8 @@ export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
       durationMs ? delayMs + durationMs : 0,
     ),
   );
-  const statedMs =
-    scan.demuxer === 'mov' ? scan.structure.durationMs : scan.durationMs;
-  const file: Length = statedMs
-    ? {durationMs: statedMs}
+  const file: Length = scan.durationMs
+    ? {durationMs: scan.durationMs}
     : {
         durationMs: lastEndMs || scan.tracks[0].durationMs || undefined,
         isSampled: playing.some(({isSampled}) => isSampled),
@@ -112,8 +115,9 @@ export const endsEarly = (
   if (tracks.every(fixedBitrateOf)) {
     return (durationMs * (fixedBitrateOf(tracks[0]) ?? 0)) / 8000 > sizeBytes;
   }
+  // Monkey's Audio has packets of several seconds, with no stated length.
   const endMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0));
   return demuxer === 'flac'
     ? (scan.isWhole || scan.streamsAtEnd.length > 0) && endMs < durationMs - 1
-    : scan.isWhole && endMs < 0.98 * durationMs - 250;
+    : scan.isWhole && demuxer !== 'ape' && endMs < 0.98 * durationMs - 250;
 };

@@ -1,11 +1,12 @@
 import type {Rational} from '../model/mediaInfo';
 import {quotientOf, ratioOf} from '../ratio';
 import {PACKET_FLAGS, type PacketTable} from './packets';
+import {tidyRate, usualRatesNear} from './usualRates';
 
-const NTSC_RATES = [12, 15, 24, 30, 48, 60, 120, 240];
-const FILM = {num: 24000, den: 1001};
 /** How far a decoder may hold a frame back. */
 const MAX_REORDERED_FRAMES = 16;
+const MIN_FRAMES_TO_FORGIVE = 6;
+const FILM = {num: 24000, den: 1001};
 
 export interface Cadence {
   isConstant: boolean;
@@ -79,32 +80,10 @@ const firstChangeOf = (runs: Float64Array[], slack: number) => {
     .find(time => time !== undefined);
 };
 
-/** The whole rate and the NTSC rate beside a measured one, the nearer first. */
-const usualRatesNear = (rate: number): Rational[] => {
-  const ntsc = Math.round(rate * 1.001);
-  const distance = (usual: Rational) => Math.abs(quotientOf(usual) - rate);
-  return [
-    {num: Math.round(rate), den: 1},
-    ...(NTSC_RATES.includes(ntsc) ? [{num: 1000 * ntsc, den: 1001}] : []),
-  ].sort((a, b) => distance(a) - distance(b));
-};
-
-/** FFmpeg approximates some rates, giving 19001/317 for 60000/1001. */
-export const tidyRate = (stated: Rational) => {
-  const [usual] = usualRatesNear(quotientOf(stated));
-  const error = Math.abs(quotientOf(usual) / quotientOf(stated) - 1);
-  const isDecimal = 1e6 % stated.den === 0;
-  return error < 2e-5 && !isDecimal ? usual : stated;
-};
-
-/**
- * Judges a frame rate by the frames' times. Gaps that differ only because the
- * clock is coarse, or was once Matroska's milliseconds, are still constant.
- */
-export const cadenceOf = (
+const judge = (
   runs: Float64Array[],
   timeBase: Rational,
-  statedRates: Rational[] = [],
+  statedRates: Rational[],
 ): Cadence | undefined => {
   const {count, total, shortest, longest} = gapsOf(runs);
   if (!(total > 0)) {
@@ -151,4 +130,26 @@ export const cadenceOf = (
     rate: exactRate ? quotientOf(exactRate) : rate,
     exactRate,
   };
+};
+
+/**
+ * Judges a frame rate by the frames' times. Gaps that differ only because the
+ * clock is coarse, or was once Matroska's milliseconds, are still constant.
+ */
+export const cadenceOf = (
+  runs: Float64Array[],
+  timeBase: Rational,
+  statedRates: Rational[] = [],
+) => {
+  const cadence = judge(runs, timeBase, statedRates);
+  if (cadence?.isConstant !== false || runs[0].length < MIN_FRAMES_TO_FORGIVE) {
+    return cadence;
+  }
+  // Some muxers hold the first frame until the sound's run-in has passed.
+  const afterFirst = judge(
+    [runs[0].subarray(1), ...runs.slice(1)],
+    timeBase,
+    statedRates,
+  );
+  return afterFirst?.isConstant ? afterFirst : cadence;
 };

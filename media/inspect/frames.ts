@@ -1,15 +1,16 @@
 import type {Rational, Stream} from '../model/mediaInfo';
 import {quotientOf, ratioOf} from '../ratio';
-import {cadenceOf, frameRunsOf, tidyRate, type Cadence} from './frameRate';
+import {cadenceOf, frameRunsOf, type Cadence} from './frameRate';
 import {rounded} from './known';
 import {PACKET_FLAGS} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
 import {hasTrait} from './traits';
+import {tidyRate} from './usualRates';
 
 /** How a stream's packets follow each other in time. */
 export interface Pacing extends Partial<Cadence> {
   packetsPerFrame: number;
-  /** A packet's usual length, or 0. */
+  /** The length of a packet that states none, or 0. */
   packetMs: number;
 }
 
@@ -29,15 +30,24 @@ const measureCadence = (
   stated: Rational[],
 ) => {
   const tables = tablesOf(scan, track);
-  const column = hasTrait(scan, 'onlyDisplayTimes') ? 'pts' : 'dts';
-  const runs = tables
-    .flatMap(table => frameRunsOf(table, column))
-    .map(run =>
-      packetsPerFrame > 1 ? run.filter((_, i) => i % 2 === 0) : run,
-    );
   // An MP4's stated rate is only its frames over its length.
   const hints = scan.demuxer === 'mov' ? [] : stated;
-  return tables[0] && cadenceOf(runs, tables[0].timeBase, hints);
+  const cadenceBy = (column: 'pts' | 'dts') => {
+    const runs = tables
+      .flatMap(table => frameRunsOf(table, column))
+      .map(run =>
+        packetsPerFrame > 1 ? run.filter((_, i) => i % 2 === 0) : run,
+      );
+    return tables[0] && cadenceOf(runs, tables[0].timeBase, hints);
+  };
+  // Decoding times have no holes in a sample, but can be uneven under even display times.
+  const decoded = hasTrait(scan, 'onlyDisplayTimes')
+    ? undefined
+    : cadenceBy('dts');
+  const shown = decoded?.isConstant ? undefined : cadenceBy('pts');
+  return shown?.isConstant && !tables[0].pts.includes(NaN)
+    ? shown
+    : (decoded ?? shown);
 };
 
 export const pacingOf = (track: Track, scan: Scan): Pacing => {
@@ -65,7 +75,8 @@ export const pacingOf = (track: Track, scan: Scan): Pacing => {
     rate: stated[0] && quotientOf(stated[0]),
     exactRate: stated[0],
   };
-  const packetMs = cadence.rate ? 1000 / cadence.rate / packetsPerFrame : 0;
+  const fastest = cadence.maxRate ?? cadence.rate;
+  const packetMs = fastest ? 1000 / fastest / packetsPerFrame : 0;
   return {...cadence, packetsPerFrame, packetMs};
 };
 

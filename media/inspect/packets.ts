@@ -5,7 +5,7 @@ import type {Rational} from '../model/mediaInfo';
 
 export const PACKET_FLAGS = {
   key: 1,
-  /** Decoded but never shown, because an edit list leaves it out. */
+  /** Decoded but never shown: left out by an edit list, or only a reference. */
   hidden: 4,
 } as const;
 

@@ -43,7 +43,9 @@ const readScan = async (
   const headers: Headers = {
     demuxer,
     structure,
-    durationMs: facts.durationMs,
+    durationMs: structure.isFragmented
+      ? undefined
+      : (structure.durationMs ?? facts.durationMs),
     hasTimestamps: facts.hasTimestamps,
     sizeBytes: file.sizeBytes,
     attachedBytes: sumOf(facts.streams.map(stream => stream.attachedBytes)),

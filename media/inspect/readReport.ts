@@ -23,7 +23,7 @@ export const recognise = async (file: OpenFile) => {
 export const reportOfInfo = (item: Report['item'], info: MediaInfo): Report => {
   const has = (wanted: string) =>
     info.streams.some(({type}) => type === wanted);
-  const kind = has('audio') && !has('video') ? 'audio' : 'video';
+  const kind = (['video', 'audio', 'subtitle'] as const).find(has) ?? 'video';
   return {item: {...item, kind}, info};
 };
 

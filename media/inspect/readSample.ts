@@ -1,6 +1,7 @@
 import {clamp} from '../clamp';
 import type {OpenFile} from '../core/Core';
 import type {JobOptions} from '../job';
+import {cadenceOf, frameRunsOf} from './frameRate';
 import {packetTablesOf, readPackets, type PacketTable} from './packets';
 import {fixedBitrateOf, type Headers, type Sample} from './Scan';
 import {hasEvenPackets} from './tally';
@@ -49,12 +50,16 @@ const readWindows = async (
   const tables: PacketTable[] = [];
   for (const window of seeks ? windows : windows.slice(0, 1)) {
     const {result, buffers} = await file.run('samplePackets', window, options);
-    tables.push(...packetTablesOf(result.tables, buffers));
-    if (result.reachedEnd || result.tables.length === 0) {
+    // FFmpeg hands a cover over as a packet after every seek.
+    const found = result.tables.filter(table =>
+      tracks.some(({index}) => index === table.streamIndex),
+    );
+    tables.push(...packetTablesOf(found, buffers));
+    if (result.reachedEnd || found.length === 0) {
       return {
         tables,
         isWhole: result.reachedEnd && window === windows[0],
-        streamsAtEnd: result.tables.map(({streamIndex}) => streamIndex),
+        streamsAtEnd: found.map(({streamIndex}) => streamIndex),
       };
     }
   }
@@ -77,6 +82,26 @@ const isIndexWhole = ({structure, tracks, sizeBytes}: Headers) =>
     ({indexed}) => indexed && indexed.endOffset > 0.98 * sizeBytes - 1024,
   );
 
+/** An index has decoding times alone, which will do unless they are uneven. */
+const withDisplayTimes = (
+  file: OpenFile,
+  {tracks}: Headers,
+  tables: PacketTable[],
+  {signal}: JobOptions,
+) =>
+  Promise.all(
+    tables.map(async table => {
+      const {streamIndex, timeBase} = table;
+      const track = tracks.find(({index}) => index === streamIndex);
+      const reorders = track && track.startMs !== track.indexed?.firstMs;
+      return reorders &&
+        cadenceOf(frameRunsOf(table, 'dts'), timeBase)?.isConstant === false
+        ? ((await readPackets(file, {streamIndex}, {signal})).tables[0] ??
+            table)
+        : table;
+    }),
+  );
+
 /** Reads as few packets as will settle what the headers leave open. */
 export const readSample = async (
   file: OpenFile,
@@ -86,7 +111,12 @@ export const readSample = async (
 ): Promise<Sample> => {
   if (headers.demuxer === 'mov') {
     return isIndexWhole(headers)
-      ? {tables: indexTables, isWhole: true, isIndex: true, streamsAtEnd: []}
+      ? {
+          tables: await withDisplayTimes(file, headers, indexTables, options),
+          isWhole: true,
+          isIndex: true,
+          streamsAtEnd: [],
+        }
       : readFromStart(file, FRAGMENTS_BYTES, {signal: options.signal});
   }
   const isLengthStated = statedMsOf(headers) > 0;

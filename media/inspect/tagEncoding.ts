@@ -6,6 +6,8 @@ type Value = TagFacts[number][1];
 const SAMPLE_BYTES = 2048;
 /** No Western word has four accented letters in a row, nor one like `Ã©`. */
 const NOT_WESTERN = /[\x80-\xff]{4}|[\xc2\xc3][\x80-\xbf]/;
+/** A name or two, capitalised, which is too little for the detector. */
+const CYRILLIC_WORDS = /^(?=.{0,24}$)([\xc0-\xdf][\xe0-\xff]{2,}( |$))+$/;
 
 const latin1Of = (value: Value) =>
   typeof value === 'string'
@@ -33,9 +35,12 @@ export const chooseTagDecoding = async (values: Value[], isId3: boolean) => {
     `${legacy} `.repeat(Math.ceil(SAMPLE_BYTES / legacy.length)),
   );
   const isWestern = !/[\x80-\xff]{3}|([\x81-\x9f][^ ]){2}/.test(legacy);
-  const guess = async () =>
-    (!isWestern && (await guessEncodings(sample))[0]?.encoding) ||
-    'windows-1252';
+  const guess = async () => {
+    if (isWestern || CYRILLIC_WORDS.test(legacy)) {
+      return isWestern ? 'windows-1252' : 'windows-1251';
+    }
+    return (await guessEncodings(sample))[0]?.encoding ?? 'windows-1252';
+  };
   const guessedEncoding = isUtf8(sample) ? undefined : await guess();
   return {
     guessedEncoding,

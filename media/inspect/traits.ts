@@ -12,7 +12,7 @@ const TRAITS = {
   /** The headers give every stream the file's length, or none that is sure. */
   noStreamLengths: [...BROADCAST, 'matroska', 'asf', 'flv', 'nut', 'ivf'],
   /** When the file is cut off, FFmpeg gives the length of what is left. */
-  lengthFollowsSize: [...BROADCAST, 'avi', 'asf', 'ogg'],
+  lengthFollowsSize: [...BROADCAST, 'avi', 'ogg'],
   /** Nothing could give one frame another length than the rest. */
   oneFrameRate: ['mxf', 'avi', 'dv', 'yuv4mpegpipe'],
   /** FFmpeg's decoding times are guesses. */

@@ -17,14 +17,14 @@ export const writeAll = <Item>(writer: Writer<Item>, items: readonly Item[]) =>
   writer.start + items.map(writer.item).join('') + writer.end;
 
 /** Also escapes the controls that JSON allows and a terminal would obey. */
-export const jsonText = (value: unknown) =>
-  JSON.stringify(value, null, 2).replace(
+export const jsonText = (value: unknown, before = '') =>
+  (before + JSON.stringify(value, null, 2)).replace(
     /[\x7f-\x9f]/g,
     control => `\\u00${control.charCodeAt(0).toString(16)}`,
   );
 
 export const JSON_ARRAY: Writer<unknown> = {
   start: '[',
-  item: (item, index) => `${index > 0 ? ',' : ''}\n${jsonText(item)}`,
+  item: (item, index) => jsonText(item, index > 0 ? ',\n' : '\n'),
   end: '\n]\n',
 };

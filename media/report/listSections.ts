@@ -60,12 +60,13 @@ const LONG_LISTS = {
     (archive?.entries ?? []).map(
       ({name, sizeBytes, compressedBytes, method, encrypted}) => ({
         label: name,
-        text: messages.bytes({count: sizeBytes}),
+        // As phrases, 100,000 of these would take twice the memory.
+        text: `${messages.bytes({count: sizeBytes})}`,
         value: sizeBytes,
         note: messages[encrypted ? 'encrypted' : 'compressed']({
           count: compressedBytes,
           method,
-        }),
+        }).toString(),
       }),
     ),
   content: ({text}: Report): Row[] =>

@@ -17,20 +17,17 @@ const lineOf = (
   separate: (label: string) => string,
 ) => `${label && separate(String(label))}${text}${note ? ` (${note})` : ''}`;
 
+const textLineOf = (row: Row) =>
+  printable(`  ${lineOf(row, label => `${label.padEnd(LABEL_WIDTH)}  `)}`);
+
 export const reportText = (report: Report) =>
   [
-    nameOf(report),
-    ...sectionsOf(report).flatMap(({title, rows}) => [
-      '',
-      String(title),
-      ...rows.map(
-        row => `  ${lineOf(row, label => `${label.padEnd(LABEL_WIDTH)}  `)}`,
-      ),
-    ]),
+    printable(nameOf(report)),
+    ...sectionsOf(report).map(
+      ({title, rows}) => `\n${title}\n${rows.map(textLineOf).join('\n')}`,
+    ),
     '',
-  ]
-    .map(printable)
-    .join('\n');
+  ].join('\n');
 
 /** All of one report, with a row for each value. */
 export const reportCsv = (report: Report) =>

@@ -64,6 +64,11 @@ test('prints text that cannot steer a terminal', () => {
   expect(stdout).not.toContain('\x1b');
 });
 
+test('takes an empty folder for trouble', () => {
+  const {status, json} = inspect('--format', 'json', scratchFolder());
+  expect([status, json()]).toEqual([2, []]);
+});
+
 test('measures only when asked', () => {
   const tone = encoded(
     'flac',

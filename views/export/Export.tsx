@@ -44,16 +44,19 @@ export const Export = ({itemId, report}: ScreenParams['Export']) => {
             )}
           </>
         )}
-        renderItem={({item: part, section}) => (
-          <ListRow
-            label={part.title}
-            detail={part.detail}
-            onPress={() => setChosen(part)}
-            {...(part.formats.length > 0
-              ? {icon: section.icon, pro: 'exports'}
-              : {icon: 'picture', disabled: true})}
-          />
-        )}
+        renderItem={({item: part, section}) =>
+          part.formats.length > 0 ? (
+            <ListRow
+              icon={section.icon}
+              label={part.title}
+              detail={part.detail}
+              pro="exports"
+              onPress={() => setChosen(part)}
+            />
+          ) : (
+            <Notice text={`${part.title}\n${part.detail}`} />
+          )
+        }
       />
       {chosen && (
         <ExportDialog
