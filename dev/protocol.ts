@@ -25,13 +25,12 @@ export interface OfferedFile {
 /** What a page can ask over its socket. */
 export interface ServerCalls extends AppFiles {
   openDescriptor(uri: string): Promise<number>;
-  /** A large buffer stays behind, and its ticket comes in its place. */
   runJob(
     jobId: number,
     operation: string,
     json: string,
     bytes: Uint8Array | null,
-  ): Promise<{json: string; buffers: (Uint8Array | string)[]}>;
+  ): Promise<{json: string; buffers: Uint8Array<ArrayBuffer>[]}>;
   cancelJob(jobId: number): Promise<void>;
   forget(uri: string): Promise<void>;
   sampleUri(name: string): Promise<string>;

@@ -1,4 +1,4 @@
-import {joinBytes, viewOf} from '../media/bytes/bytes';
+import {viewOf} from '../media/bytes/bytes';
 import {CoreFailure} from '../media/core/CoreFailure';
 import {TransferError} from '../services/Transport';
 import type {WireError} from './protocol';
@@ -6,7 +6,7 @@ import type {WireError} from './protocol';
 const LENGTH_BYTES = 4;
 
 /** A message is the length of its JSON, the JSON, then its byte arrays raw. */
-export const packMessage = (message: object) => {
+export const partsOfMessage = (message: object) => {
   const arrays: Uint8Array[] = [];
   const json = new TextEncoder().encode(
     JSON.stringify(message, (_, value) => {
@@ -17,22 +17,48 @@ export const packMessage = (message: object) => {
       return {$bytes: value.length};
     }),
   );
-  const packed = joinBytes([new Uint8Array(LENGTH_BYTES), json, ...arrays]);
-  viewOf(packed).setUint32(0, json.length);
-  return packed;
+  const length = new Uint8Array(LENGTH_BYTES);
+  viewOf(length).setUint32(0, json.length);
+  return [length, json, ...arrays];
 };
 
-/** Each byte array comes back with a buffer of its own. */
+const parse = (json: Uint8Array, nextArray: (length: number) => unknown) =>
+  JSON.parse(new TextDecoder().decode(json), (_, value) =>
+    typeof value?.$bytes === 'number' ? nextArray(value.$bytes) : value,
+  );
+
 export const unpackMessage = <Message>(packed: Uint8Array): Message => {
   let offset = LENGTH_BYTES;
   const take = (length: number) => packed.subarray(offset, (offset += length));
-  return JSON.parse(
-    new TextDecoder().decode(take(viewOf(packed).getUint32(0))),
-    (_, value) =>
-      typeof value?.$bytes === 'number'
-        ? new Uint8Array(take(value.$bytes))
-        : value,
-  );
+  return parse(take(viewOf(packed).getUint32(0)), take);
+};
+
+const readBytes = async (reader: ReadableStreamBYOBReader, length: number) => {
+  let buffer = new ArrayBuffer(length);
+  for (let filled = 0; filled < length;) {
+    const {done, value} = await reader.read(new Uint8Array(buffer, filled));
+    if (done) {
+      throw new Error('The stream has ended');
+    }
+    filled += value.length;
+    buffer = value.buffer;
+  }
+  return new Uint8Array(buffer);
+};
+
+/** Each byte array is read straight into a buffer of its own. */
+export const readMessage = async <Message>(
+  reader: ReadableStreamBYOBReader,
+): Promise<Message> => {
+  const jsonLength = viewOf(await readBytes(reader, LENGTH_BYTES)).getUint32(0);
+  const json = await readBytes(reader, jsonLength);
+  const lengths: number[] = [];
+  parse(json, length => lengths.push(length));
+  const arrays: Uint8Array[] = [];
+  for (const length of lengths) {
+    arrays.push(await readBytes(reader, length));
+  }
+  return parse(json, () => arrays.shift());
 };
 
 export const errorOfWire = (error: WireError) =>

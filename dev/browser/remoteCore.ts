@@ -1,17 +1,5 @@
 import {createCore} from '../../modules/media-probe/createCore';
-import {serverGone, type Server} from './server';
-import {serverUrl} from './setup';
-
-const bufferOf = async (bytesOrTicket: Uint8Array | string) => {
-  if (typeof bytesOrTicket !== 'string') {
-    return bytesOrTicket.buffer as ArrayBuffer;
-  }
-  const response = await fetch(serverUrl('/buffer', {ticket: bytesOrTicket}));
-  if (!response.ok) {
-    throw serverGone();
-  }
-  return response.arrayBuffer();
-};
+import type {Server} from './server';
 
 /** The real core, which runs in the dev server. */
 export const createRemoteCore = (server: Server) =>
@@ -25,7 +13,7 @@ export const createRemoteCore = (server: Server) =>
           params,
           bytes ?? null,
         );
-        return {json, buffers: await Promise.all(buffers.map(bufferOf))};
+        return {json, buffers: buffers.map(({buffer}) => buffer)};
       },
       // Without a server, the job itself has failed already.
       cancel: id => server.call('cancelJob', id).catch(() => {}),

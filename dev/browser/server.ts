@@ -1,16 +1,24 @@
+import {createListeners} from '../../helpers/listeners';
+import {joinBytes} from '../../media/bytes/bytes';
 import {CoreFailure} from '../../media/core/CoreFailure';
 import type {ServerCalls, ServerEvents, ServerMessage} from '../protocol';
-import {createListeners} from '../../helpers/listeners';
-import {errorOfWire, packMessage, unpackMessage} from '../wire';
-import {openSocket} from './setup';
+import {errorOfWire, partsOfMessage, readMessage} from '../wire';
+import {openSocket, serverUrl} from './setup';
 
-export const serverGone = () =>
+const serverGone = () =>
   new CoreFailure('internal', 'the dev server has stopped');
 
-/** The page's line to the dev server. Calls arrive in the order they are made. */
+/**
+ * The page's line to the dev server, which keeps order both ways. Calls go up a
+ * socket. Replies come down one endless response, from which Chromium takes a
+ * picture at a third of the cost of a request or a socket's frame.
+ */
 export const connectToServer = async () => {
-  const socket = openSocket('/session');
-  socket.binaryType = 'arraybuffer';
+  const line = {line: crypto.randomUUID()};
+  const replies = await fetch(serverUrl('/replies', line));
+  const socket = openSocket('/calls', line);
+  await new Promise(resolve => (socket.onopen = resolve));
+
   const events = createListeners<[keyof ServerEvents, unknown[]]>();
   const waiting = new Map<
     number,
@@ -18,8 +26,7 @@ export const connectToServer = async () => {
   >();
   let lastId = 0;
 
-  socket.onmessage = ({data}) => {
-    const message = unpackMessage<ServerMessage>(new Uint8Array(data));
+  const receive = (message: ServerMessage) => {
     if ('event' in message) {
       events.emit(message.event, message.args);
       return;
@@ -32,8 +39,18 @@ export const connectToServer = async () => {
       caller?.resolve(message.result as never);
     }
   };
+  const reader = replies.body!.getReader({mode: 'byob'});
+  const listen = () => {
+    readMessage<ServerMessage>(reader).then(
+      message => {
+        listen();
+        receive(message);
+      },
+      () => socket.close(),
+    );
+  };
+  listen();
   socket.onclose = () => waiting.forEach(({reject}) => reject(serverGone()));
-  await new Promise(resolve => (socket.onopen = resolve));
 
   return {
     call: <Name extends keyof ServerCalls>(
@@ -45,7 +62,7 @@ export const connectToServer = async () => {
           throw serverGone();
         }
         waiting.set(++lastId, {resolve, reject});
-        socket.send(packMessage({id: lastId, name, args}));
+        socket.send(joinBytes(partsOfMessage({id: lastId, name, args})));
       }),
     on: <Name extends keyof ServerEvents>(
       name: Name,

@@ -13,5 +13,5 @@ localStorage.setItem(DEVICE_KEY, device);
 export const serverUrl = (route: string, query: Record<string, string> = {}) =>
   `${location.origin}${route}?${new URLSearchParams({...query, device, token: setup.token})}`;
 
-export const openSocket = (route: string) =>
-  new WebSocket(serverUrl(route).replace('http', 'ws'));
+export const openSocket = (route: string, query = {}) =>
+  new WebSocket(serverUrl(route, query).replace('http', 'ws'));

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {closeSync} from 'node:fs';
 import {loadBinding, type AddonBinding} from '../../desktop/addon';
 import {openDescriptor} from '../../desktop/openDescriptor';
@@ -8,23 +7,9 @@ import {BUILD_FOLDER} from '../../scripts/folders';
 import type {Emit, ServerCalls} from '../protocol';
 import type {Sandbox} from './sandbox';
 
-/**
- * Larger buffers are fetched over HTTP. Chromium takes them faster that way,
- * and an attached debugger doesn't copy each one as it does a socket's frames.
- */
-const MAX_SOCKET_BYTES = 48 * 1024;
-
-/** Hands a waiting buffer over, once, for its ticket. */
-export type Tickets = Map<string, () => Uint8Array>;
-
 /** One page's binding to the core, kept to that page's sandbox. */
-export const createCoreCalls = (
-  sandbox: Sandbox,
-  tickets: Tickets,
-  emit: Emit,
-) => {
+export const createCoreCalls = (sandbox: Sandbox, emit: Emit) => {
   const unusedDescriptors = new Set<number>();
-  const unusedTickets = new Set<string>();
   let binding: AddonBinding | undefined;
 
   const startBinding = () => {
@@ -46,21 +31,6 @@ export const createCoreCalls = (
     });
   };
 
-  const bytesOrTicket = (buffer: ArrayBuffer) => {
-    const bytes = new Uint8Array(buffer);
-    if (bytes.length <= MAX_SOCKET_BYTES || !binding) {
-      return bytes;
-    }
-    const ticket = randomUUID();
-    unusedTickets.add(ticket);
-    tickets.set(ticket, () => {
-      unusedTickets.delete(ticket);
-      tickets.delete(ticket);
-      return bytes;
-    });
-    return ticket;
-  };
-
   const calls: Pick<ServerCalls, 'openDescriptor' | 'runJob' | 'cancelJob'> = {
     openDescriptor: async uri => {
       const path = sandbox.pathToRead(uri);
@@ -75,16 +45,17 @@ export const createCoreCalls = (
         checked(json),
         bytes ?? undefined,
       );
-      return {json: reply.json, buffers: reply.buffers.map(bytesOrTicket)};
+      return {
+        json: reply.json,
+        buffers: reply.buffers.map(buffer => new Uint8Array(buffer)),
+      };
     },
     cancelJob: async jobId => binding?.cancel(jobId),
   };
 
   const dispose = () => {
     binding?.dispose();
-    binding = undefined;
     unusedDescriptors.forEach(descriptor => closeSync(descriptor));
-    unusedTickets.forEach(ticket => tickets.delete(ticket));
   };
   return {calls, dispose};
 };

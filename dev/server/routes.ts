@@ -1,8 +1,6 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import send from 'send';
-import {CoreFailure} from '../../media/core/CoreFailure';
 import type {PageSetup} from '../protocol';
-import type {Tickets} from './coreCalls';
 import {pageOf, STYLE_SHEET} from './page';
 import {receiveUpload} from './receiveUpload';
 import type {Sandbox} from './sandbox';
@@ -21,7 +19,7 @@ const sendFile = ({request, response}: Exchange, path: string) =>
 
 export const routesOf = (
   setup: PageSetup,
-  tickets: Tickets,
+  replyLines: Map<string | null, ServerResponse>,
 ): Record<string, ((exchange: Exchange) => unknown) | undefined> => ({
   'GET /': ({response, query}) =>
     response
@@ -42,14 +40,12 @@ export const routesOf = (
     sendFile(exchange, path);
   },
 
-  'GET /buffer': ({response, query, admit}) => {
+  'GET /replies': ({response, query, admit}) => {
     admit();
-    const bytes = tickets.get(query.get('ticket') ?? '')?.();
-    if (!bytes) {
-      throw new CoreFailure('missing');
-    }
+    replyLines.set(query.get('line'), response);
+    response.on('close', () => replyLines.delete(query.get('line')));
     response.setHeader('Content-Type', 'application/octet-stream');
-    response.setHeader('Cache-Control', 'no-store').end(bytes);
+    response.setHeader('Cache-Control', 'no-store').flushHeaders();
   },
 
   'POST /upload': async ({request, response, query, admit}) => {

@@ -1,11 +1,12 @@
+import type {Writable} from 'node:stream';
 import type {WebSocket} from 'ws';
+import {filesUnder} from '../../desktop/filesUnder';
 import {uriOfPath} from '../../media/fileUri';
 import type {CallMessage, Emit, ServerCalls, ServerMessage} from '../protocol';
 import {samplePath} from '../samples/samplePath';
-import {packMessage, unpackMessage} from '../wire';
+import {partsOfMessage, unpackMessage} from '../wire';
 import {appFilesOf, removeOwnFile} from './appFiles';
-import {createCoreCalls, type Tickets} from './coreCalls';
-import {offeredFiles} from './offeredFiles';
+import {createCoreCalls} from './coreCalls';
 import type {Sandbox} from './sandbox';
 import {createTransferCalls} from './transferCalls';
 import {wireErrorOf} from './wireError';
@@ -13,13 +14,14 @@ import {wireErrorOf} from './wireError';
 /** Answers one page's calls, and frees all that it held when the page goes. */
 export const serveSession = (
   socket: WebSocket,
+  replies: Writable,
   sandbox: Sandbox,
-  tickets: Tickets,
   folders: string[],
 ) => {
-  const send = (message: ServerMessage) => socket.send(packMessage(message));
+  const send = (message: ServerMessage) =>
+    partsOfMessage(message).forEach(part => replies.write(part));
   const emit: Emit = (event, ...args) => send({event, args});
-  const core = createCoreCalls(sandbox, tickets, emit);
+  const core = createCoreCalls(sandbox, emit);
   const transfers = createTransferCalls(sandbox, emit);
   const calls: ServerCalls = {
     ...core.calls,
@@ -27,7 +29,11 @@ export const serveSession = (
     ...appFilesOf(sandbox),
     forget: uri => removeOwnFile(uri, [sandbox.folders.handed]),
     sampleUri: async name => uriOfPath(await samplePath(name)),
-    offeredFiles: () => offeredFiles(folders),
+    offeredFiles: async () =>
+      Array.from(filesUnder(folders), ({path, relativePath}) => ({
+        label: relativePath,
+        uri: uriOfPath(path),
+      })),
   };
 
   const answer = async (packed: Buffer) => {
@@ -42,6 +48,7 @@ export const serveSession = (
   socket.on('message', (packed: Buffer) => answer(packed).catch(hangUp));
   socket.on('error', hangUp);
   socket.on('close', () => {
+    replies.destroy();
     core.dispose();
     transfers.dispose();
   });

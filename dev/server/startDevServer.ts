@@ -1,6 +1,10 @@
 import {once} from 'node:events';
 import {mkdirSync, realpathSync} from 'node:fs';
-import {createServer, type IncomingMessage} from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {WebSocketServer} from 'ws';
 import {CoreFailure} from '../../media/core/CoreFailure';
@@ -8,7 +12,6 @@ import {version} from '../../package.json';
 import {SAMPLES} from '../samples/catalog';
 import {SAMPLES_FOLDER} from '../samples/samplePath';
 import {startBundler} from './bundler';
-import type {Tickets} from './coreCalls';
 import {createToken, isFromOwnPage} from './guard';
 import {routesOf} from './routes';
 import {sandboxOf} from './sandbox';
@@ -48,7 +51,7 @@ export const startDevServer = async (options: Options) => {
   const folders = options.folders.map(folder => realpathSync(folder));
   const offered = [ensureFolder(SAMPLES_FOLDER), ...folders];
   const token = createToken();
-  const tickets: Tickets = new Map();
+  const replyLines = new Map<string | null, ServerResponse>();
   const setup = {
     token: token.text,
     appVersion: version,
@@ -56,7 +59,7 @@ export const startDevServer = async (options: Options) => {
     hasFolders: folders.length > 0,
     probeProblem: options.probeProblem,
   };
-  const routes = routesOf(setup, tickets);
+  const routes = routesOf(setup, replyLines);
   const sessions = new WebSocketServer({noServer: true, maxPayload: 2 ** 30});
   const bundler = await startBundler(options.reloadsOnEdit);
 
@@ -91,9 +94,10 @@ export const startDevServer = async (options: Options) => {
     try {
       const {pathname, searchParams} = checkedUrlOf(request);
       const sandbox = admitted(searchParams);
-      if (pathname === '/session') {
+      const replies = replyLines.get(searchParams.get('line'));
+      if (pathname === '/calls' && replies) {
         sessions.handleUpgrade(request, socket, head, session =>
-          serveSession(session, sandbox, tickets, folders),
+          serveSession(session, replies, sandbox, folders),
         );
       } else {
         bundler.upgrade(request, socket, head);

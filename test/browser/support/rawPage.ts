@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {WebSocket} from 'ws';
-import {packMessage, unpackMessage} from '../../../dev/wire';
+import {partsOfMessage, readMessage} from '../../../dev/wire';
 
 /** Speaks to a dev server as its page does, but free to break the rules. */
 export const rawPageOf = async (
@@ -23,11 +23,14 @@ export const rawPageOf = async (
     },
     /** Its calls are made one at a time. */
     connect: async () => {
-      const socket = new WebSocket(url('/session'));
+      const line = {line: randomUUID()};
+      const replies = await fetch(url('/replies', line));
+      const reader = replies.body!.getReader({mode: 'byob'});
+      const socket = new WebSocket(url('/calls', line));
       await once(socket, 'open');
       const call = async (name: string, ...args: unknown[]) => {
-        socket.send(packMessage({id: 1, name, args}));
-        return unpackMessage<any>((await once(socket, 'message'))[0]);
+        socket.send(Buffer.concat(partsOfMessage({id: 1, name, args})));
+        return readMessage<any>(reader);
       };
       const run = (operation: string, params: object) =>
         call('runJob', 1, operation, JSON.stringify(params), null);
