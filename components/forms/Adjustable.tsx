@@ -19,7 +19,7 @@ export const Adjustable = ({
   children,
   ...range
 }: PropsWithChildren<AdjustableProps>) => {
-  const {min, max, onChange, onDragChange} = range;
+  const {min = 0, max, onChange, onDragChange} = range;
   const [size, onLayout] = useLayoutSize();
   const control = useRangeControl(label, range);
   const moveTo = ({x}: {x: number}) =>

@@ -8,7 +8,7 @@ const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 export interface Range {
   value: number;
-  min: number;
+  min?: number;
   max: number;
   /** The value as a screen reader should say it. */
   valueText: string;
@@ -19,11 +19,11 @@ export interface Range {
 }
 
 /** How far along its range a value is, as a style takes it. */
-export const percentAlong = ({value, min, max}: Range) =>
+export const percentAlong = ({value, min = 0, max}: Range) =>
   `${clamp((value - min) / (max - min || 1), 0, 1) * 100}%` as const;
 
 export const rangeKeys = ({
-  min,
+  min = 0,
   max,
   onChange,
   onStep,
@@ -45,7 +45,7 @@ export const useRangeControl = (label: string, range: Range): ViewProps => {
     role: 'slider',
     tabIndex: 0,
     'aria-label': label,
-    'aria-valuemin': Math.round(range.min),
+    'aria-valuemin': Math.round(range.min ?? 0),
     'aria-valuemax': Math.round(range.max),
     'aria-valuenow': Math.round(range.value),
     'aria-valuetext': range.valueText,

@@ -12,11 +12,10 @@ interface Props {
   reader: Pick<PictureReader, 'scopes' | 'color'>;
   /** Shows this scope, with no choice of another. */
   only?: ScopeKind;
-  firstKind?: ScopeKind;
 }
 
 /** The scopes of a picture that doesn't move. It fills its parent. */
-export const PictureScopes = ({reader, firstKind, only = firstKind}: Props) => {
+export const PictureScopes = ({reader, only}: Props) => {
   const t = useTranslate();
   const choices = useScopeChoices(only);
   const [reading] = useState(() => createLive<Scopes | undefined>(undefined));

@@ -50,7 +50,7 @@ export const ScopeControls = ({choices}: {choices: ScopeChoices}) => {
           <Slider
             label={t(messages.intensity())}
             value={percent}
-            min={0}
+
             max={100}
             onStep={steps => setPercent(percent + steps * INTENSITY_STEP)}
             valueText={t(common.percent({percent}))}

@@ -21,19 +21,23 @@ const SourceLabel = ({files, feed, side}: Props & {side: Side}) => {
       accessible
       testID={`source-${side}`}
       style={[look.source, side === 'b' && look.last]}>
-      <Text variant="title" color="accent">
-        {t(messages[side]())}
-      </Text>
-      <View style={look.words}>
-        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+      <View style={look.name}>
+        <Text variant="strong" color="accent">
+          {t(messages[side]())}
+        </Text>
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={look.words}>
           {files[side].item.displayName}
         </Text>
-        {timecode !== undefined && (
-          <Text variant="badge" maxFontSizeMultiplier={1.5}>
-            {timecode}
-          </Text>
-        )}
       </View>
+      {timecode !== undefined && (
+        <Text variant="caption" style={look.timecode}>
+          {timecode}
+        </Text>
+      )}
     </View>
   );
 };
@@ -76,21 +80,19 @@ const look = StyleSheet.create({
     position: 'absolute',
     left: 8,
     right: 8,
-    bottom: 4,
+    bottom: 2,
     flexDirection: 'row',
     gap: 8,
     pointerEvents: 'none',
   },
   source: {
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: RADIUS,
     backgroundColor: COLORS.dark.scrim,
   },
   last: {marginLeft: 'auto'},
+  name: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
+  timecode: {fontVariant: ['tabular-nums']},
   words: {flexShrink: 1},
 });

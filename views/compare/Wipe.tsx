@@ -72,7 +72,6 @@ export const WipeDivider = ({wipe, width}: Props) => {
   const percent = Math.round(wipe.percent);
   const control = useRangeControl(t(messages.divider()), {
     value: percent,
-    min: 0,
     max: 100,
     valueText: t(messages.dividerValue({percent, rest: 100 - percent})),
     onChange: moveTo,

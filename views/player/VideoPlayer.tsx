@@ -114,11 +114,13 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
         {isShort && bitrate}
         {hasScopes && (
           <View style={isBeside ? look.side : look.below}>
-            <ScopePanel
-              choices={choices}
-              reading={feed.scopes}
-              color={facts.color}
-            />
+            <View style={StyleSheet.absoluteFill}>
+              <ScopePanel
+                choices={choices}
+                reading={feed.scopes}
+                color={facts.color}
+              />
+            </View>
           </View>
         )}
       </ScrollView>
