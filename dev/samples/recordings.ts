@@ -3,7 +3,7 @@ import {makeSubtitles} from './documents';
 import {encode, JPEG, tags} from './encode';
 import {DAWN, MORNING, NIGHT, SUNSET} from './scene/hours';
 import {filmLake} from './scene/lake';
-import {HDR10, PEAK_NITS} from './scene/light';
+import {HDR10} from './scene/light';
 
 const FULL_HD = {width: 1920, height: 1080};
 const HD = {width: 1280, height: 720};
@@ -14,7 +14,8 @@ const BT709 =
 const BT2100 =
   '-vf scale=out_color_matrix=bt2020:out_range=tv -pix_fmt yuv420p10le -color_range tv -colorspace bt2020nc -color_primaries bt2020 -color_trc smpte2084';
 const H264 = '-c:v libx264 -preset superfast';
-const P3_MONITOR = `G(0.265,0.690)B(0.150,0.060)R(0.680,0.320)WP(0.3127,0.3290)L(${PEAK_NITS},0.0001)`;
+const P3_MONITOR =
+  'G(0.265,0.690)B(0.150,0.060)R(0.680,0.320)WP(0.3127,0.3290)L(1000,0.0001)';
 
 const FONT_FILES = [
   '400Regular/AtkinsonHyperlegibleNext_400Regular.ttf',
@@ -44,7 +45,7 @@ export const makeHdrClip = (name: string) =>
       music(6.006),
       BT2100,
       '-c:v libsvtav1 -preset 12 -crf 24 -g 24',
-      `-svtav1-params enable-hdr=1:mastering-display=${P3_MONITOR}:content-light=${PEAK_NITS},60`,
+      `-svtav1-params enable-hdr=1:mastering-display=${P3_MONITOR}:content-light=1000,60`,
       '-c:a aac -b:a 192k -movflags faststart',
       [...tags({title: 'Still Water', ...CREATED}), name],
     ],

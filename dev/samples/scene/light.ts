@@ -15,7 +15,8 @@ export type Light = Triple;
 /** Turns light into one pixel of FFmpeg's `x2rgb10le`. */
 export type Grade = (light: Light, x: number, y: number) => number;
 
-export const PEAK_NITS = 1000;
+/** Compression overshoots at the sun's edge, and must stay under 1,000 nits. */
+const SUN_NITS = 520;
 
 export const lightOf = (rgb: number, gain = 1): Light => {
   const channel = (shift: number) =>
@@ -60,7 +61,7 @@ const rolledOff = (level: number, peak: number) =>
 export const SDR = gradeOf(level => srgbSignal(rolledOff(level, 1)));
 
 const toPq = gradeOf(level =>
-  signalOfNits(PQ, rolledOff(level * REFERENCE_WHITE_NITS, PEAK_NITS)),
+  signalOfNits(PQ, rolledOff(level * REFERENCE_WHITE_NITS, SUN_NITS)),
 );
 const TO_BT2020 = invert(srgbMatrix('bt2020'));
 
