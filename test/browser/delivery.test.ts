@@ -88,7 +88,7 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
     await app.show('SpecCheck', {itemId, specId: 'ebu-r128'});
     expect(await lineOf(app, 'Integrated')).toMatch(/-26.0 LUFS[^]*Fail/);
     await app.button(/^Programme audio/).click();
-    await app.page.getByRole('checkbox', {name: 'Track 2'}).press('Space');
+    await app.page.getByRole('checkbox', {name: 'Track 2'}).press('Enter');
     await app.checkAccessibility();
     await app.button('Check with These Tracks').click();
     await seeVerdict(app, /Pass/);
