@@ -10,6 +10,8 @@ export interface EncodingFacts {
 export type CueFlag = 'overlap' | 'zeroLength' | 'reversed' | 'tooFast';
 
 export interface Cue {
+  /** The number that an SRT file gives it. */
+  number?: number;
   startMs: number;
   endMs: number;
   /** What a viewer reads: no markup, and `\n` between lines. */

@@ -69,18 +69,18 @@ const blocksOf = (lines: Line[], isVtt: boolean) => {
       : line.followsGap && !next.followsGap;
   };
 
-  const blocks: Line[][] = [];
-  let followsLabel = true;
+  const blocks: {label?: string; lines: Line[]}[] = [];
+  let label: string | undefined;
   lines.forEach((line, index) => {
     if (isLabel(line, lines[index + 1])) {
-      followsLabel = true;
+      label = line.text;
       return;
     }
-    if (followsLabel || line.isTiming || (isVtt && line.followsGap)) {
-      blocks.push([]);
+    if (index === 0 || label || line.isTiming || (isVtt && line.followsGap)) {
+      blocks.push({label, lines: []});
     }
-    blocks[blocks.length - 1].push(line);
-    followsLabel = false;
+    blocks[blocks.length - 1].lines.push(line);
+    label = undefined;
   });
   return blocks;
 };
@@ -89,11 +89,13 @@ export const parseCueBlocks = (text: string, format: 'SRT' | 'WebVTT') => {
   const isVtt = format === 'WebVTT';
   const plainText = isVtt ? plainVttText : plainSrtText;
   const list: CueList = {cues: [], faults: []};
-  for (const [head, ...body] of blocksOf(filledLinesOf(text), isVtt)) {
+  for (const {label, lines} of blocksOf(filledLinesOf(text), isVtt)) {
+    const [head, ...body] = lines;
     const timing = timingOf(head.text);
     if (timing) {
       const marked = body.map(line => line.text).join('\n');
-      list.cues.push({...timing, text: plainText(marked)});
+      const number = label && !isVtt ? Number(label) : undefined;
+      list.cues.push({number, ...timing, text: plainText(marked)});
     } else if (!isVtt || !VTT_OTHER_BLOCK.test(head.text)) {
       const reason = /\d:\d/.test(head.text) ? 'badTiming' : 'noTiming';
       list.faults.push(faultAt(head.number, messages[reason], head.text));

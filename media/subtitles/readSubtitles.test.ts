@@ -56,7 +56,7 @@ it.each([
 it('keeps text that only looks like markup or timing', async () => {
   const text = '2<3 and <John> go --> left {sic}\n10:30 - 11:00';
   const {cues} = await read(`1\n00:00:01,000 --> 00:00:09,000\n${text}`);
-  expect(cues).toEqual([{startMs: 1000, endMs: 9000, text}]);
+  expect(cues).toEqual([{number: 1, startMs: 1000, endMs: 9000, text}]);
 });
 
 it.each([
@@ -75,6 +75,11 @@ it.each([
     cues: [CUES[0], CUES[2]],
     faults: [{line}],
   });
+});
+
+it("keeps the file's own cue numbers past a malformed cue", async () => {
+  const {cues} = await read(SRT.replace('05,000', '0x,000'));
+  expect(cues.map(cue => cue.number)).toEqual([1, 3]);
 });
 
 it('flags overlaps, empty and reversed times, and fast cues', async () => {

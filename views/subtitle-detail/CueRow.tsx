@@ -10,8 +10,7 @@ import {readingSpeedOf} from '../../media/subtitles/cueFlags';
 import {messages as flagWords} from '../../media/subtitles/messages';
 import {messages} from './messages';
 
-/** A cue with its place in the file, or a cue that could not be read. */
-export type CueItem = (Cue & {number: number}) | LineFault;
+export type CueItem = Cue | LineFault;
 
 const Mark = ({tone, text}: {tone: 'caution' | 'fail'; text: string}) => (
   <View style={look.mark}>

@@ -26,7 +26,10 @@ export const SubtitleDetail = (props: ItemProps) => {
   const {report, failure} = useReportIn(chosen, props);
   const {cues, faults} = report.subtitle!;
   const [numbered, problems] = useMemo(() => {
-    const all = cues.map((cue, index) => ({...cue, number: index + 1}));
+    const all = cues.map((cue, index) => ({
+      ...cue,
+      number: cue.number ?? index + 1,
+    }));
     return [all, [...faults, ...all.filter(cue => cue.flags)]];
   }, [cues, faults]);
 

@@ -29,5 +29,6 @@ export const textPage = (
       white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext}
     div::before {content: attr(data-number); position: absolute; left: 0; width: ${digits}ch;
       white-space: pre; text-align: right; color: ${colors.muted}}`;
-  return webPage(style, lines.map(lineOf).join(''));
+  // A keyboard can't enter, and so can't scroll, a page with nothing to focus.
+  return webPage(style, `<body tabindex="0">${lines.map(lineOf).join('')}`);
 };
