@@ -5,7 +5,11 @@ import type {PacketTable} from './packets';
 import type {Tags} from './tags';
 
 /** A stream that plays, as opposed to an attachment. */
-export interface Track extends Omit<StreamFacts, 'tags' | 'bitstream'> {
+export interface Track extends Omit<
+  StreamFacts,
+  'codecTag' | 'tags' | 'bitstream'
+> {
+  codecTag?: string;
   tags: Tags;
   bitstream: BitstreamFacts;
 }

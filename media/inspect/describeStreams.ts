@@ -10,16 +10,8 @@ import {tagOf, type Tags} from './tags';
 import {tallyOf} from './tally';
 import {hasTrait} from './traits';
 
-const codeOfTag = (tag: number) => {
-  const code = String.fromCharCode(
-    ...[0, 8, 16, 24].map(n => (tag >>> n) & 255),
-  );
-  return /^[ -~]{4}$/.test(code) ? code.trim() : undefined;
-};
-
 const identityOf = (track: Track, scan: Scan): Stream => {
-  const {index, type = 'data', tags, dispositions} = track;
-  const codecTag = codeOfTag(track.codecTag);
+  const {index, type = 'data', codecTag, tags, dispositions} = track;
   const language = tagOf(tags, 'language');
   const flag = (name: string, isExpected: boolean) =>
     dispositions.includes(name) || (isExpected ? false : undefined);

@@ -65,6 +65,18 @@ test.each(['mp3', 'flac', 'm4a'])(
   },
 );
 
+test('lists TTML in an MP4 as subtitles', async () => {
+  const path = encoded(
+    'mp4',
+    '-map 0:s:0 -map_chapters -1 -c:s ttml',
+    fullMatroska(),
+  );
+  expect(await reportOf(path)).toMatchObject({
+    item: {kind: 'subtitle'},
+    info: {streams: [{type: 'subtitle', codec: 'ttml'}]},
+  });
+});
+
 test('tells a fast start from an index at the end', async () => {
   expect((await infoOf(ntscClip())).fastStart).toBe(true);
   expect((await infoOf(encoded('mov', '-c copy', ntscClip()))).fastStart).toBe(

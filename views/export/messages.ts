@@ -9,7 +9,7 @@ export const messages = phrases('export', {
   track: 'Track {number}',
   pictures:
     '{codec} subtitles are pictures, so they hold no text to export. Turning them into text takes a character recognition (OCR) tool.',
-  undecodable: 'Nitpick can’t turn {codec} into text.',
+  undecodable: 'Nitpick can’t take {codec} out of this container.',
   attachments: 'Attachments',
   cutOff: 'This file is cut off, so its subtitles may end early.',
 });
