@@ -1,7 +1,7 @@
 import {readdirSync, realpathSync, statSync} from 'node:fs';
 import {basename, join, sep} from 'node:path';
 
-export interface FoundFile {
+interface FoundFile {
   /** As the caller wrote it, or beneath the folder that they named. */
   path: string;
   /** From that folder down. For a file that was named itself, its name. */

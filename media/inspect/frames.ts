@@ -8,7 +8,7 @@ import {hasTrait} from './traits';
 import {tidyRate} from './usualRates';
 
 /** How a stream's packets follow each other in time. */
-export interface Pacing extends Partial<Cadence> {
+interface Pacing extends Partial<Cadence> {
   packetsPerFrame: number;
   /** The length of a packet that states none, or 0. */
   packetMs: number;

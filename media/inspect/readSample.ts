@@ -24,7 +24,7 @@ const readWindows = async (
   headers: Headers,
   options: JobOptions,
 ): Promise<Sample> => {
-  const {sizeBytes, demuxer, tracks} = headers;
+  const {sizeBytes, tracks} = headers;
   const statedMs = statedMsOf(headers);
   const hasVideo = tracks.some(({type}) => type === 'video');
   const blindBytes = hasVideo ? BLIND_WINDOW_BYTES : 0;
