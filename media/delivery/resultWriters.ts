@@ -18,31 +18,41 @@ const nameOf = ({item}: CheckResult) => item.path ?? item.displayName;
 
 const shouted = (mark: Mark) => String(markWord(mark)).toUpperCase();
 
-const cellsOf = ({line, mark, label, actual = '-', ...row}: ResultRow) => {
-  const {judged, note, atMs, status} = line;
-  const moment =
-    status === 'fail' &&
-    atMs !== undefined &&
-    messages.at({time: clockText(atMs)});
-  const remarks = [moment, judged, note].filter(Boolean).join('; ');
-  const wanted = messages[row.isAdvice ? 'recommended' : 'wanted']({
-    value: row.wanted,
-  });
-  const last = remarks ? `${wanted} (${remarks})` : wanted;
-  return [shouted(mark), label, actual, last].map(String);
+const cellsOf = ({mark, label, actual = '-', wanted, isAdvice}: ResultRow) =>
+  [
+    shouted(mark),
+    label,
+    actual,
+    messages[isAdvice ? 'recommended' : 'wanted']({value: wanted}),
+  ].map(String);
+
+const remarksOf = ({line: {judged, note, atMs, status}}: ResultRow) => {
+  const hasMoment = status === 'fail' && atMs !== undefined;
+  return [hasMoment && messages.at({time: clockText(atMs)}), judged, note]
+    .filter(Boolean)
+    .join('; ');
 };
 
 const resultText = (result: CheckResult) => {
-  const rows = resultRows(result, PLAIN).map(cellsOf);
+  const rows = resultRows(result, PLAIN);
+  const table = rows.map(cellsOf);
   const widths = [0, 1, 2].map(column =>
-    Math.max(...rows.map(cells => cells[column].length)),
+    Math.max(...table.map(cells => cells[column].length)),
   );
   const aligned = (cells: string[]) =>
-    cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ');
+    cells
+      .map((cell, column) => `  ${cell.padEnd(widths[column] ?? 0)}`)
+      .join('');
+  // Remarks are about the actual value, so they stand under it.
+  const lines = rows
+    .map(remarksOf)
+    .flatMap((remarks, index) =>
+      remarks ? [table[index], ['', '', remarks]] : [table[index]],
+    );
   return [
     `${shouted(markOfResult(result))}  ${nameOf(result)}`,
     `  ${result.specName}: ${summaryWords(result)}`,
-    ...rows.map(cells => `  ${aligned(cells)}`),
+    ...lines.map(aligned),
     '',
   ]
     .map(printable)

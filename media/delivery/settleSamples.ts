@@ -5,13 +5,31 @@ import type {SpecRule} from './DeliverySpec';
 
 const SETTLED_BY_PACKETS = ['bitrate', 'frameRateMode'];
 
-/** Whether a verdict would rest on a sample where all packets can be read. */
-export const restsOnSample = (rules: SpecRule[], info: MediaInfo | undefined) =>
-  mainStream(info, 'video')?.sampled?.some(
-    key =>
-      SETTLED_BY_PACKETS.includes(key) &&
-      rules.some(({field}) => field === key),
+const LEAST_DOUBT = 0.1;
+
+/** Whether reading every packet could overturn what a sample makes of a rule. */
+export const restsOnSample = (
+  rules: SpecRule[],
+  info: MediaInfo | undefined,
+) => {
+  const {
+    sampled = [],
+    bitrate = 0,
+    frameRateMode,
+  } = mainStream(info, 'video') ?? {};
+  // The file's own rate is exact, and the sample tells only the video's share.
+  const doubt = Math.max(
+    LEAST_DOUBT * bitrate,
+    (info?.overallBitrate ?? Infinity) - bitrate,
   );
+  const isNear = (limit: unknown) => Math.abs(Number(limit) - bitrate) <= doubt;
+  return rules.some(
+    ({field, value}) =>
+      sampled.some(key => key === field) &&
+      ((field === 'bitrate' && [value].flat().some(isNear)) ||
+        (field === 'frameRateMode' && frameRateMode === 'constant')),
+  );
+};
 
 /** A stream with measured values in place of its sampled ones. */
 export const settled = (stream: Stream, measured: Measured = {}): Stream => {

@@ -38,7 +38,7 @@ test('a failed rule gives status 1 and the actual value', () => {
     },
   ]);
   expect(check(spec, thirtyFpsClip()).stdout).toMatch(
-    /FAIL +Frame rate +30.000 fps +wanted 25.000 fps/,
+    /FAIL +Frame rate +30.000 fps +wanted 25.000 fps\n/,
   );
 });
 
@@ -82,7 +82,7 @@ test('a measured failure gives its moment', () => {
   ]);
 });
 
-test('a bitrate that the header lacks is taken from every packet', () => {
+test('a sampled bitrate near its limit is taken from every packet', () => {
   const quietThenBusy = 'color=s=320x180:d=12,noise=alls=90:enable=gt(t\\,3)';
   const path = generated(
     'long.mkv',
@@ -91,7 +91,10 @@ test('a bitrate that the header lacks is taken from every packet', () => {
   );
   const [{info}] = nitpick(['inspect', '--format=json', path]).json();
   expect(info.streams[0].sampled).toContain('bitrate');
-  const [{lines}] = checkJson(specFile(['bitrate', 'min', 0]), path).json();
+  const [{lines}] = checkJson(
+    specFile(['bitrate', 'min', info.overallBitrate]),
+    path,
+  ).json();
   expect(lines[0].actualValue).toBe(Math.round(sumOf(packetBits(path)) / 12));
 });
 
