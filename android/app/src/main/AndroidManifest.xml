@@ -23,6 +23,10 @@
     <!-- Otherwise the web view reports to Google. -->
     <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
     <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
+    <!-- Play Billing would find where to send its usage logs through this. -->
+    <service
+      android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+      tools:node="remove" />
 
     <activity
       android:name=".MainActivity"
