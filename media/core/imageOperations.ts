@@ -9,7 +9,7 @@ export interface Piece extends ByteRange {
 }
 
 /** It may reach past its layer on any side. */
-export interface Tile<Part> extends Rectangle {
+interface Tile<Part> extends Rectangle {
   /** The decoder's configuration record, where the codec has one. */
   setup: Part[];
   data: Part[];
@@ -64,7 +64,7 @@ export interface JpegScan {
 /** `png` is deflate in a run of chunks, and `gif` is LZW in sub-blocks. */
 export type Packing = 'png' | 'gif' | 'deflate' | 'lzw' | 'packBits';
 
-export interface PackedStream extends ByteRange {
+interface PackedStream extends ByteRange {
   unpackedBytes: number;
   /** GIF's minimum code size. */
   rootBits?: number;

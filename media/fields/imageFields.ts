@@ -29,7 +29,7 @@ const fieldsOf = (pro: boolean, entries: Record<string, Entry>) =>
       report.image && note?.(report.image, notation),
   }));
 
-const sizeText = ({width, height}: Size) => `${width} × ${height}`;
+export const sizeText = ({width, height}: Size) => `${width} × ${height}`;
 
 const dimensionsNote = (image: ImageMeta, notation: Notation) => {
   const turn = turnOf(image.orientation);

@@ -26,7 +26,7 @@ const CONTAINERS = [
   {name: 'tiff', recognises: isTiff, read: readTiff},
 ] as const;
 
-export type ImageOptions = JobOptions & {head?: Uint8Array};
+type ImageOptions = JobOptions & {head?: Uint8Array};
 
 const containerOf = (head: Uint8Array) =>
   CONTAINERS.find(({recognises}) => recognises(head));

@@ -19,6 +19,7 @@ export type SurplusKind =
   | 'timestamp'
   | 'thumbnail'
   | 'extraPicture'
+  | 'pictureIndex'
   | 'gainMap'
   | 'video'
   | 'credentials'

@@ -218,6 +218,7 @@ describe('a gain map', () => {
           ),
         ]),
     ],
+    ['one from before a crop', () => gainMapJpeg(1, undefined, '32x16')],
     ['one that is cut off', () => gainMapJpeg().subarray(0, -20)],
   ])('is dropped, with a word, if it is %s', async (_, photo) => {
     const result = await stripBytes(photo());

@@ -10,8 +10,10 @@ export const messages = phrases('strip', {
   notClean: 'The copy could not be proved clean, so it was deleted.',
   notTheSame: 'The copy did not come out like the original, so it was deleted.',
   lostGainMap:
-    'The HDR gain map was removed, because its numbers could not be written afresh. Highlights may look different on some screens.',
+    'The HDR gain map was removed, because it could not be kept safely. Highlights may look different on some screens.',
   lostVideo: 'The embedded video was removed, so the copy is a still photo.',
+  lostPictures:
+    'Other pictures in the file, such as a depth map, were removed.',
   lostCredentials:
     'The content credentials were removed, so the copy can’t prove where it came from.',
   recompressed:

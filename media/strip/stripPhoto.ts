@@ -12,7 +12,7 @@ export interface StripResult {
 }
 
 /** Where the copy goes: a new file that nobody sees until it is proved clean. */
-export interface Draft {
+interface Draft {
   uri: string;
   /** Deletes it, written or not. */
   discard(): Promise<void>;

@@ -41,6 +41,7 @@ export const surplusNames = phrases('stripSurplus', {
   timestamp: 'Time stamp',
   thumbnail: 'Thumbnail',
   extraPicture: 'Depth map or other picture',
+  pictureIndex: 'Index of other pictures',
   gainMap: 'HDR gain map',
   video: 'Embedded video',
   credentials: 'Content credentials',

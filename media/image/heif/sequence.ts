@@ -24,7 +24,7 @@ export const bodyAt = (track: BoxContents, ...path: string[]) =>
     track.body,
   );
 
-export const handlerOf = (track: BoxContents) =>
+const handlerOf = (track: BoxContents) =>
   codeAt(bodyAt(track, 'mdia', 'hdlr') ?? new Uint8Array(), 8);
 
 export const mainTrackOf = (sequence: BoxContents[]) =>

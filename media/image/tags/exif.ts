@@ -4,7 +4,7 @@ import {degreesOf, readableValue, type ReadTag} from './exifValues';
 import {positionOf} from './position';
 import {binaryValue, type TagEntry} from './text';
 
-export type TagGroup = Record<string, ReadTag | undefined>;
+type TagGroup = Record<string, ReadTag | undefined>;
 
 const MAX_PREFIX_BYTES = 16;
 const FAULTY = '<faulty value>';

@@ -1,18 +1,13 @@
 import {bytesOfCode} from '../../bytes/bytes';
 import {CoreFailure} from '../../core/CoreFailure';
-import {
-  readHeifFile,
-  targetsOf,
-  type HeifFile,
-  type Item,
-} from '../../image/heif/items';
+import {readHeifFile, targetsOf, type Item} from '../../image/heif/items';
 import {
   isGainMap,
   isXmp,
   orientationOf,
   roleOf,
 } from '../../image/heif/properties';
-import {brandsOf, cargoOf} from '../../image/heif/readHeif';
+import {brandsOf} from '../../image/heif/readHeif';
 import {readSequence} from '../../image/heif/sequence';
 import {lengthOf} from '../../image/layers';
 import type {Cleaner} from '../Cleaner';

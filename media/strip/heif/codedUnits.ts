@@ -10,7 +10,7 @@ import {bodyOf, type BoxContents} from '../../image/heif/boxTree';
 import type {Findings} from '../Findings';
 
 /** Tells from a unit's first bytes how long it is, and whether showing it needs it. */
-export type UnitReader = (
+type UnitReader = (
   start: Uint8Array,
   remaining: number,
 ) => {length: number; isNeeded: boolean};

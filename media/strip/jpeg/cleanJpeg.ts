@@ -2,13 +2,35 @@ import {findVideoAfter} from '../../image/embeddedVideo';
 import {
   readExtraPicture,
   readExtraPictures,
+  type ExtraPicture,
 } from '../../image/jpeg/extraPictures';
 import {readSegments} from '../../image/jpeg/segments';
-import type {Cleaner} from '../Cleaner';
+import type {Cleaner, Cleaning} from '../Cleaner';
 import type {SurplusKind} from '../Findings';
 import {cleanPicture, noteSurplus, unusedBytesOf} from './cleanPicture';
 import {readCodedPicture} from './codedPicture';
 import {cleanGainMap, withGainMap} from './gainMap';
+
+/** Each thing after the picture is taken to run on to where the next starts. */
+const noteWhatFollows = async (
+  {file, findings}: Cleaning,
+  keptEnds: number[],
+  extras: ExtraPicture[],
+  keptOffset?: number,
+) => {
+  const kinds = new Map<number, SurplusKind>();
+  keptEnds.forEach(end => kinds.set(end, 'trailer'));
+  extras.forEach(({offset, isGainMap}) =>
+    kinds.set(offset, isGainMap ? 'gainMap' : 'extraPicture'),
+  );
+  const videoStart = await findVideoAfter(file, keptEnds[0]);
+  kinds.set(videoStart ?? file.sizeBytes, 'video');
+  const starts = [...kinds.keys()].sort((a, b) => a - b);
+  starts.forEach((start, index) => {
+    const end = starts[index + 1] ?? file.sizeBytes;
+    findings.drop(kinds.get(start), start === keptOffset ? 0 : end - start);
+  });
+};
 
 export const cleanJpeg: Cleaner = async cleaning => {
   const {file, findings} = cleaning;
@@ -20,7 +42,8 @@ export const cleanJpeg: Cleaner = async cleaning => {
     ...(await readExtraPicture(file, main.end)),
   ].filter(({offset}) => offset >= main.end);
   const candidate = extras.find(({isGainMap}) => isGainMap);
-  const gainMap = candidate && (await cleanGainMap(cleaning, candidate));
+  const gainMap =
+    candidate && (await cleanGainMap(cleaning, candidate, main.frame));
 
   noteSurplus(
     main.segments,
@@ -28,30 +51,12 @@ export const cleanJpeg: Cleaner = async cleaning => {
     gainMap && ['xmp', 'isoGainMap', 'pictureIndex'],
   );
   findings.drop('unused', unusedBytesOf(main));
-  // What follows the picture, by where it starts. Each runs on to the next.
-  const stretches = new Map<number, SurplusKind | undefined>([
-    [main.end, 'trailer'],
-  ]);
-  stretches.set(gainMap?.end ?? main.end, 'trailer');
-  for (const {offset, isGainMap} of extras) {
-    const isKept = offset === gainMap?.offset;
-    stretches.set(
-      offset,
-      isKept ? undefined : isGainMap ? 'gainMap' : 'extraPicture',
-    );
-  }
-  stretches.set(
-    (await findVideoAfter(file, main.end)) ?? file.sizeBytes,
-    'video',
+  await noteWhatFollows(
+    cleaning,
+    [main.end, gainMap?.end ?? main.end],
+    extras,
+    gainMap?.offset,
   );
-  [...stretches]
-    .sort(([a], [b]) => a - b)
-    .forEach(([start, kind], index, all) => {
-      if (kind) {
-        findings.drop(kind, (all[index + 1]?.[0] ?? file.sizeBytes) - start);
-      }
-    });
-
   return gainMap
     ? withGainMap([...opening, ...gainMap.announcements], coded, gainMap.parts)
     : [...opening, ...coded];

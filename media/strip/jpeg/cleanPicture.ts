@@ -22,7 +22,7 @@ const SURPLUS_KINDS: Partial<Record<SegmentKind, SurplusKind>> = {
   extendedXmp: 'xmp',
   photoshop: 'iptc',
   comment: 'comments',
-  pictureIndex: 'extraPicture',
+  pictureIndex: 'pictureIndex',
   isoGainMap: 'gainMap',
 };
 

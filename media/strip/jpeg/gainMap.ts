@@ -10,6 +10,7 @@ import {bodiesOf, iccOf} from '../../image/jpeg/segments';
 import {lengthOf} from '../../image/layers';
 import {readTags} from '../../image/tags/readTags';
 import {Directory} from '../../image/tiff/Directory';
+import type {Size} from '../../model/picture';
 import type {Cleaning} from '../Cleaner';
 import {
   directoryXmp,
@@ -23,10 +24,16 @@ import {segmentOfKind} from './writeSegment';
 
 const PRIMARY_PICTURE = 0x030000;
 
-/** Gives nothing for a gain map that is damaged, or whose numbers are unknown. */
+/** One of another shape is left from before a crop, and shows what was cut away. */
+const fits = (map: Size, main: Size) =>
+  Math.abs((map.width * main.height) / (map.height * main.width) - 1) <=
+  0.01 + 2 / Math.min(map.width, map.height);
+
+/** Gives nothing for a gain map that is damaged or stale, or whose numbers are unknown. */
 export const cleanGainMap = async (
   cleaning: Cleaning,
   {offset, segments}: ExtraPicture,
+  main: Size,
 ) => {
   const xmp = gainMapXmp(
     (await readTags({xmp: bodiesOf(segments, 'xmp')})).xmp,
@@ -37,10 +44,16 @@ export const cleanGainMap = async (
   }
   try {
     const picture = await readCodedPicture(cleaning, segments);
+    if (!fits(picture.frame, main)) {
+      return undefined;
+    }
+    const {treatment} = cleaning.findings;
     const {opening, coded} = await cleanPicture(
       {...cleaning, profile: iccOf(segments)},
       picture,
     );
+    // What is said of the pixels is said of the main picture's.
+    cleaning.findings.treatment = treatment;
     noteSurplus(picture.segments, cleaning.findings, ['xmp', 'isoGainMap']);
     cleaning.findings.drop('unused', unusedBytesOf(picture));
     cleaning.findings.needed.add('gainMap');

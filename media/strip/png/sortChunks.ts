@@ -76,6 +76,29 @@ const frameOf = (
   return {x, y, width, height, pixels, control};
 };
 
+/** Without `acTL` there is only the still picture. A frame past its count is never shown. */
+const framesOf = (chunks: Chunk[], header: PngHeader, acTL?: Uint8Array) => {
+  const animatedCount = acTL ? new Cursor(acTL).uint(4) : 0;
+  const sequence = chunks.filter(
+    ({type, data}) =>
+      holdsPixels(type) || (type === 'fcTL' && data.length === 26),
+  );
+  const animated = sequence
+    .flatMap((pixels, index) =>
+      holdsPixels(pixels.type) && sequence[index - 1]?.type === 'fcTL'
+        ? frameOf(pixels, header, sequence[index - 1].data)
+        : [],
+    )
+    .slice(0, animatedCount);
+  const still = sequence.find(({type}) => holdsPixels(type));
+  if (still?.type !== 'IDAT' || animated.length < animatedCount) {
+    throw damaged('PNG');
+  }
+  return animated[0]?.pixels === still
+    ? animated
+    : [frameOf(still, header), ...animated];
+};
+
 /** `settings` are the kept chunks that stand before the pixels, each at most once. */
 export const sortChunks = (
   chunks: Chunk[],
@@ -83,43 +106,22 @@ export const sortChunks = (
   findings: Findings,
 ) => {
   const settings: Chunk[] = [];
-  const frames: PngFrame[] = [];
-  const rewritten = new Set(['IHDR', 'iCCP', 'IEND']);
-  let framesToCome = 0;
-  let control: Uint8Array | undefined;
-  for (const chunk of chunks) {
-    const {type, data} = chunk;
-    const need =
-      frames.length === 0 && !dataOf(settings, type) && needFor(chunk, header);
+  const pixelsStart = chunks.findIndex(({type}) => holdsPixels(type));
+  for (const chunk of chunks.slice(0, pixelsStart)) {
+    const need = !dataOf(settings, chunk.type) && needFor(chunk, header);
     if (need) {
       findings.needed.add(need);
       settings.push(chunk);
-      framesToCome += type === 'acTL' ? new Cursor(data).uint(4) : 0;
-    } else if (
-      type === 'fcTL' &&
-      data.length === 26 &&
-      !control &&
-      (framesToCome > 0 || frames.length === 0)
-    ) {
-      control = data;
-      framesToCome--;
-    } else if (
-      holdsPixels(type) &&
-      (frames.length === 0 ? type === 'IDAT' : type === 'fdAT' && control)
-    ) {
-      frames.push(
-        frameOf(chunk, header, framesToCome >= 0 ? control : undefined),
-      );
-      control = undefined;
-    } else if (
-      !rewritten.delete(type) ||
-      (type === 'IEND' && data.length > 0)
-    ) {
-      noteSurplus(chunk, findings);
     }
   }
-  if (frames.length === 0 || control || framesToCome > 0) {
-    throw damaged('PNG');
-  }
+  const frames = framesOf(chunks, header, dataOf(settings, 'acTL'));
+  const used = new Set([
+    ...['IHDR', 'iCCP', 'IEND'].map(type => dataOf(chunks, type)),
+    ...settings.map(({data}) => data),
+    ...frames.flatMap(({pixels, control}) => [pixels.data, control]),
+  ]);
+  chunks
+    .filter(({data}) => !used.has(data))
+    .forEach(chunk => noteSurplus(chunk, findings));
   return {settings, frames};
 };
