@@ -10,7 +10,7 @@ import {rawPageOf} from './support/rawPage';
 /** Runs `npm run dev`'s program on a machine that has no build tools. */
 const withToollessServer = async (
   cacheHome: string,
-  use: (address: string, output: string) => Promise<void>,
+  work: (address: string, output: string) => Promise<void>,
 ) => {
   const server = spawn(
     process.execPath,
@@ -32,7 +32,7 @@ const withToollessServer = async (
   server.stderr.on('data', text => (output += text));
   try {
     await eventually(() => output.includes('Nitpick is at'));
-    await use(/Nitpick is at (\S+)/.exec(output)![1], output);
+    await work(/Nitpick is at (\S+)/.exec(output)![1], output);
   } finally {
     server.kill();
     await ended;

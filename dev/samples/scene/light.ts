@@ -15,8 +15,7 @@ export type Light = Triple;
 /** Turns light into one pixel of FFmpeg's `x2rgb10le`. */
 export type Grade = (light: Light, x: number, y: number) => number;
 
-/** Compression overshoots at the sun's edge, and must stay under 1,000 nits. */
-const SUN_NITS = 520;
+const SUN_NITS = 1000;
 
 export const lightOf = (rgb: number, gain = 1): Light => {
   const channel = (shift: number) =>

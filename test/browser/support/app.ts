@@ -114,11 +114,11 @@ export const openApp = async (options: AppOptions = {}) => {
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 
-/** Opens the app for `use`, and closes it whatever happens. */
+/** Opens the app for `work`, and closes it whatever happens. */
 export const withApp = async (
   options: AppOptions,
-  use: (app: App) => Promise<unknown>,
+  work: (app: App) => Promise<unknown>,
 ) => {
   const app = await openApp(options);
-  await use(app).then(() => app.close(), app.close);
+  await work(app).then(() => app.close(), app.close);
 };
