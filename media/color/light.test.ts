@@ -14,10 +14,15 @@ test.each([
   ['pq', 983.4],
   // Scene light of 0.265, with the system gamma on red's share of luminance.
   ['hlg', 1000 * 0.265 * (0.2627 * 0.265) ** 0.2],
-] as const)('in %s, a pixel’s light level is that of its largest channel', async (tags, nits) => {
-  const path = clipOfBars(BARS, {format: 'yuv420p12le', tags: TAGS[tags]});
-  const info = await probe.probe(path, uriOfPath(path));
-  const {maxCLL = 0, maxFALL = 0} = await withPath(path, file => measure(file, info, {measurements: ['light']}));
-  expect(maxCLL / nits).toBeCloseTo(1, 2);
-  expect(maxFALL / nits).toBeCloseTo(0.5, 2);
-});
+] as const)(
+  'in %s, a pixel’s light level is that of its largest channel',
+  async (tags, nits) => {
+    const path = clipOfBars(BARS, {format: 'yuv420p12le', tags: TAGS[tags]});
+    const info = await probe.probe(path, uriOfPath(path));
+    const {maxCLL = 0, maxFALL = 0} = await withPath(path, file =>
+      measure(file, info, {measurements: ['light']}),
+    );
+    expect(maxCLL / nits).toBeCloseTo(1, 2);
+    expect(maxFALL / nits).toBeCloseTo(0.5, 2);
+  },
+);

@@ -13,12 +13,19 @@ import type {ScopeOptions} from './Scopes';
 const scopesOf = async (path: string, options?: ScopeOptions) =>
   probe.scopeSample(await openClip(path), 0, options);
 
-/** The middles of a trace's lit pixels, from 0 to 1 from its top left. */
+/** The middles of a trace's beam, from 0 to 1 from its top left. */
 const litPoints = (trace?: Picture) => {
   const {width, height, rgba} = trace as Picture;
   const bytes = new Uint8Array(rgba);
+  const alphaAt = (pixel: number) => bytes[4 * pixel + 3] ?? 0;
   return upTo(width * height)
-    .filter(pixel => bytes[4 * pixel + 3] > 0)
+    .filter(
+      pixel =>
+        alphaAt(pixel) > 0 &&
+        [-width, -1, 1, width].every(
+          step => alphaAt(pixel + step) <= alphaAt(pixel),
+        ),
+    )
     .map(pixel => ({
       x: ((pixel % width) + 0.5) / width,
       y: (Math.floor(pixel / width) + 0.5) / height,
@@ -164,6 +171,18 @@ test('the waveform’s columns are those of the picture as shown', async () => {
     litLevels(traces.waveform, 0, 0.5),
     litLevels(traces.waveform, 0.5),
   ]).toEqual([[from], [to]]);
+});
+
+test('a flat colour makes a dot and a line three cells wide', async () => {
+  const {traces} = await scopesOf(
+    clipOfCodes(() => [500, 400, 600], {height: 64}),
+  );
+  const litCount = (trace?: Picture) =>
+    new Uint32Array((trace as Picture).rgba).filter(Boolean).length;
+  expect([traces.vectorscope, traces.waveform].map(litCount)).toEqual([
+    3 * 3,
+    3 * 64,
+  ]);
 });
 
 test('intensity brightens a trace', async () => {
