@@ -37,9 +37,10 @@ export const meets = (
     if (typeof wanted === 'number') {
       return isWithin(wanted, wanted);
     }
-    return typeof wanted === 'string'
-      ? isNameOf(field, actual, wanted)
-      : wanted === actual;
+    return (
+      wanted === actual ||
+      (typeof wanted === 'string' && isNameOf(field, actual, wanted))
+    );
   };
   switch (op) {
     case 'eq':

@@ -31,10 +31,10 @@ const WHEN_LEFT_OUT: Record<string, FieldValue | undefined> = {
 
 const upright = (stream: Stream): Stream => {
   const {rotation = 0, displayAspect: aspect} = stream;
-  const displayAspect =
-    aspect && rotation % 180 === 90
-      ? {num: aspect.den, den: aspect.num}
-      : aspect;
+  if (rotation % 180 !== 90) {
+    return stream;
+  }
+  const displayAspect = aspect && {num: aspect.den, den: aspect.num};
   return {...stream, ...uprightSize(stream), displayAspect};
 };
 
@@ -49,8 +49,9 @@ const judgedWords = (report: Report, judged: Stream[]) => {
 };
 
 const readStream = (field: Field, report: Report, stream: Stream): Reading => {
-  const value = field.read({report, stream: upright(stream)});
-  const isTurned = value !== field.read({report, stream});
+  const shown = upright(stream);
+  const value = field.read({report, stream: shown});
+  const isTurned = shown !== stream && value !== field.read({report, stream});
   return {
     value,
     note: isTurned ? messages.upright() : field.note?.({report, stream}, PLAIN),

@@ -2,7 +2,7 @@ import type {Field, FieldValue} from '../fields/Field';
 import {PLAIN} from '../fields/notation';
 import {valueText} from '../fields/table';
 
-/** By the report's name, what else people call it. */
+/** By the report's name, what else people call it, as `folded` writes it. */
 type Aliases = Record<string, string>;
 
 const VIDEO_CODECS: Aliases = {
@@ -132,14 +132,17 @@ export const choicesOf = (field: Field): FieldValue[] | undefined => {
 export const isNameOf = (field: Field, value: FieldValue, typed: string) => {
   // PCM has a name for each sample format, such as pcm_s24le.
   const family = String(value).replace(/^pcm_([suf]\d.*|bluray|dvd)$/, 'pcm');
-  const names = [
+  const aliases = ALIASES[field.key]?.[family];
+  const wanted = folded(typed);
+  const names = new Set([
     String(value),
     family,
     String(valueText(field, value, PLAIN)),
-    ...(Object.entries(ALIASES[field.key] ?? {})
-      .find(([name]) => name === family)?.[1]
-      .split(' ') ?? []),
-  ];
-  const wanted = folded(typed);
-  return names.some(name => name !== '' && folded(name) === wanted);
+  ]);
+  return (
+    (typeof aliases === 'string' &&
+      wanted !== '' &&
+      aliases.split(' ').includes(wanted)) ||
+    [...names].some(name => folded(name) === wanted)
+  );
 };

@@ -114,16 +114,19 @@ export const exactText = (
   const fitting = scales.filter(
     scale => scale === base || Math.abs(value) >= scale.factor,
   );
-  const candidates = [
-    ...[notation, PLAIN].flatMap(style =>
-      fitting.map(scale => write(scale, style, 3)),
-    ),
-    ...[3, 9, 16, 1001].map(over =>
-      `${Math.round(value * over)}/${over} ${base.symbols[0]}`.trim(),
-    ),
-  ];
+  const readsBack = (text: string) =>
+    parseNumber(text, unit)?.value === tidied(value);
+  for (const style of [notation, PLAIN]) {
+    const scale = fitting.find(each => readsBack(write(each, style, 3)));
+    if (scale) {
+      return write(scale, style, 3);
+    }
+  }
+  const fractions = [3, 9, 16, 1001].map(over =>
+    `${Math.round(value * over)}/${over} ${base.symbols[0]}`.trim(),
+  );
   return (
-    candidates.find(text => parseNumber(text, unit)?.value === tidied(value)) ??
+    fractions.find(readsBack) ??
     // A fourth decimal keeps 1.234 from being read as thousands.
     write(base, PLAIN, 12).replace(/\.\d{3}\b/, '$&0')
   );
