@@ -6,7 +6,7 @@ export const messages = phrases('measure', {
     'One mono track was measured alone. Choose the tracks if more belong to the programme.',
   assumedOrder: 'The channels are assumed to be {order}.',
   unknownLayout:
-    'The file does not say which loudspeakers these {count} channels are for.',
+    'These {count} channels are not labelled as one set of loudspeakers.',
   tooShort: 'The sound is shorter than the 0.4 s that a reading takes.',
   notHdr: 'Only PQ and HLG pictures have light levels.',
   silent: 'The sound is silent throughout.',

@@ -56,7 +56,9 @@ export const routingOf = (streams: Stream[]) => {
   const stated = streams.flatMap(
     stream => stream.channelPositions?.split(' ') ?? [],
   );
-  const isStated = count > 2 && new Set(stated).size === count;
+  // A downmix beside the full mix is a second programme.
+  const isStated =
+    count > 2 && new Set(stated).size === count && !stated.includes('DL');
   const order = isStated ? stated.join(' ') : USUAL_ORDERS[count];
   const bits = order ? weighedBits(order.split(' ')) : undefined;
   const isRouted = streams.length > 1 || (count > 2 && bits !== undefined);
