@@ -56,7 +56,8 @@ export interface CodingFacts extends ColorCodes {
   /** An `AVFieldOrder`. */
   fieldOrder?: number;
   frameRate?: Rational;
-  isFieldCoded?: boolean;
+  /** The first frame's two fields have a packet each. */
+  hasFieldPackets?: boolean;
 }
 
 export interface StreamFacts extends LightFacts {

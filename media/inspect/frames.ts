@@ -1,84 +1,9 @@
-import type {Rational, Stream} from '../model/mediaInfo';
-import {quotientOf, ratioOf} from '../ratio';
-import {cadenceOf, frameRunsOf, type Cadence} from './frameRate';
+import type {Stream} from '../model/mediaInfo';
 import {rounded} from './known';
+import type {Pacing} from './pacing';
 import {PACKET_FLAGS} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
 import {hasTrait} from './traits';
-import {tidyRate} from './usualRates';
-
-/** How a stream's packets follow each other in time. */
-interface Pacing extends Partial<Cadence> {
-  packetsPerFrame: number;
-  /** The length of a packet that states none, or 0. */
-  packetMs: number;
-}
-
-const containerRateOf = (track: Track, scan: Scan) => {
-  if (scan.demuxer === 'mxf') {
-    const tick = tablesOf(scan, track)[0]?.timeBase;
-    return ratioOf(tick?.den, tick?.num);
-  }
-  // For a bare stream, DV among them, FFmpeg's rate is a default or its clock's.
-  return scan.hasTimestamps && scan.demuxer !== 'dv' && track.frameRate;
-};
-
-const measureCadence = (
-  track: Track,
-  scan: Scan,
-  packetsPerFrame: number,
-  stated: Rational[],
-) => {
-  const tables = tablesOf(scan, track);
-  // An MP4's stated rate is only its frames over its length.
-  const hints = scan.demuxer === 'mov' ? [] : stated;
-  const cadenceBy = (column: 'pts' | 'dts') => {
-    const runs = tables
-      .flatMap(table => frameRunsOf(table, column))
-      .map(run =>
-        packetsPerFrame > 1 ? run.filter((_, i) => i % 2 === 0) : run,
-      );
-    return tables[0] && cadenceOf(runs, tables[0].timeBase, hints);
-  };
-  // Decoding times have no holes in a sample, but can be uneven under even display times.
-  const decoded = hasTrait(scan, 'onlyDisplayTimes')
-    ? undefined
-    : cadenceBy('dts');
-  const shown = decoded?.isConstant ? undefined : cadenceBy('pts');
-  return shown?.isConstant && !tables[0].pts.includes(NaN)
-    ? shown
-    : (decoded ?? shown);
-};
-
-export const pacingOf = (track: Track, scan: Scan): Pacing => {
-  const {
-    frameSamples = 0,
-    sampleRate = 1,
-    isFieldCoded,
-    frameRate,
-  } = track.bitstream;
-  if (track.type !== 'video') {
-    return {packetsPerFrame: 1, packetMs: (1000 * frameSamples) / sampleRate};
-  }
-  const packetsPerFrame =
-    track.codec === 'h264' && isFieldCoded && hasTrait(scan, 'fieldPackets')
-      ? 2
-      : 1;
-  const stated = [containerRateOf(track, scan), frameRate]
-    .filter(rate => !!rate)
-    .map(tidyRate);
-  const isFixed = hasTrait(scan, 'oneFrameRate');
-  const cadence: Partial<Cadence> = (scan.hasTimestamps &&
-    !isFixed &&
-    measureCadence(track, scan, packetsPerFrame, stated)) || {
-    isConstant: isFixed || undefined,
-    rate: stated[0] && quotientOf(stated[0]),
-    exactRate: stated[0],
-  };
-  const fastest = cadence.maxRate ?? cadence.rate;
-  const packetMs = fastest ? 1000 / fastest / packetsPerFrame : 0;
-  return {...cadence, packetsPerFrame, packetMs};
-};
 
 const countShown = (track: Track, scan: Scan) => {
   const flags = tablesOf(scan, track)[0]?.flags ?? [];
@@ -98,7 +23,7 @@ export const framesOf = (
 ): Partial<Stream> => {
   const {isConstant, rate = NaN} = pacing;
   const count = scan.isWhole
-    ? Math.ceil(countShown(track, scan) / pacing.packetsPerFrame)
+    ? Math.round(countShown(track, scan) / pacing.packetsPerFrame)
     : frameCount;
   const isVariable = isConstant === false;
   const average = isVariable && count && (1000 * count) / durationMs;

@@ -17,8 +17,6 @@ const TRAITS = {
   oneFrameRate: ['mxf', 'avi', 'dv', 'yuv4mpegpipe'],
   /** FFmpeg's decoding times are guesses. */
   onlyDisplayTimes: ['matroska', 'ivf', 'nut', 'ogg'],
-  /** Each field of a field-coded H.264 picture is a packet. */
-  fieldPackets: [...BROADCAST, 'h264'],
   defaultFlags: ['matroska', 'mov'],
   forcedFlags: ['matroska'],
   trackIds: ['mov', 'mpegts'],
