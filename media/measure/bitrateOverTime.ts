@@ -6,7 +6,7 @@ import {bitrateBetween, frameSeriesOf, WINDOW_MS} from './frameSeries';
 
 const MAX_POINTS = 600;
 
-export interface BitrateOverTime {
+interface BitrateOverTime {
   /** One for each second; in a long video, for the busiest of a few. */
   points: {timeMs: number; bitrate: number}[];
   keyframesMs: number[];
