@@ -58,7 +58,13 @@ export const tiffLayer = (page: Directory): Layer<FilePart> => {
   const blocks = blocksOf(page);
   const isJpeg = hasJpegBlocks(page) && planeCountOf(page) === 1;
   if (!isJpeg && !isTiled(page)) {
-    return untiledLayer('tiff', size, fileOf(page, blocks));
+    // The rows of a lone strip need not be stated, but FFmpeg 9 wants them.
+    const rows = page.number(TAG.rowsPerStrip) || size.height;
+    return untiledLayer(
+      'tiff',
+      size,
+      fileOf(asStrips(page, size, rows), blocks),
+    );
   }
   const planeCount = planeCountOf(page);
   const perPlane = blocks.length / planeCount;
