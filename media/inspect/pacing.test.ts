@@ -7,7 +7,9 @@ test.each(['ts', 'mp4', 'mkv'])(
   'pairs the fields of field-coded H.264 in %s',
   async extension => {
     expect(
-      await videoOf(encoded(extension, '-c copy', fieldCoded())),
+      await videoOf(
+        encoded(extension, '-c copy -bsf:v setts=ts=N/50/TB', fieldCoded()),
+      ),
     ).toMatchObject({
       frameRate: 25,
       frameRateMode: 'constant',
