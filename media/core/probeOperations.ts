@@ -109,6 +109,8 @@ export interface TableFacts {
 export interface HeaderFacts {
   /** FFmpeg's name for the demuxer. */
   format: string;
+  /** Of libavformat: 59 in FFmpeg 5. */
+  libraryVersion: number;
   /** How sure FFmpeg is of the format, from 1 to 100. */
   probeScore: number;
   /** False for a bare stream, whose packets' times FFmpeg makes up. */

@@ -13,7 +13,7 @@ const compressionOf = (
   if (codec === 'truehd' || (codec === 'dts' && profile)) {
     return codec === 'truehd' || profile.includes('MA') ? 'lossless' : 'lossy';
   }
-  if (codec.startsWith('dsd_') || (codec.startsWith('pcm_') && !canBeLossy)) {
+  if (codec.startsWith('dsd_') || (codec.startsWith('pcm') && !canBeLossy)) {
     return 'none';
   }
   if (canBeLossy === canBeLossless) {
@@ -24,7 +24,7 @@ const compressionOf = (
 
 /** The packets of AAC and its like vary at a constant rate too, so they tell nothing. */
 const bitrateModeOf = (track: Track, tally: Tally | undefined) => {
-  if (fixedBitrateOf(track)) {
+  if (fixedBitrateOf(track) || compressionOf(track) === 'none') {
     return 'constant';
   }
   if (tally && RATE_IN_EACH_FRAME.includes(track.codec ?? '')) {

@@ -119,6 +119,12 @@ test.each<[string, string, string, Partial<Stream>]>([
     {frameRate: 29.97, chromaSubsampling: '4:1:1', fieldOrder: 'bottomFirst'},
   ],
   [
+    'VP8 that does not fill its blocks',
+    'webm',
+    `${PICTURE} -s 90x50 -c:v libvpx`,
+    {width: 90, height: 50},
+  ],
+  [
     'FFV1',
     'mkv',
     `${PICTURE} -c:v ffv1 -pix_fmt gbrp12le`,

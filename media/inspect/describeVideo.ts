@@ -122,7 +122,8 @@ export const describeVideo = (
     stereoLayout: /^(2D|unspecified)$/.test(stereoLayout ?? '')
       ? undefined
       : stereoLayout,
-    projection: track.projection,
+    projection:
+      track.projection === 'rectilinear' ? undefined : track.projection,
     encoderSettings: bitstream.encoderSettings,
   };
 };

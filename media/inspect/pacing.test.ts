@@ -3,13 +3,14 @@ import {encoded, videoOf} from '../../test/fixtures/inspecting';
 import {pacingOf} from './pacing';
 import type {Scan, Track} from './Scan';
 
+const fiftyFields = () =>
+  encoded('ts', '-c copy -bsf:v setts=ts=N*1800', fieldCoded());
+
 test.each(['ts', 'mp4', 'mkv'])(
   'pairs the fields of field-coded H.264 in %s',
   async extension => {
     expect(
-      await videoOf(
-        encoded(extension, '-c copy -bsf:v setts=ts=N/50/TB', fieldCoded()),
-      ),
+      await videoOf(encoded(extension, '-c copy', fiftyFields())),
     ).toMatchObject({
       frameRate: 25,
       frameRateMode: 'constant',

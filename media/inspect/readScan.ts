@@ -1,7 +1,7 @@
 import {readBitstream} from '../bitstream/readBitstream';
 import {codeAt} from '../bytes/bytes';
 import {readContainer} from '../containers/readContainer';
-import type {OpenFile} from '../core/Core';
+import type {OpenFile, Reply} from '../core/Core';
 import type {StreamFacts, TagFacts} from '../core/probeOperations';
 import type {JobOptions} from '../job';
 import {isAttachment} from './extras';
@@ -37,10 +37,24 @@ const overlookedSubtitles = (
     : {};
 };
 
+/** FFmpeg 5 takes any ISO PCM for 16-bit, and sizes its packets by that. */
+const misreadPcm = (
+  {container}: StreamFacts,
+  tag = '',
+  libraryVersion: number,
+): Partial<Track> =>
+  libraryVersion < 60 && /^[if]pcm$/.test(tag)
+    ? {
+        codec: 'pcm',
+        container: {channels: container.channels},
+        indexed: undefined,
+      }
+    : {};
+
 const trackOf = (
   stream: StreamFacts,
   tags: Tags,
-  buffers: ArrayBuffer[],
+  {result, buffers}: Reply<'headers'>,
 ): Track => {
   const [setup, packet] = [stream.setup, stream.firstPacket].map(
     (index = -1) => new Uint8Array(buffers[index] ?? []),
@@ -49,6 +63,7 @@ const trackOf = (
   return {
     ...stream,
     ...overlookedSubtitles(codecTag, setup),
+    ...misreadPcm(stream, codecTag, result.libraryVersion),
     codecTag,
     tags,
     bitstream: readBitstream(stream, {setup, packet}),
@@ -61,7 +76,8 @@ export const readScan = async (
   head: Uint8Array,
   options: JobOptions,
 ) => {
-  const {result: facts, buffers} = await readHeaders(file, head, options);
+  const reply = await readHeaders(file, head, options);
+  const {result: facts, buffers} = reply;
   const [demuxer] = facts.format.split(',');
   const structure = await readContainer(demuxer, file, head);
   // Ogg has no tags of its own: those of its first stream stand for the file.
@@ -87,7 +103,7 @@ export const readScan = async (
     attachedBytes: sumOf(facts.streams.map(stream => stream.attachedBytes)),
     tracks: facts.streams
       .filter(stream => !isAttachment(stream))
-      .map(stream => trackOf(stream, readTags(stream.tags), buffers)),
+      .map(stream => trackOf(stream, readTags(stream.tags), reply)),
   };
   const index = packetTablesOf(facts.tables, buffers);
   const scan: Scan = {

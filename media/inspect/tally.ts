@@ -81,7 +81,8 @@ const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
       spans.push((span = {startMs: Infinity, endMs: -Infinity}));
     }
     const ownMs = durations[i] * tickMs;
-    nextMs = timeMs + (trustsLengths ? ownMs || packetMs : packetMs || ownMs);
+    nextMs =
+      timeMs + (trustsLengths && durations[i] > 1 ? ownMs : packetMs || ownMs);
     span.startMs = Math.min(span.startMs, timeMs);
     span.endMs = Math.max(span.endMs, nextMs);
   }
