@@ -10,6 +10,7 @@ import {connectToServer} from './browser/server';
 import {followTextScale} from './browser/textScale';
 import {followWaysBack} from './host/followWaysBack';
 import {Host} from './host/Host';
+import {pressOnSpace} from './host/pressOnSpace';
 import {createNavigation} from './stand-ins/navigation';
 
 const start = async () => {
@@ -37,4 +38,5 @@ if (!navigator.webdriver) {
   reloadOnEdit();
 }
 followTextScale();
+pressOnSpace();
 start();

@@ -1,11 +1,11 @@
 import {createListeners} from '../../helpers/listeners';
 import type {Device, KeyPress} from '../../services/Device';
 import {isDialogOpen} from '../host/dialogs';
+import {CHOICE_CONTROLS} from '../host/pressOnSpace';
 import {setup} from './setup';
 
 const TAKES_ALL_KEYS = 'input, textarea, select, .dev-bar *';
-const TAKES_PRESS_KEYS =
-  'button, a, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+const TAKES_PRESS_KEYS = `button, a, [role=button], ${CHOICE_CONTROLS}`;
 
 const isUsedByControl = ({key, target}: KeyboardEvent) =>
   target instanceof Element &&

@@ -14,7 +14,7 @@ test('saved settings apply, and outlast a restart', () =>
     expect(await inkOf('Display')).toBe('rgb(21, 21, 21)');
     await app.checkAccessibility();
     await choice('Dark').click();
-    await choice('Histogram').click();
+    await choice('Histogram').press('Space');
     await app.button('Save').click();
     await eventually(() =>
       app.page.evaluate('localStorage["nitpick:settings"]'),

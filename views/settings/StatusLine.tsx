@@ -1,15 +1,9 @@
-import type {PropsWithChildren} from 'react';
+import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, type IconName} from '../../components/icons/Icon';
+import {Icon} from '../../components/icons/Icon';
+import type {StateView} from '../../components/StateView';
 import {Text} from '../../components/Text';
-import {GUTTER, type ColorToken} from '../../helpers/theme';
-
-interface Props {
-  icon: IconName;
-  color?: ColorToken;
-  title: string;
-  text: string;
-}
+import {GUTTER} from '../../helpers/theme';
 
 /** How something stands. Its child is the button that changes that. */
 export const StatusLine = ({
@@ -18,7 +12,7 @@ export const StatusLine = ({
   title,
   text,
   children,
-}: PropsWithChildren<Props>) => (
+}: ComponentProps<typeof StateView>) => (
   <View style={look.line}>
     <Icon name={icon} size={22} color={color} />
     <View style={look.content}>
