@@ -58,12 +58,16 @@ export const PictureLayers = ({
 }: Props) => {
   const {PictureSurface} = useServices().surfaces;
   const overview = useRef<PictureCanvas>(null);
+  const isEmpty = useRef(true);
   const latestSlot = useRef<Slot>(undefined);
   const [slot, setSlot] = useState<Slot>();
 
   useImperativeHandle(ref, () => {
     const show = (whole?: Picture, next?: Slot, part?: Picture) => {
-      overview.current?.draw(whole);
+      if (whole || !isEmpty.current) {
+        overview.current?.draw(whole);
+      }
+      isEmpty.current = !whole;
       if (next?.key !== latestSlot.current?.key) {
         latestSlot.current = next;
         setSlot(next);

@@ -6,6 +6,7 @@ import {
   flatPhoto,
   numberedFrom50,
   plainCut,
+  slowNumberedWebm,
 } from '../fixtures/playing';
 import {openApp, withApp, type App} from './support/app';
 import {chooseSide, openCompare} from './support/comparing';
@@ -84,7 +85,28 @@ describe('two videos', () => {
       .fill('7');
     await app.button('One frame more').click();
     await expectFrames(0, 8);
+
+    await app.button('Zoom: Fit').click();
+    await app.page.getByRole('radio', {name: '1:1'}).click();
+    await waitForNumber(part('picture-b-close-up'), 58);
+    for (const side of ['a', 'b']) {
+      const box = await part(`picture-${side}-close-up`).boundingBox();
+      expect(box).toMatchObject({width: 256, height: 144});
+    }
     await app.checkAccessibility();
+  });
+
+  test('the side that is heard plays on its own clock', async () => {
+    await openCompare(app, numberedMp4(), slowNumberedWebm());
+    await choose(app, 'Hear B');
+    const heard = (property: string) =>
+      app.page.evaluate<number>(`document.querySelector('video')?.${property}`);
+    await eventually(async () => (await heard('duration')) > 3600);
+    await app.button('Play').click();
+    await part('source-a')
+      .getByText(/^00:00:0[1-9]/)
+      .waitFor();
+    expect(await heard('currentTime')).toBeGreaterThan(3600.9);
   });
 
   test('scores, the difference and the metadata find what changed', async () => {

@@ -228,9 +228,28 @@ describe('for a Pro user', () => {
   });
 });
 
-test('1:1 gives each pixel of a still one pixel of the device, also after a pan', () =>
-  withApp({pro: true, pixelRatio: 3}, async app => {
+describe('on a phone', () => {
+  let app: App;
+  beforeAll(async () => {
+    const storage = {'nitpick:settings': '[1,{"defaultScope":"vectorscope"}]'};
+    app = await openApp({pro: true, pixelRatio: 3, storage});
     await app.openInPlace(pixelChecks());
+  });
+  afterAll(() => app.close());
+
+  test('the default scope opens alone, below the picture', async () => {
+    await app.button('Scopes').click();
+    const scopes = app.screen.getByRole('img', {name: '. Luma:'});
+    expect(await scopes.getAttribute('aria-label')).toBe(
+      'Vectorscope. Luma: minimum 0%, maximum 100%, average 50%. Clipped: 100%.',
+    );
+    const picture = (await app.screen.getByTestId('picture').boundingBox())!;
+    expect((await scopes.boundingBox())!.y).toBeGreaterThan(
+      picture.y + picture.height,
+    );
+  });
+
+  test('1:1 gives each pixel of a still one pixel of the device, also after a pan', async () => {
     await app.button('Capture Still').click();
     await app.screen.getByRole('radio', {name: '1:1'}).click();
     const frame = app.screen.getByRole('img', {name: /^checks/});
@@ -249,7 +268,8 @@ test('1:1 gives each pixel of a still one pixel of the device, also after a pan'
     await app.page.mouse.up();
     await eventually(showsChecks);
     await app.checkAccessibility();
-  }));
+  });
+});
 
 test('a free user can play, and each Pro tool opens Upgrade', () =>
   withApp({}, async app => {

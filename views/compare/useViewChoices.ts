@@ -26,6 +26,7 @@ export const useViewChoices = () => {
   });
   return {
     ...choices,
+    mode: isLocked && choices.mode === 'difference' ? 'wipe' : choices.mode,
     isLocked,
     change: (changes: Partial<Choices>) =>
       setChoices(known => ({...known, ...changes})),

@@ -10,8 +10,10 @@ import type {FrameStamp} from '../../media/picture/FrameProbe';
 import type {Timeline} from '../../media/picture/timeline';
 import {GoToDialog} from './GoToDialog';
 import {messages} from './messages';
+import {isRolling} from './transport';
 import type {Playback} from './usePlayback';
 
+const SOUND_TICK_MS = 100;
 const NO_FRAME = createLive(undefined);
 
 export interface TimeReadoutProps {
@@ -39,7 +41,9 @@ export const TimeReadout = ({
     state =>
       stamp?.timeMs ??
       timeline?.timeOf(timeline.indexAt(state.timeMs)) ??
-      state.timeMs,
+      (isRolling(state)
+        ? state.timeMs - (state.timeMs % SOUND_TICK_MS)
+        : state.timeMs),
   );
   const time = ruler.textAt(timeMs);
   const place = timeline

@@ -25,7 +25,8 @@ import {usePlayerTools} from './usePlayerTools';
 import {useVideoFeed} from './useVideoFeed';
 import {VideoPicture} from './VideoPicture';
 
-const TALL_FROM = 560;
+const ROOMY_FROM = 560;
+const MAX_SHARE_ABOVE_SCOPES = 0.275;
 
 interface Props {
   clip: VideoClip;
@@ -39,24 +40,25 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
   const room = useRoom();
   // In a narrow split view, a tablet is laid out as a phone.
   const isBeside =
-    room.isLandscape || (device.isTablet && room.width >= TALL_FROM);
-  const isShort = room.isLandscape && room.height < TALL_FROM;
-  const hasOnePanel = isShort || !isBeside;
+    room.isLandscape || (device.isTablet && room.width >= ROOMY_FROM);
+  const isShort = room.isLandscape && room.height < ROOMY_FROM;
+  const isUnreadable = facts.color.unreadable !== undefined;
 
   const {isFull, isBare, ...full} = useFullScreen();
   const zoom = useZoom(facts.size, facts.displayAspect);
   const {shown, readPixel, tools} = usePlayerTools(zoom, {
     showScopes,
-    hasOnePanel,
+    hasOnePanel: isShort || !isBeside,
+    isUnreadable,
   });
   const choices = useScopeChoices();
   const capture = useCapture(clip);
   const hasScopes = shown.scopes && !isFull;
-  const pixel = facts.color.unreadable || isFull ? undefined : shown.pixel;
+  const pixel = isFull ? undefined : shown.pixel;
   const feed = useVideoFeed(facts, playback, {
-    scopes: hasScopes && !facts.color.unreadable ? choices.options : undefined,
+    scopes: hasScopes && !isUnreadable ? choices.options : undefined,
     pixel,
-    falseColor: shown.falseColor && !facts.color.unreadable,
+    falseColor: shown.falseColor,
   });
   const bitrate = shown.bitrate && !isFull && (
     <View style={[look.chart, isShort && look.side]}>
@@ -66,7 +68,7 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
   const isAboveScopes = hasScopes && !isBeside;
   const pictureHeight = Math.min(
     room.width / facts.displayAspect,
-    room.height * 0.26,
+    room.height * MAX_SHARE_ABOVE_SCOPES,
   );
 
   return (

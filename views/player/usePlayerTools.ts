@@ -14,6 +14,12 @@ interface Shown {
   bitrate?: boolean;
 }
 
+interface Options {
+  showScopes?: boolean;
+  hasOnePanel: boolean;
+  isUnreadable: boolean;
+}
+
 const middlePixel = ({geometry, view}: Zoom) =>
   geometry &&
   pixelAt(geometry, view, {
@@ -24,7 +30,7 @@ const middlePixel = ({geometry, view}: Zoom) =>
 /** Which of Pro's readings are on, and the switches for them. */
 export const usePlayerTools = (
   zoom: Zoom,
-  {showScopes, hasOnePanel}: {showScopes?: boolean; hasOnePanel: boolean},
+  {showScopes, hasOnePanel, isUnreadable}: Options,
 ) => {
   const t = useTranslate();
   const {isLocked} = useGate('scopes');
@@ -38,12 +44,14 @@ export const usePlayerTools = (
     icon,
     label: t(messages[name]()),
     pro: name === 'bitrate' ? 'measurements' : 'scopes',
+    disabled: isUnreadable && (name === 'falseColor' || name === 'pixel'),
     isOn: Boolean(shown[name]),
     onPress: () => show(shown[name] ? {[name]: undefined} : on),
   });
   return {
     shown,
-    readPixel: isLocked ? undefined : (pixel?: Point) => show({pixel}),
+    readPixel:
+      isLocked || isUnreadable ? undefined : (pixel?: Point) => show({pixel}),
     tools: [
       tool('scopes', 'fund', {...alone, scopes: true}),
       tool('falseColor', 'bg-colors', {falseColor: true}),
