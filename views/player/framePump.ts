@@ -2,14 +2,13 @@ import {newestWins} from '../../helpers/newestWins';
 import {Cancelled, reasonOf} from '../../media/failure';
 import type {Words} from '../../media/phrase';
 import type {SeekOptions} from '../../media/picture/FrameProbe';
-import {isRolling, type Transport} from './transport';
+import {isRolling, TICK_MS, type Transport} from './transport';
 
 /** When a frame takes this long, play aims ahead and scrubbing takes keyframes. */
 const SLOW_MS = 120;
 const MAX_LEAD_MS = 1000;
 const LATE_MS = 500;
 const REST_MS = 200;
-const WAIT_STEP_MS = 10;
 
 export interface FrameSource {
   indexAt(timeMs: number): number;
@@ -58,7 +57,7 @@ export const createFramePump = (transport: Transport) => {
       );
     costMs = keyframeOnly ? costMs : Date.now() - startedAt;
     while (aheadMs() > 0 && !signal.aborted) {
-      await sleep(WAIT_STEP_MS);
+      await sleep(TICK_MS);
     }
     if (!show || signal.aborted || !source) {
       return;

@@ -1,7 +1,6 @@
 import type {VideoRef} from 'react-native-video';
-import type {Transport} from './transport';
+import {TICK_MS, type Transport} from './transport';
 
-const POLL_MS = 10;
 const STALL_MS = 4000;
 const NEAR_MS = 60;
 
@@ -53,7 +52,7 @@ export const leadClock = (
       onChange('stalled');
       return;
     }
-    setTimeout(() => isStopped || poll(positionMs), POLL_MS);
+    setTimeout(() => isStopped || poll(positionMs), TICK_MS);
   };
 
   poll();

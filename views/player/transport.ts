@@ -2,6 +2,9 @@ import {createLive} from '../../helpers/live';
 import {clamp} from '../../media/clamp';
 import type {Stretch} from '../../media/model/measured';
 
+/** How often a rolling clock is moved on: within any frame up to 100 a second. */
+export const TICK_MS = 10;
+
 const MAX_RATE = 8;
 
 /** Play starts over from this close to the end. */

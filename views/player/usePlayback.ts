@@ -4,7 +4,7 @@ import type {OnLoadData} from 'react-native-video';
 import {useLivePart} from '../../helpers/live';
 import {useIsInFront} from '../../helpers/useIsInFront';
 import type {Ruler} from './ruler';
-import {createTransport, isRolling} from './transport';
+import {createTransport, isRolling, TICK_MS} from './transport';
 
 export interface SystemStatus {
   /** It is playing, with a picture of its own. */
@@ -36,16 +36,15 @@ export const usePlayback = (ruler: Ruler, firstMs = 0) => {
     if (!isMoving) {
       return undefined;
     }
-    let last: number | undefined;
-    const tick = (now: number) => {
-      frame = requestAnimationFrame(tick);
-      transport.advance(now - (last ?? now));
-      last = now;
-    };
-    let frame = requestAnimationFrame(tick);
+    let last = Date.now();
+    const timer = setInterval(() => {
+      const elapsedMs = Date.now() - last;
+      last += elapsedMs;
+      transport.advance(elapsedMs);
+    }, TICK_MS);
     const watch = AppState.addEventListener('change', transport.pause);
     return () => {
-      cancelAnimationFrame(frame);
+      clearInterval(timer);
       watch.remove();
     };
   }, [transport, isMoving]);
