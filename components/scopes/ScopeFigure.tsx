@@ -1,7 +1,7 @@
 import {memo, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
-import {useLive, type Live} from '../../helpers/live';
+import type {Live} from '../../helpers/live';
 import {COLORS} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useNotation} from '../../helpers/useNotation';
@@ -18,6 +18,7 @@ import {plotIn} from './graticule';
 import {LevelGraticule} from './LevelGraticule';
 import {levelText, shareText} from './levelText';
 import {messages} from './messages';
+import {useReadable} from './useReadable';
 import type {Channels} from './useScopeChoices';
 import {VectorGraticule} from './VectorGraticule';
 
@@ -96,7 +97,7 @@ const Instrument = memo((props: Props & Partial<CodeScale>) => {
 export const ScopeFigure = (props: Props) => {
   const t = useTranslate();
   const notation = useNotation();
-  const {scale, summary} = useLive(props.reading) ?? {};
+  const {scale, summary} = useReadable(props.reading) ?? {};
   const scope = messages[props.kind]();
   const label =
     summary &&

@@ -1,5 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useLive, type Live} from '../../helpers/live';
+import type {Live} from '../../helpers/live';
 import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -7,6 +7,7 @@ import type {LumaLevel, Scopes} from '../../media/scopes/Scopes';
 import {Text} from '../Text';
 import {levelText, shareText} from './levelText';
 import {messages} from './messages';
+import {useReadable} from './useReadable';
 
 /** The frame's luma in words, for those who can't or needn't read a trace. */
 export const ScopeSummary = ({
@@ -17,7 +18,7 @@ export const ScopeSummary = ({
   const t = useTranslate();
   const notation = useNotation();
   const isLargeText = useWindowDimensions().fontScale > 1.2;
-  const {summary, scale} = useLive(reading) ?? {};
+  const {summary, scale} = useReadable(reading) ?? {};
   const levelCell = (level: LumaLevel | undefined) => ({
     value: level && levelText(level, notation),
     note: level && messages.code({code: String(Math.round(level.code))}),
