@@ -1,6 +1,7 @@
 import {statSync} from 'node:fs';
 import {
   audioOf,
+  editedCopy,
   encoded,
   H264,
   infoOf,
@@ -120,6 +121,22 @@ test('says how late a stream starts', async () => {
     200,
     undefined,
   ]);
+});
+
+test('times two programmes, and two joined recordings, by what plays', async () => {
+  const programmes = copy(
+    'ts',
+    '-map 0:v -map 0:v -program st=0 -program st=1 -bsf:1 setts=pts=PTS+9e7:dts=DTS+9e7',
+  );
+  expectWithin(0.01, (await infoOf(programmes)).durationMs, 2002);
+  const joined = editedCopy(copy('ts', '-an'), bytes =>
+    Buffer.concat([bytes, bytes]),
+  );
+  expectWithin(0.01, (await infoOf(joined)).durationMs, 4004);
+  expect(await videoOf(joined)).toMatchObject({
+    frameRate: 29.97,
+    frameRateMode: 'constant',
+  });
 });
 
 describe('a file too large to read through', () => {

@@ -125,6 +125,17 @@ test.each<[string, string, string, Partial<Stream>]>([
     {width: 90, height: 50},
   ],
   [
+    'AVC-Intra',
+    'mxf',
+    `${HD} -c:v libx264 -pix_fmt yuv422p10le -avcintra-class 100 -color_range tv ${FIELDS}=tff`,
+    {
+      profile: 'High 4:2:2 Intra',
+      colorRange: 'limited',
+      fieldOrder: 'topFirst',
+      height: 1080,
+    },
+  ],
+  [
     'FFV1',
     'mkv',
     `${PICTURE} -c:v ffv1 -pix_fmt gbrp12le`,

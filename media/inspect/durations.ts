@@ -66,7 +66,7 @@ const lengthOfTrack = (
   const clockMs = tally.endMs - tally.startMs;
   const error = Math.max(clockMs / estimate(), estimate() / clockMs);
   return !hasTrait(scan, 'noClock') &&
-    (scan.durationMs || (error > 0 && error < MAX_SAMPLE_ERROR))
+    (scan.durationMs || (!tally.restarts && error < MAX_SAMPLE_ERROR))
     ? {durationMs: clockMs}
     : {durationMs: estimate(), isSampled: true};
 };
@@ -83,12 +83,22 @@ const startOf = (track: Track, tally: Tally | undefined) => {
 export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
   const starts = scan.tracks.map((track, i) => startOf(track, tallies[i]));
   const firstMs = Math.min(...starts.map((ms = Infinity) => ms));
-  const tracks = scan.tracks.map((track, i) => ({
-    ...lengthOfTrack(track, tallies[i], scan, () =>
+  const lengths = scan.tracks.map((track, i) =>
+    lengthOfTrack(track, tallies[i], scan, () =>
       extrapolate(track, tallies, scan),
     ),
-    delayMs: rounded((starts[i] ?? NaN) - firstMs, 3) || undefined,
-  }));
+  );
+  // Each programme of a broadcast has a clock of its own.
+  const maxDelayMs = hasTrait(scan, 'splices')
+    ? Math.max(...lengths.map(({durationMs = 0}) => durationMs))
+    : Infinity;
+  const tracks = lengths.map((length, i) => {
+    const delayMs = rounded((starts[i] ?? NaN) - firstMs, 3);
+    return {
+      ...length,
+      delayMs: delayMs && delayMs < maxDelayMs ? delayMs : undefined,
+    };
+  });
   const playing = tracks.filter((_, i) => isPictureOrSound(scan.tracks[i]));
   const lastEndMs = Math.max(
     0,

@@ -37,16 +37,19 @@ const inDisplayOrder = (times: Float64Array) => {
   return hole < 0 ? sorted : sorted.subarray(0, from + hole);
 };
 
-/** The times of a table's shown frames, in stretches that have no unknown in them. */
+/** The times of a table's shown frames, in stretches with no unknown or restart in them. */
 export const frameRunsOf = (table: PacketTable, column: 'pts' | 'dts') => {
   const {[column]: times, flags} = table;
   const runs: Float64Array[] = [];
   for (let start = 0, end = 0; end <= times.length; end++) {
-    if (!(times[end] > -Infinity) || flags[end] & PACKET_FLAGS.hidden) {
+    const isSkipped =
+      !(times[end] > -Infinity) || flags[end] & PACKET_FLAGS.hidden;
+    const isSplice = column === 'dts' && times[end] < times[end - 1];
+    if (isSkipped || isSplice) {
       if (end - start > 1) {
         runs.push(inDisplayOrder(times.subarray(start, end)));
       }
-      start = end + 1;
+      start = isSkipped ? end + 1 : end;
     }
   }
   return runs;

@@ -48,11 +48,11 @@ const readWindows = async (
   const seeks =
     seeksBytes || (statedMs > 0 && !hasTrait(headers, 'oneFrameRate'));
   const tables: PacketTable[] = [];
+  let wanted = tracks.map(({index}) => index);
   for (const window of seeks ? windows : windows.slice(0, 1)) {
     const {result, buffers} = await file.run('samplePackets', window, options);
-    // FFmpeg hands a cover over as a packet after every seek.
-    const found = result.tables.filter(table =>
-      tracks.some(({index}) => index === table.streamIndex),
+    const found = result.tables.filter(({streamIndex}) =>
+      wanted.includes(streamIndex),
     );
     tables.push(...packetTablesOf(found, buffers));
     if (result.reachedEnd || found.length === 0) {
@@ -62,6 +62,8 @@ const readWindows = async (
         streamsAtEnd: found.map(({streamIndex}) => streamIndex),
       };
     }
+    // Of a stream that starts between two places, neither start nor length is known.
+    wanted = tables.map(({streamIndex}) => streamIndex);
   }
   return {tables, isWhole: false, streamsAtEnd: []};
 };

@@ -60,13 +60,21 @@ const trackOf = (
     (index = -1) => new Uint8Array(buffers[index] ?? []),
   );
   const codecTag = codeOfTag(stream.codecTag);
+  // FFmpeg makes headers up for AVC-Intra, and they wrongly say full range.
+  const isMadeUp =
+    stream.codec === 'h264' &&
+    setup[0] === 0 &&
+    /^(mxf|mov)/.test(result.format);
   return {
     ...stream,
     ...overlookedSubtitles(codecTag, setup),
     ...misreadPcm(stream, codecTag, result.libraryVersion),
     codecTag,
     tags,
-    bitstream: readBitstream(stream, {setup, packet}),
+    bitstream: readBitstream(stream, {
+      setup: isMadeUp ? new Uint8Array() : setup,
+      packet,
+    }),
   };
 };
 

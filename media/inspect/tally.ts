@@ -17,7 +17,10 @@ export interface Tally {
   playMs: number;
   startMs: number;
   endMs: number;
+  /** The packets all have one size. */
   isEven: boolean;
+  /** The clock runs backwards somewhere, so its ends don't give the length. */
+  restarts?: boolean;
 }
 
 /** A table's first and last packets can be parts of one, so they don't count. */
@@ -108,6 +111,9 @@ export const tallyOf = (
       startMs: spans[0].startMs,
       endMs: spans[spans.length - 1].endMs,
       isEven: hasEvenPackets(tables),
+      restarts: spans.some(
+        ({startMs}, i) => startMs < spans[i - 1]?.endMs - MAX_STEP_BACK_MS,
+      ),
     }
   );
 };
