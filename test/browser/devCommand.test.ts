@@ -55,6 +55,8 @@ test('without build tools it starts visibly canned, and keeps handed files over 
       await app.page.getByText('Canned probe').waitFor();
       await app.button('Canned feature.mov').click();
       await app.screen.getByText('HEVC').first().waitFor();
+      await app.openCanned('Canned damaged.mp4');
+      await app.screen.getByText("Can't read this file").waitFor();
       await app.button('Back').click();
       await app.importFile(oddRateClip());
       await app.screen.getByText('only canned samples open').waitFor();
