@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import {dot, tripleOf, type Triple} from './matrix';
 import {ycbcrMatrix} from './ycbcr';
 
@@ -53,9 +54,7 @@ export const luminanceOf = (light: Triple) =>
 
 /** The displayed light of PQ or HLG signals. */
 export const nitsOfSignals = (transfer: string, signals: Triple) => {
-  const light = tripleOf(i =>
-    curveOf(transfer)(Math.min(Math.max(signals[i], 0), 1)),
-  );
+  const light = tripleOf(i => curveOf(transfer)(clamp(signals[i], 0, 1)));
   const gain = transfer === HLG ? hlgGain(luminanceOf(light)) : 1;
   return tripleOf(i => light[i] * gain * PEAK_NITS[transfer]);
 };

@@ -1,8 +1,9 @@
 import type {ColorDescription} from '../color/ColorDescription';
 import {ycbcrMatrix} from '../color/ycbcr';
+import {sizeText} from '../fields/imageFields';
 import {PLAIN} from '../fields/notation';
 import {fieldByKey, valueText} from '../fields/table';
-import type {Rectangle, Size} from '../model/picture';
+import type {Rectangle} from '../model/picture';
 import type {ComparisonFacts, SideFacts} from './Comparison';
 import {messages} from './messages';
 
@@ -22,8 +23,6 @@ const placeOf = (a: SideFacts, b: SideFacts): Rectangle => {
   const x = (a.size.width - width) >> 1;
   return {x, y: (a.size.height - height) >> 1, width, height};
 };
-
-const sizeText = ({width, height}: Size) => `${width} × ${height}`;
 
 const namesOf = (key: string, ...values: string[]) => {
   const field = fieldByKey(key);

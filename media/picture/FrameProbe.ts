@@ -40,7 +40,7 @@ export interface VideoFacts {
 
 export type Frame = FrameStamp & {picture: Picture};
 
-export type ScopeSample = FrameStamp & Scopes;
+type ScopeSample = FrameStamp & Scopes;
 
 export interface CapturedStill extends FrameStamp, Size {
   uri: string;

@@ -10,7 +10,11 @@ import {join} from 'node:path';
 import fc from 'fast-check';
 import * as clips from '../../test/fixtures/awkwardClips';
 import {fieldCoded} from '../../test/fixtures/fieldCoded';
-import {numberedDropFrame, numberShown} from '../../test/fixtures/numbered';
+import {
+  numberedDropFrame,
+  numberedMp4,
+  numberShown,
+} from '../../test/fixtures/numbered';
 import {damagedCopiesOf, FUZZ} from '../../test/support/damage';
 import {ffmpeg, fixture, scratchFolder} from '../../test/support/fixture';
 import {openClip, probe, upTo} from '../../test/support/frames';
@@ -153,6 +157,28 @@ describe('damage', () => {
     expect(await damageIn(clips.withDamagedPacket(grainy(), 3, 0.2))).toEqual([
       [4, 'picture.concealed'],
     ]);
+  });
+
+  test('play recovers at the keyframe after a wild timestamp', async () => {
+    const wild = ffmpeg`-i ${grainy()} -c copy -bsf:v setts=pts='PTS+99/TB*eq(N\,4)' -f matroska -`;
+    const {id} = await open(saved(wild));
+    const frames = await Promise.all(
+      upTo(20).map(index => probe.frameAt(id, 40 * index)),
+    );
+    expect(frames.slice(10).filter(({damage}) => damage)).toEqual([]);
+  });
+
+  test('a download whose second half is still zeros plays up to there', async () => {
+    const path = join(scratchFolder(), 'partial.mp4');
+    ffmpeg`-stream_loop 3 -i ${numberedMp4()} -an -c copy -movflags faststart ${path}`;
+    const bytes = readFileSync(path);
+    const middle = (bytes.indexOf('mdat') + bytes.length) >> 1;
+    const {id, numberAt} = await open(saved(bytes.fill(0, middle)));
+    expect((await probe.frameAt(id, 30000)).damage?.id).toBe('picture.missing');
+    await expect(
+      probe.captureStill(id, 30000, uriOfPath(`${path}.png`)),
+    ).rejects.toThrow('can’t be decoded');
+    expect(await numberAt(4000)).toBe(100);
   });
 
   test('any damage gives a frame or a reason', async () => {

@@ -100,7 +100,7 @@ const startVideo = async (open: () => Promise<OpenFile>, info: MediaInfo) => {
       reader = await readFrames(file, stream, first.tags, frame.tags);
       tags = frame.tags;
     }
-    const isMissing = isExact && frame.place !== place;
+    const isMissing = isExact ? frame.place !== place : frame.place > place;
     const damage = isMissing ? 'missing' : frame.isDamaged && 'concealed';
     const stamp = {
       itemId,

@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import {
   frameOfTimecode,
   framesInDay,
@@ -57,7 +58,7 @@ export const createTimeline = (
 ): Timeline => {
   const {frameCount, frameRate, endMs} = frames;
   const last = frameCount - 1;
-  const within = (index: number) => Math.max(Math.min(index, last), 0);
+  const within = (index: number) => clamp(index, 0, last);
   const timeOf = (index: number) => startOf(within(index));
   const indexAt = (timeMs: number) =>
     lastAtOrBefore(timeMs + CLOCK_TOLERANCE_MS, frameCount, startOf);

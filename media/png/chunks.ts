@@ -1,4 +1,5 @@
-import {bytesOfCode, joinBytes, viewOf} from '../bytes/bytes';
+import {bytesOfCode, joinBytes} from '../bytes/bytes';
+import {bigEndian} from '../bytes/Cursor';
 
 export const PNG_SIGNATURE = bytesOfCode('\x89PNG\r\n\x1a\n');
 
@@ -14,17 +15,11 @@ const crc32 = (bytes: Uint8Array) => {
   return ~crc >>> 0;
 };
 
-export const uint32Bytes = (value: number) => {
-  const bytes = new Uint8Array(4);
-  viewOf(bytes).setUint32(0, value);
-  return bytes;
-};
-
 export const pngChunk = (type: string, ...data: Uint8Array[]) => {
   const body = joinBytes([bytesOfCode(type), ...data]);
   return joinBytes([
-    uint32Bytes(body.length - 4),
+    bigEndian(4, body.length - 4),
     body,
-    uint32Bytes(crc32(body)),
+    bigEndian(4, crc32(body)),
   ]);
 };

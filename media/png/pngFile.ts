@@ -1,8 +1,9 @@
+import {bigEndian} from '../bytes/Cursor';
 import type {ColorTags} from '../color/ColorDescription';
 import {primariesCode} from '../color/primaries';
 import {TRANSFER_CODES} from '../color/transfer';
 import type {PictureShape} from '../core/pictureOperations';
-import {PNG_SIGNATURE, pngChunk, uint32Bytes} from './chunks';
+import {PNG_SIGNATURE, pngChunk} from './chunks';
 
 const UNSPECIFIED = 2;
 const RGB = 2;
@@ -28,8 +29,7 @@ export const pngParts = (
   PNG_SIGNATURE,
   pngChunk(
     'IHDR',
-    uint32Bytes(width),
-    uint32Bytes(height),
+    bigEndian(4, width, height),
     Uint8Array.of(bitDepth > 8 ? 16 : 8, hasAlpha ? RGBA : RGB, 0, 0, 0),
   ),
   ...(bitDepth % 8 === 0

@@ -1,5 +1,5 @@
 /** How frames are labelled. */
-export interface TimecodeBase {
+interface TimecodeBase {
   /** Labels a second: 30 at 29.97 frames a second. */
   labelRate: number;
   isDropFrame: boolean;
