@@ -19,7 +19,8 @@ const REACT_NATIVE_GLOBALS = `
   queueMicrotask requestAnimationFrame requestIdleCallback self setImmediate setInterval setTimeout
   window`;
 
-const POLYFILLED_GLOBALS = 'TextDecoder';
+/** By phone/polyfills.ts. */
+const POLYFILLED_GLOBALS = 'FinalizationRegistry TextDecoder';
 
 export const GLOBALS = names(
   `${HERMES_GLOBALS} ${REACT_NATIVE_GLOBALS} ${POLYFILLED_GLOBALS}`,
