@@ -86,6 +86,8 @@ export interface ImageOperations {
     params: {layer: Layer<Piece>; turn: Turn; encoding: Encoding};
     result: Nothing;
   };
+  /** A checksum of a layer's decoded pixels, which must be in one plane. */
+  digestImage: {params: {layer: Layer<Piece>}; result: number};
   /** Answers with a JPEG made of the same coded blocks. */
   turnJpeg: {params: {pieces: Piece[]; turn: Turn}; result: Nothing};
   /** Gives the ranges that a decoder uses. Rejects if the scan is damaged. */

@@ -155,6 +155,22 @@ describe('TIFF', () => {
   });
 });
 
+test.each([
+  ['VP8L', '-lossless 1 -pix_fmt bgra'],
+  ['VP8 ', '-pix_fmt yuv420p'],
+])('at the end of a WebP’s %s chunk', async (type, options) => {
+  const plain = moving('webp', `-frames:v 1 -c:v libwebp ${options}`);
+  const copy = await copyOf(
+    riffChunk(
+      'RIFF',
+      'WEBP',
+      riffChunk(type, plain.subarray(20), MARK.repeat(9)),
+    ),
+  );
+  expect(copy.includes('PRIV')).toBe(false);
+  expect(samplesOf(copy)).toBe(samplesOf(plain));
+});
+
 test('within a frame of an animated WebP', async () => {
   const plain = moving('webp', '-c:v libwebp_anim -lossless 1 -pix_fmt bgra');
   const last = plain.lastIndexOf('ANMF');

@@ -7,13 +7,13 @@ import {profileOf} from '../image/statedColor';
 import type {JobOptions} from '../job';
 import type {Cleaning} from './Cleaner';
 import {cleanGif} from './cleanGif';
-import {cleanWebp} from './cleanWebp';
 import {Findings, type NeededKind, type Surplus} from './Findings';
 import {cleanHeif} from './heif/cleanHeif';
 import {cleanJpeg} from './jpeg/cleanJpeg';
 import {messages} from './messages';
 import {cleanPng} from './png/cleanPng';
 import {cleanTiff} from './tiff/cleanTiff';
+import {cleanWebp} from './webp/cleanWebp';
 
 const CLEANERS = {
   jpeg: cleanJpeg,

@@ -1,5 +1,6 @@
 import {viewOf} from '../../bytes/bytes';
 import type {ByteSource} from '../../bytes/ByteSource';
+import type {FilePart} from '../../core/Core';
 import type {Rectangle, Size} from '../../model/picture';
 import {damaged} from '../failures';
 import {
@@ -65,14 +66,22 @@ export const extendedHeader = (flags: number, {width, height}: Size) =>
     littleEndian(3, width - 1, height - 1),
   );
 
+type ChunkContents = (chunk: RiffChunk) => FilePart[];
+
+export const codedChunksOf = ({alpha, picture}: WebpFrame) =>
+  alpha ? [alpha, picture] : [picture];
+
+export const chunksOfFrame = (
+  frame: WebpFrame,
+  contentsOf: ChunkContents = chunk => [chunk],
+) =>
+  codedChunksOf(frame).flatMap(chunk =>
+    riffChunk(chunk.type, ...contentsOf(chunk)),
+  );
+
 /** A frame as a file of its own, since FFmpeg 5.1 reads no animation. */
-export const fileOfFrame = (frame: WebpFrame) =>
+export const fileOfFrame = (frame: WebpFrame, contentsOf?: ChunkContents) =>
   webpFile([
-    ...(frame.alpha
-      ? [
-          ...extendedHeader(FLAG.alpha, frame),
-          ...riffChunk('ALPH', frame.alpha),
-        ]
-      : []),
-    ...riffChunk(frame.picture.type, frame.picture),
+    ...(frame.alpha ? extendedHeader(FLAG.alpha, frame) : []),
+    ...chunksOfFrame(frame, contentsOf),
   ]);

@@ -10,10 +10,7 @@ import {bodyOf, type BoxContents} from '../../image/heif/boxTree';
 import type {Findings} from '../Findings';
 
 /** Tells from a unit's first bytes how long it is, and whether showing it needs it. */
-type UnitReader = (
-  start: Uint8Array,
-  remaining: number,
-) => {length: number; isNeeded: boolean};
+type UnitReader = (start: Uint8Array) => {length: number; isNeeded: boolean};
 
 const START_BYTES = 64;
 
@@ -55,15 +52,15 @@ const nalReader =
   };
 
 /** Headers, frames and tiles, and metadata only for light levels or the display. */
-const readObu: UnitReader = (start, remaining) => {
+const readObu: UnitReader = start => {
   const cursor = new Cursor(start);
   const [header] = cursor.bytes(start[0] & 4 ? 2 : 1);
-  let size = header & 2 ? 0 : remaining - (start.length - cursor.remaining);
-  for (
-    let weight = 1, byte = header & 2 ? 0x80 : 0;
-    byte & 0x80;
-    weight *= 128
-  ) {
+  // A unit that states no size would take in all that follows it.
+  if ((header & 0x83) !== 2) {
+    throw damaged('AVIF');
+  }
+  let size = 0;
+  for (let weight = 1, byte = 0x80; byte & 0x80; weight *= 128) {
     byte = cursor.uint(1);
     size += (byte & 0x7f) * weight;
   }
@@ -71,7 +68,11 @@ const readObu: UnitReader = (start, remaining) => {
   const type = (header >> 3) & 15;
   const isForDisplay =
     type === 5 && size > 0 && size <= [0, 6, 26][cursor.uint(1)];
-  return {length, isNeeded: [1, 2, 3, 4, 6].includes(type) || isForDisplay};
+  return {
+    length,
+    isNeeded:
+      [1, 3, 4, 6].includes(type) || (type === 2 && size === 0) || isForDisplay,
+  };
 };
 
 export const unitReaderFor = (properties: BoxContents[]) => {
@@ -97,7 +98,7 @@ export const neededUnits = async (
       offset,
       Math.min(START_BYTES, end - offset),
     );
-    const {length, isNeeded} = readUnit(bytes, end - offset);
+    const {length, isNeeded} = readUnit(bytes);
     const last = ranges.at(-1);
     if (offset + length > Math.min(end, source.sizeBytes)) {
       throw damaged('HEIF');

@@ -1,23 +1,30 @@
-import type {FilePart} from '../core/Core';
-import {Failure} from '../failure';
-import {damaged} from '../image/failures';
-import {lengthOf, untiledLayer} from '../image/layers';
-import {isUpright, turnedRectangle, turnedSize} from '../image/orientation';
+import type {FilePart} from '../../core/Core';
+import {Failure} from '../../failure';
+import {damaged} from '../../image/failures';
+import {lengthOf, untiledLayer} from '../../image/layers';
+import {isUpright, turnedRectangle, turnedSize} from '../../image/orientation';
 import {
+  chunksOfFrame,
   extendedHeader,
   fileOfFrame,
   FLAG,
   readAnimationFrame,
   type WebpFrame,
-} from '../image/webp/frames';
-import {readWebpLayout} from '../image/webp/readWebp';
-import {chunkOf, littleEndian, riffChunk, webpFile} from '../image/webp/riff';
-import type {Size} from '../model/picture';
-import {recode, type Cleaner, type Cleaning} from './Cleaner';
-import {cleanProfile} from './cleanProfile';
-import type {SurplusKind} from './Findings';
-import {messages} from './messages';
-import {noteTrailer} from './trailer';
+} from '../../image/webp/frames';
+import {readWebpLayout} from '../../image/webp/readWebp';
+import {
+  chunkOf,
+  littleEndian,
+  riffChunk,
+  webpFile,
+} from '../../image/webp/riff';
+import type {Size} from '../../model/picture';
+import {recode, type Cleaner, type Cleaning} from '../Cleaner';
+import {cleanProfile} from '../cleanProfile';
+import type {SurplusKind} from '../Findings';
+import {messages} from '../messages';
+import {noteTrailer} from '../trailer';
+import {storedChunks} from './storedChunks';
 
 const DISPOSES = 1;
 const OVERWRITES = 2;
@@ -28,31 +35,13 @@ const SURPLUS_KINDS = new Map<string, SurplusKind>([
   ['C2PA', 'credentials'],
 ]);
 
-const storedChunks = async ({file}: Cleaning, frame: WebpFrame) => {
-  const {picture, alpha, width, height} = frame;
-  if (picture.offset + picture.length > file.sizeBytes) {
-    throw damaged('WebP');
-  }
-  if (!alpha) {
-    return riffChunk(picture.type, picture);
-  }
-  const [method] = await file.read(alpha.offset, 1);
-  const length = Math.min(
-    alpha.length,
-    method & 3 ? Infinity : 1 + width * height,
-  );
-  return [
-    ...riffChunk('ALPH', {...alpha, length}),
-    ...riffChunk(picture.type, picture),
-  ];
-};
-
 /** A lossy picture comes out lossless too, which is larger but no worse. */
 const uprightChunks = async (
   cleaning: Cleaning,
   frame: WebpFrame,
   {width, height}: Size = frame,
 ) => {
+  // Also when it is turned, this is what refuses a damaged frame.
   const stored = await storedChunks(cleaning, frame);
   const layer = {
     ...untiledLayer('webp', frame, fileOfFrame(frame), 'rgba'),
@@ -126,10 +115,7 @@ export const cleanWebp: Cleaner = async cleaning => {
   }
   for (const chunk of frameChunks) {
     const frame = await readAnimationFrame(file, chunk);
-    findings.drop(
-      'unused',
-      chunk.length - 16 - lengthOf(await storedChunks(cleaning, frame)),
-    );
+    findings.drop('unused', chunk.length - 16 - lengthOf(chunksOfFrame(frame)));
     pictures.push(...(await animationFrame(cleaning, frame, canvas)));
   }
 
