@@ -9,7 +9,7 @@ import {
 import {join} from 'node:path';
 import fc from 'fast-check';
 import * as clips from '../../test/fixtures/awkwardClips';
-import {fieldCoded} from '../../test/fixtures/fieldCoded';
+import {fieldCoded, fieldCodedMp4} from '../../test/fixtures/fieldCoded';
 import {
   numberedDropFrame,
   numberedMp4,
@@ -53,6 +53,7 @@ test.each([
   ['a clock that starts again', clips.joined, 0, 60],
   ['hidden frames', clips.hiddenFrames, 0, 60],
   ['a packet for each field', fieldCoded, 0, 20],
+  ['a sample for each field', fieldCodedMp4, 0, 20],
   ['ProRes', numberedDropFrame, 0, 30],
 ])(
   'jumps and steps give the right frames with %s',
