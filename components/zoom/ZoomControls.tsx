@@ -30,7 +30,7 @@ export const ZoomControls = ({zoom}: {zoom: Zoom}) => {
         label={t(messages.zoomIn())}
         onPress={() => stepZoom(zoom, 1)}
       />
-<Segments {...scaleChoice(zoom, t)} />
+      <Segments {...scaleChoice(zoom, t)} />
     </View>
   );
 };

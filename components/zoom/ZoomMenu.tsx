@@ -18,7 +18,9 @@ export const ZoomMenu = ({zoom}: {zoom: Zoom}) => {
   const notation = useNotation();
   const [isOpen, setOpen] = useState(false);
   const choice = scaleChoice(zoom, t);
-  const shown = zoom.isFitted ? t(messages.fit()) : scaleText(zoom.scale, notation);
+  const shown = zoom.isFitted
+    ? t(messages.fit())
+    : scaleText(zoom.scale, notation);
   useZoomKeys(zoom);
   return (
     <>
@@ -32,7 +34,10 @@ export const ZoomMenu = ({zoom}: {zoom: Zoom}) => {
         <ChoiceDialog
           {...choice}
           options={choice.options.concat(
-            CLOSER_SCALES.map(value => ({value, label: scaleText(value, notation)})),
+            CLOSER_SCALES.map(value => ({
+              value,
+              label: scaleText(value, notation),
+            })),
           )}
           onClose={() => setOpen(false)}
         />
@@ -42,5 +47,11 @@ export const ZoomMenu = ({zoom}: {zoom: Zoom}) => {
 };
 
 const look = StyleSheet.create({
-  corner: {position: 'absolute', top: 0, right: 0, padding: 8, borderRadius: RADIUS},
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 8,
+    borderRadius: RADIUS,
+  },
 });

@@ -21,7 +21,7 @@ export interface Viewpoint extends Point {
 
 export const FIT: Viewpoint = {x: 0.5, y: 0.5};
 export const WHOLE: Rectangle = {x: 0, y: 0, width: 1, height: 1};
-export const MAX_SCALE = 32;
+const MAX_SCALE = 32;
 
 export const fitScaleOf = ({
   frame,

@@ -11,7 +11,10 @@ import type {Zoom} from './useZoom';
 export const scaleText = (scale: number, notation: Notation) =>
   amountText(Math.round(scale * 100), 'percent', notation);
 
-export const scaleChoice = (zoom: Zoom, t: Translate): ChoiceProps<number | 'fit'> => ({
+export const scaleChoice = (
+  zoom: Zoom,
+  t: Translate,
+): ChoiceProps<number | 'fit'> => ({
   label: t(messages.zoom()),
   options: [
     {value: 'fit', label: t(messages.fit())},
@@ -45,4 +48,3 @@ export const useZoomKeys = (zoom: Zoom) =>
       DIRECTIONS.map(direction => [direction.key, () => zoom.pan(direction)]),
     ),
   });
-

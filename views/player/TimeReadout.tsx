@@ -4,6 +4,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {createLive, useLive, useLivePart, type Live} from '../../helpers/live';
 import {RADIUS} from '../../helpers/theme';
+import {useGate} from '../../helpers/useGate';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Chapter} from '../../media/model/mediaInfo';
 import type {FrameStamp} from '../../media/picture/FrameProbe';
@@ -34,6 +35,7 @@ export const TimeReadout = ({
   const t = useTranslate();
   const {transport, ruler} = playback;
   const [isAsking, setAsking] = useState(false);
+  const {isLocked} = useGate('advancedFields');
   const stamp = useLive(shown);
   const rate = useLivePart(transport, state => state.rate);
   const timeMs = useLivePart(
@@ -47,7 +49,7 @@ export const TimeReadout = ({
   );
   const time = ruler.textAt(timeMs);
   const place = timeline
-    ? messages.frameOf({
+    ? (isLocked ? messages.frame : messages.frameOf)({
         index: `${timeline.isExact ? '' : '≈'}${timeline.indexAt(timeMs)}`,
         last: String(timeline.frameCount - 1),
       })

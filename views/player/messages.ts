@@ -7,6 +7,7 @@ export const messages = phrases('player', {
   forward:
     '{unit, select, frame {Next frame} other {Forward {seconds} seconds}}',
   position: 'Position',
+  frame: 'Frame {index}',
   frameOf: 'Frame {index} / {last}',
   timeOf: 'of {duration}',
   rate: '{rate}×',
@@ -35,7 +36,7 @@ export const messages = phrases('player', {
   opening: 'Opening the video…',
   noPicture: "Nitpick can't decode this video. {reason}",
   noSound: "No sound: the system can't play this file",
-  toneMapped: 'HDR, tone-mapped',
+  toneMapped: 'Tone-mapped preview',
   notPlayable: 'This file has no video or sound to play.',
 
   cover: 'Cover art',

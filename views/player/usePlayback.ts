@@ -6,7 +6,7 @@ import {useIsInFront} from '../../helpers/useIsInFront';
 import type {Ruler} from './ruler';
 import {createTransport, isRolling, TICK_MS} from './transport';
 
-export interface SystemStatus {
+interface SystemStatus {
   /** It is playing, with a picture of its own. */
   showsPicture?: boolean;
   /** It can't play this file, so there is no sound. */

@@ -30,7 +30,9 @@ export const ComparePanel = ({session}: {session: Session}) => {
   return (
     <FlatList<ChangedStretch | FieldDifference>
       keyboardShouldPersistTaps="handled"
-      data={tab === 'scores' ? session.scores?.changes : differences}
+      data={
+        tab === 'scores' && !isLocked ? session.scores?.changes : differences
+      }
       keyExtractor={(_, index) => `${tab}${index}`}
       renderItem={({item, index}) =>
         'section' in item ? (
