@@ -12,6 +12,9 @@ const bundle = read(bundlePath);
 const payload = JSON.parse(read(`${bundlePath}.map`));
 const sourceMap = new SourceMap(payload);
 
+const packageOf = (name: string) =>
+  JSON.parse(read(`node_modules/${name}/package.json`));
+
 let nextLine = 0;
 const modules = bundle.split(/^(?=__d\()/m).map(code => {
   const firstLine = nextLine;
@@ -39,10 +42,15 @@ test('nothing for development or the desktop is in the bundle', () => {
 });
 
 test("the lists of Hermes's features are those of the version in use", () => {
-  const {version} = JSON.parse(
-    read('node_modules/hermes-compiler/package.json'),
-  );
-  assert.equal(version, HERMES_VERSION);
+  const {dependencies} = packageOf('react-native');
+  assert.equal(dependencies['hermes-compiler'], HERMES_VERSION);
+});
+
+// React Native 0.85.3's own compiler loses values across an `await`.
+test("Hermes's compiler has the fix for generators", () => {
+  const [line, , patch] = packageOf('hermes-compiler').version.split('.');
+  assert.equal(line, HERMES_VERSION.split('.')[0]);
+  assert.ok(Number(patch) >= 11, 'See "overrides" in docs/phone-builds.md');
 });
 
 test('nothing in the bundle needs what Hermes lacks', () => {
