@@ -95,5 +95,6 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
       .filter(key => stream[key] !== undefined);
     return known({...stream, sampled: unlessEmpty(sampled)});
   });
-  return {streams, length: durations.file, isCutOff, wholeBytes};
+  const {file, startMs} = durations;
+  return {streams, length: file, startMs, isCutOff, wholeBytes};
 };

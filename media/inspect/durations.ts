@@ -1,4 +1,5 @@
 import {rounded, sumOf} from './known';
+import {lateStartOf, statedLengthOf} from './lateClock';
 import {
   fixedBitrateOf,
   isPictureOrSound,
@@ -50,7 +51,11 @@ const lengthOfTrack = (
     return {durationMs: isOff && tally.count > 1 ? tally.playMs : untilEndMs};
   }
   if (track.durationMs && !hasTrait(scan, 'noStreamLengths')) {
-    return {durationMs: track.durationMs};
+    const {startMs = 0, endMs = 0} = (scan.demuxer === 'ogg' && tally) || {};
+    const lateMs = lateStartOf(startMs);
+    return {
+      durationMs: statedLengthOf(track.durationMs, lateMs, endMs - startMs),
+    };
   }
   if (!tally || !isPictureOrSound(track)) {
     return {};
@@ -106,13 +111,22 @@ export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
       durationMs ? delayMs + durationMs : 0,
     ),
   );
+  // A broadcast's clock starts anywhere, so its times count from its first packet.
+  const startMs = hasTrait(scan, 'splices') ? 0 : lateStartOf(firstMs);
+  const seenMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0)) - startMs;
   const file: Length = scan.durationMs
-    ? {durationMs: scan.durationMs}
+    ? {
+        durationMs: statedLengthOf(
+          scan.durationMs,
+          startMs,
+          lastEndMs || seenMs,
+        ),
+      }
     : {
         durationMs: lastEndMs || scan.tracks[0].durationMs || undefined,
         isSampled: playing.some(({isSampled}) => isSampled),
       };
-  return {tracks, file};
+  return {tracks, file, startMs};
 };
 
 /** Whether the packets stop short of the length that the headers promise. */

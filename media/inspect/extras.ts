@@ -36,13 +36,13 @@ export const attachmentsOf = ({streams}: HeaderFacts, readTags: ReadTags) =>
 export const chaptersOf = (
   {chapters}: HeaderFacts,
   readTags: ReadTags,
-  durationMs = 0,
+  fileEndMs: number,
 ) =>
   chapters
     .map(({startMs = 0, ...rest}) => ({startMs, ...rest}))
     .sort((a, b) => a.startMs - b.startMs)
     .map(({startMs, endMs = 0, tags}, index, all): Chapter => {
-      const nextMs = Math.max(startMs, all[index + 1]?.startMs ?? durationMs);
+      const nextMs = Math.max(startMs, all[index + 1]?.startMs ?? fileEndMs);
       return {
         index,
         startMs: rounded(startMs, 3) ?? 0,

@@ -24,7 +24,10 @@ export const readMediaInfo = async (
     options,
   );
   const {structure, sizeBytes} = scan;
-  const {streams, length, isCutOff, wholeBytes} = describeStreams(scan, tags);
+  const {streams, length, startMs, isCutOff, wholeBytes} = describeStreams(
+    scan,
+    tags,
+  );
   const durationMs = rounded(length.durationMs, 3);
   const origin = originOf(tags, streams);
   const warnings = [
@@ -37,6 +40,7 @@ export const readMediaInfo = async (
     container: structure.container ?? scan.demuxer,
     containerProfile: structure.containerProfile,
     durationMs,
+    startMs: rounded(startMs, 3) || undefined,
     overallBitrate:
       durationMs && !isCutOff
         ? rounded((8000 * sizeBytes) / durationMs)
@@ -46,7 +50,7 @@ export const readMediaInfo = async (
     ...origin,
     encoder: structure.encoder ?? origin.encoder,
     streams,
-    chapters: chaptersOf(facts, readTags, durationMs),
+    chapters: chaptersOf(facts, readTags, startMs + (durationMs ?? 0)),
     attachments: attachmentsOf(facts, readTags),
     tags,
     scannedAt: new Date().toISOString(),

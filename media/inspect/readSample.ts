@@ -1,8 +1,15 @@
 import {clamp} from '../clamp';
 import type {OpenFile} from '../core/Core';
+import type {ProbeOperations} from '../core/probeOperations';
 import type {JobOptions} from '../job';
 import {cadenceOf, frameRunsOf} from './frameRate';
-import {packetTablesOf, readPackets, type PacketTable} from './packets';
+import {lateStartOf, statedLengthOf} from './lateClock';
+import {
+  msPerTick,
+  packetTablesOf,
+  readPackets,
+  type PacketTable,
+} from './packets';
 import {fixedBitrateOf, type Headers, type Sample} from './Scan';
 import {hasEvenPackets} from './tally';
 import {hasTrait} from './traits';
@@ -15,8 +22,57 @@ const [MIN_WINDOW_BYTES, MAX_WINDOW_BYTES] = [2 ** 17, 2 ** 23];
 const BLIND_WINDOW_BYTES = 2 ** 20;
 const FRAGMENTS_BYTES = 16 * 2 ** 20;
 
+type Window = ProbeOperations['samplePackets']['params'];
+
 const statedMsOf = ({durationMs, tracks}: Headers) =>
   durationMs || Math.max(0, ...tracks.map(track => track.durationMs ?? 0));
+
+const hasVideo = ({tracks}: Headers) =>
+  tracks.some(({type}) => type === 'video');
+
+const windowBytesOf = (headers: Headers, lengthMs: number) => {
+  const blindBytes = hasVideo(headers) ? BLIND_WINDOW_BYTES : 0;
+  return clamp(
+    lengthMs ? (headers.sizeBytes * WINDOW_MS) / lengthMs : blindBytes,
+    MIN_WINDOW_BYTES,
+    MAX_WINDOW_BYTES,
+  );
+};
+
+const firstWindow = (headers: Headers): Window => {
+  const {sizeBytes} = headers;
+  const windowBytes = windowBytesOf(headers, statedMsOf(headers));
+  const isSmall =
+    sizeBytes <=
+    Math.max(4 * windowBytes, hasVideo(headers) ? SMALL_FILE_BYTES : 0);
+  return {maxBytes: isSmall ? sizeBytes : windowBytes};
+};
+
+/** The middle and the end, by the clock that the first packets show. */
+const laterWindows = (headers: Headers, first: PacketTable[]): Window[] => {
+  const {sizeBytes} = headers;
+  const statedMs = statedMsOf(headers);
+  const starts = first.map(table => table.pts[0] * msPerTick(table));
+  const startMs = lateStartOf(Math.min(...starts.filter(Number.isFinite)));
+  const shortestMs = statedLengthOf(statedMs, startMs);
+  const maxBytes = windowBytesOf(headers, shortestMs);
+  // A seek by time lands on a key frame, which can be well before the end.
+  const toEnd = {maxBytes: 2 * MAX_WINDOW_BYTES};
+  if (hasTrait(headers, 'selfSyncing')) {
+    return [
+      {fromByte: sizeBytes / 2, maxBytes},
+      {fromByte: sizeBytes - maxBytes, ...toEnd},
+    ];
+  }
+  // Ogg finds nothing past its end, where the others go back to a key frame.
+  const endMs = startMs + (headers.demuxer === 'ogg' ? shortestMs : statedMs);
+  return statedMs > 0 && !hasTrait(headers, 'oneFrameRate')
+    ? [
+        {fromMs: startMs + shortestMs / 2, maxBytes},
+        {fromMs: Math.max(0, endMs - WINDOW_MS), ...toEnd},
+      ]
+    : [];
+};
 
 /** Reads at the start, in the middle and at the end. */
 const readWindows = async (
@@ -24,33 +80,15 @@ const readWindows = async (
   headers: Headers,
   options: JobOptions,
 ): Promise<Sample> => {
-  const {sizeBytes, tracks} = headers;
-  const statedMs = statedMsOf(headers);
-  const hasVideo = tracks.some(({type}) => type === 'video');
-  const blindBytes = hasVideo ? BLIND_WINDOW_BYTES : 0;
-  const windowBytes = clamp(
-    statedMs ? (sizeBytes * WINDOW_MS) / statedMs : blindBytes,
-    MIN_WINDOW_BYTES,
-    MAX_WINDOW_BYTES,
-  );
-  const isSmall =
-    sizeBytes <= Math.max(4 * windowBytes, hasVideo ? SMALL_FILE_BYTES : 0);
-  const seeksBytes = hasTrait(headers, 'selfSyncing');
-  const [middle, end] = seeksBytes
-    ? [{fromByte: sizeBytes / 2}, {fromByte: sizeBytes - windowBytes}]
-    : [{fromMs: statedMs / 2}, {fromMs: Math.max(0, statedMs - WINDOW_MS)}];
-  const windows = [
-    {maxBytes: isSmall ? sizeBytes : windowBytes},
-    {...middle, maxBytes: windowBytes},
-    // A seek by time lands on a key frame, which can be well before the end.
-    {...end, maxBytes: 2 * MAX_WINDOW_BYTES},
-  ];
-  const seeks =
-    seeksBytes || (statedMs > 0 && !hasTrait(headers, 'oneFrameRate'));
+  const windows = [firstWindow(headers)];
   const tables: PacketTable[] = [];
-  let wanted = tracks.map(({index}) => index);
-  for (const window of seeks ? windows : windows.slice(0, 1)) {
-    const {result, buffers} = await file.run('samplePackets', window, options);
+  let wanted = headers.tracks.map(({index}) => index);
+  for (let i = 0; i < windows.length; i++) {
+    const {result, buffers} = await file.run(
+      'samplePackets',
+      windows[i],
+      options,
+    );
     const found = result.tables.filter(({streamIndex}) =>
       wanted.includes(streamIndex),
     );
@@ -58,9 +96,12 @@ const readWindows = async (
     if (result.reachedEnd || found.length === 0) {
       return {
         tables,
-        isWhole: result.reachedEnd && window === windows[0],
+        isWhole: result.reachedEnd && i === 0,
         streamsAtEnd: found.map(({streamIndex}) => streamIndex),
       };
+    }
+    if (i === 0) {
+      windows.push(...laterWindows(headers, tables));
     }
     // Of a stream that starts between two places, neither start nor length is known.
     wanted = tables.map(({streamIndex}) => streamIndex);

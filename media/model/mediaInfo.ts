@@ -146,6 +146,8 @@ export interface MediaInfo {
   /** Such as `OP1a`, `RF64` or an MP4's brands. */
   containerProfile?: string;
   durationMs?: number;
+  /** Where the file's clock starts, if well after 0. `durationMs` counts from it. */
+  startMs?: number;
   overallBitrate?: number;
   /** Whether an MP4's or a MOV's index comes before its media. */
   fastStart?: boolean;
