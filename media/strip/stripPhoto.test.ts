@@ -88,6 +88,10 @@ test.each([
   ],
   ['Canon CR3', () => box('ftyp', 'crx ', u32(1), 'crx isom')],
   ['Fujifilm RAF', () => bytes('FUJIFILMCCD-RAW 0201')],
+  [
+    'TIFF file is damaged',
+    () => tiffOf([tiffPage(30, {256: 10, 257: 1, 315: MARK})]),
+  ],
   ['not a JPEG', () => bytes('Dear diary')],
   ['cut off', () => plainJpeg().subarray(0, -30)],
   ['cut off', () => plainPng().subarray(0, -30)],

@@ -1,5 +1,5 @@
 import {codeAt} from '../../bytes/bytes';
-import type {ByteSource} from '../../bytes/ByteSource';
+import type {ByteRange, ByteSource} from '../../bytes/ByteSource';
 import {damaged} from '../failures';
 import {MAX_BLOCK_BYTES} from '../ImageStructure';
 import {Directory, TYPE_BYTES, uintAt, type TiffField} from './Directory';
@@ -21,6 +21,8 @@ export const isTiff = (head: Uint8Array) => codeAt(head, 0) in OFFSET_BYTES;
 export class TiffFile {
   readonly isLittleEndian: boolean;
   readonly firstOffset: number;
+  /** Where the long values that were read so far stand. */
+  readonly tagRanges: ByteRange[] = [];
   private readBytes = 0;
 
   private constructor(
@@ -85,6 +87,9 @@ export class TiffFile {
     const value = isReadable
       ? await this.read(offset, length)
       : new Uint8Array();
+    if (isReadable) {
+      this.tagRanges.push({offset, length});
+    }
     return {tag, type, value};
   }
 

@@ -11,6 +11,7 @@ import {sumOf} from '../../inspect/known';
 import type {Cleaner, Cleaning} from '../Cleaner';
 import {cleanProfile} from '../cleanProfile';
 import {copyBlocks} from './copyBlocks';
+import {refuseOverlap} from './overlap';
 import {pictureFields} from './pictureFields';
 import {recodePage} from './recodePage';
 
@@ -56,6 +57,7 @@ const noteTheRest = async (
 export const cleanTiff: Cleaner = async cleaning => {
   const {tiff, chain, pages} = await readPages(cleaning.file);
   await noteTheRest(cleaning, tiff, chain, new Set(pages));
+  refuseOverlap(pages, tiff.tagRanges);
   const parts: FilePart[][] = [[pages[0].header()]];
   let offset = HEADER_BYTES;
   for (const page of pages) {

@@ -18,7 +18,7 @@ const PACKINGS: Record<number, Packing | undefined> = {
   32946: 'deflate',
 };
 
-const unpackedBytesOf = (page: Directory, {width, height}: Size) => {
+export const unpackedBytesOf = (page: Directory, {width, height}: Size) => {
   const samples = page.number(TAG.samplesPerPixel, 1) / planeCountOf(page);
   if (page.number(TAG.photometric) === PHOTOMETRIC.yCbCr && samples === 3) {
     const [across = 2, down = 2] = page.numbers(TAG.chromaSubsampling);
