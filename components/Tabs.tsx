@@ -1,5 +1,8 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {themedLook} from '../helpers/theme';
+import {useLayoutSize} from '../helpers/useLayoutSize';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -16,9 +19,21 @@ export const Tabs = <Key extends string>({
   onSelect,
 }: Props<Key>) => {
   const look = useLook();
+  const scroller = useRef<ScrollView>(null);
+  const [size, onLayout] = useLayoutSize();
+  const [middles, setMiddles] = useState<Partial<Record<Key, number>>>({});
+  const x = Math.max((middles[selected] ?? 0) - (size?.width ?? 0) / 2, 0);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    scroller.current?.scrollTo({x, animated});
+  }, [x, animated]);
+
   return (
-    <View style={look.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <View style={look.bar} onLayout={onLayout}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={look.tabs}>
           {tabs.map(({key, label, count}) => (
             <Touchable
@@ -26,6 +41,12 @@ export const Tabs = <Key extends string>({
               role="tab"
               aria-selected={key === selected}
               onPress={() => onSelect(key)}
+              onLayout={({nativeEvent: {layout}}) =>
+                setMiddles(known => ({
+                  ...known,
+                  [key]: layout.x + layout.width / 2,
+                }))
+              }
               style={[look.tab, key === selected && look.selected]}>
               <Text variant="label" color={key === selected ? 'ink' : 'muted'}>
                 {label}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {GUTTER, themedLook} from '../helpers/theme';
 import {useTranslate} from '../helpers/useTranslate';
 import {useServices} from '../services/context';
@@ -13,6 +13,10 @@ import {Touchable} from './Touchable';
 
 /** A tag can hold a whole document. All of it is copied, but not laid out. */
 const MAX_SHOWN_CHARACTERS = 1000;
+/** With less room than these, at the normal text size, the value goes below. */
+const MIN_LABEL_WIDTH = 96;
+const MIN_VALUE_WIDTH = 144;
+const MAX_LABEL_WIDTH = 240;
 
 export interface ValueLine {
   label: string;
@@ -31,6 +35,7 @@ export const ValueRow = ({
 }: ValueLine & {index: number}) => {
   const t = useTranslate();
   const look = useLook();
+  const {fontScale} = useWindowDimensions();
   const {device} = useServices();
   const dispatch = useStoreDispatch();
   const copy = () => {
@@ -44,10 +49,19 @@ export const ValueRow = ({
       aria-label={isLocked ? control['aria-label'] : undefined}
       accessibilityHint={isLocked ? undefined : t(messages.copyHint())}
       style={[look.row, index % 2 === 0 && look.stripe]}>
-      <Text variant="small" color="muted" style={look.label}>
+      <Text
+        variant="small"
+        color="muted"
+        style={[
+          look.label,
+          {
+            flexBasis: MIN_LABEL_WIDTH * fontScale,
+            maxWidth: MAX_LABEL_WIDTH * fontScale,
+          },
+        ]}>
         {label}
       </Text>
-      <View style={look.value}>
+      <View style={[look.value, {flexBasis: MIN_VALUE_WIDTH * fontScale}]}>
         {isLocked ? (
           <ProMark />
         ) : (
@@ -70,12 +84,14 @@ export const ValueRow = ({
 const useLook = themedLook(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    alignContent: 'center',
+    columnGap: 12,
     paddingVertical: 8,
     paddingHorizontal: GUTTER,
   },
   stripe: {backgroundColor: colors.stripe},
-  label: {flex: 2, minWidth: 0, maxWidth: 240},
-  value: {flex: 3, minWidth: 0},
+  label: {flexGrow: 2, flexShrink: 1, minWidth: 0},
+  value: {flexGrow: 3, flexShrink: 1, minWidth: 0},
 }));

@@ -13,6 +13,7 @@ export const messages = phrases('common', {
   openFrom: 'Open from',
   files: 'Files',
   photos: 'Photo Library',
+  dropHere: 'Drop to open',
   pro: 'Pro',
   locked: '{label} Pro, locked',
   unlock: 'Unlock with Pro',

@@ -1,3 +1,5 @@
+import type {OnLoadData, VideoRef} from 'react-native-video';
+
 export interface KeyPress {
   /** Named as on the web, letters in lower case: ` `, `ArrowLeft`, `j`. */
   key: string;
@@ -10,6 +12,11 @@ export interface Device {
   readonly locale: string;
   readonly appVersion: string;
   copyText(text: string): void;
+  /**
+   * Whether a system player that is ready has found no sound it can decode.
+   * Absent where the platform doesn't tell.
+   */
+  playsNoSound?(player: VideoRef, loaded: OnLoadData): boolean;
   /** Keys that no control has used. The listener says whether it took one. */
   onKey(listener: (press: KeyPress) => boolean): () => void;
 }

@@ -29,11 +29,24 @@ document.addEventListener('keydown', event => {
   }
 });
 
+interface Capturable {
+  captureStream?(): MediaStream;
+}
+
+/** Chromium lists no tracks, but its capture has only those that it decodes. */
+const playsNoSound: Device['playsNoSound'] = ({nativeHtmlVideoRef}) => {
+  const video = nativeHtmlVideoRef?.current as Capturable | null | undefined;
+  const tracks = video?.captureStream?.().getTracks();
+  tracks?.forEach(track => track.stop());
+  return tracks?.every(({kind}) => kind !== 'audio') ?? false;
+};
+
 export const device: Device = {
   // Android's own line between phones and tablets.
   isTablet: Math.min(window.innerWidth, window.innerHeight) >= 600,
   locale: new Intl.NumberFormat().resolvedOptions().locale,
   appVersion: setup.appVersion,
   copyText: text => navigator.clipboard.writeText(text),
+  playsNoSound,
   onKey: keyListeners.add,
 };

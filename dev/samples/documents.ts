@@ -53,7 +53,7 @@ Changes since v1
   • Index moved to the front
 
 Still to do
-  • Ask Zoë for the French subtitles
+  • Check the subtitles marked “Français”
   • Strip the location from the stills
 `,
   );

@@ -27,7 +27,7 @@ const CAMERA: Tags = [
   [0x010f, 'Lakeside'], // Make
   [0x0110, 'Lakeside L1'], // Model
   [0x0112, 1], // Orientation
-  [0x013b, 'Zoe Marchand'], // Artist
+  [0x013b, 'Lakeside Pictures'], // Artist
   [0x8769, {tags: EXPOSURE}],
   [0x8825, {tags: PLACE}],
 ];

@@ -26,7 +26,7 @@ test('acceptance 12: a CBZ lists its pages with their compressed sizes', () =>
     );
     const thumbnails = app.screen.getByTestId('thumbnail');
     await eventually(async () => (await pagesOn(thumbnails)) === '1,2,3,10,11');
-    await app.screen.getByText('Tom & Zoë').waitFor();
+    await app.screen.getByText('Fish & Crêpes').waitFor();
     await app.checkAccessibility();
 
     await pages.nth(2).click();

@@ -23,14 +23,14 @@ test('a batch lists failures first, exports once and fills no recents', () =>
     expect(await rows.allInnerTexts()).toEqual([
       expect.stringMatching(/pal.mp4[^]*25.000/),
       expect.stringContaining('zeros.mp4'),
-      expect.stringMatching(/Zoë[^]*30.000/),
+      expect.stringMatching(/Café[^]*30.000/),
     ]);
 
     await app.button('Delivery spec: None').click();
     await app.page.getByRole('radio', {name: PAL_SPEC.name}).click();
     await app.screen.getByText('1 failed · 1 unreadable · 1 passed').waitFor();
     expect(await rows.allInnerTexts()).toEqual([
-      expect.stringMatching(/Zoë[^]*Fail[^]*Frame rate: 30.000/),
+      expect.stringMatching(/Café[^]*Fail[^]*Frame rate: 30.000/),
       expect.stringContaining('zeros.mp4'),
       expect.stringMatching(/pal.mp4[^]*Pass/),
     ]);
@@ -44,7 +44,7 @@ test('a batch lists failures first, exports once and fills no recents', () =>
       skipEmptyLines: true,
     });
     expect(data.map(row => row.file)).toEqual([
-      `'=web, "Zoë".mp4`,
+      `'=web, "Café".mp4`,
       'zeros.mp4',
       'pal.mp4',
     ]);

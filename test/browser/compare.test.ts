@@ -24,12 +24,10 @@ describe('two videos', () => {
   afterAll(() => app.close());
 
   const part = (testId: string) => app.screen.getByTestId(testId);
-  const seeText = (text: string | RegExp) =>
-    app.screen.getByText(text).first().waitFor();
 
   test('acceptance 8: a tap in A/B switches the picture and its label', async () => {
     await openCompare(app, numberedMp4(), numberedFrom50());
-    await seeText('B (512 × 288) is scaled to fit A (256 × 144)');
+    await app.see('B (512 × 288) is scaled to fit A (256 × 144)');
     await choose(app, 'A/B');
     const labels = app.screen.getByTestId(/^source-/);
     await waitForNumber(part('picture-b'), 0);
@@ -72,7 +70,7 @@ describe('two videos', () => {
       note();
     }`);
     await app.button('Play').click();
-    await seeText('B has no frame at this time');
+    await app.see('B has no frame at this time');
     const pairs = await app.page.evaluate<number[][]>('pairs');
     expect(new Set(pairs.map(([a]) => a)).size).toBeGreaterThan(2);
     expect(pairs.filter(([a, b]) => b !== 50 + Math.min(2 * a, 199))).toEqual(
@@ -112,7 +110,7 @@ describe('two videos', () => {
   test('scores, the difference and the metadata find what changed', async () => {
     await openCompare(app, plainCut(), changedCut());
     await app.screen.getByRole('tab', {name: 'Scores'}).click();
-    await seeText('Identical');
+    await app.see('Identical');
     await app.button('Score Whole Video').click();
     // 20 log10(255 / 10), and over all frames 10 log10(5) more.
     await app
@@ -137,7 +135,7 @@ describe('two videos', () => {
     await app.checkAccessibility();
 
     await app.screen.getByRole('tab', {name: 'Metadata'}).click();
-    await seeText(/A: First\s+B: Second/);
+    await app.see(/A: First\s+B: Second/);
     expect(await app.screen.getByText('Codec', {exact: true}).count()).toBe(0);
     await app.checkAccessibility();
   });

@@ -11,8 +11,6 @@ import {withApp, type App} from './support/app';
 
 const type = (app: App, name: string, text: string) =>
   app.screen.getByRole('textbox', {name, exact: true}).fill(text);
-const see = (app: App, text: string | RegExp) =>
-  app.screen.getByText(text).first().waitFor();
 const seeVerdict = (app: App, hasText: RegExp) =>
   app.screen.getByRole('status').filter({hasText}).waitFor();
 const lineOf = (app: App, hasText: string) =>
@@ -50,7 +48,7 @@ test('Check Spec leads a free user to Upgrade', () =>
     await app.button(/^Check Spec/).click();
     await app.waitForScreen('Upgrade');
     await app.show('SpecCheck', {itemId, specId: 'tiktok'});
-    await see(app, 'Will this file be accepted?');
+    await app.see('Will this file be accepted?');
   }));
 
 test('a result is kept, and goes out of date with its spec or its file', () =>
@@ -67,7 +65,7 @@ test('a result is kept, and goes out of date with its spec or its file', () =>
     await app.button('Edit Spec').click();
     await type(app, 'Width: Value', '1920');
     await app.button('Save').click();
-    await see(app, 'the spec has changed');
+    await app.see('the spec has changed');
     await app.button('Check Again').click();
     await seeVerdict(app, /Fail1 failed/);
 
@@ -75,10 +73,10 @@ test('a result is kept, and goes out of date with its spec or its file', () =>
     appendFileSync(path, Buffer.from('\0\0\0\bfree'));
     await app.restart();
     await app.show('SpecCheck', {itemId});
-    await see(app, 'Earlier results');
+    await app.see('Earlier results');
     await app.checkAccessibility();
     await app.button(/Out of date/).click();
-    await see(app, 'the file has changed');
+    await app.see('the file has changed');
     await seeVerdict(app, /Fail1 failed/);
   }));
 
@@ -95,7 +93,7 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
     expect(await lineOf(app, 'Integrated')).toMatch('Audio tracks 1 + 2 of 2');
 
     await app.button('View Spec').click();
-    await see(app, 'This is a preset');
+    await app.see('This is a preset');
     await app.checkAccessibility();
     await app.button('Duplicate').click();
     await app.button('Add Measured Rule').click();
@@ -104,12 +102,12 @@ test('measured rules take the chosen tracks, and open the player at a fault', ()
     await app.page.getByRole('radio', {name: 'Between'}).press('Enter');
     await type(app, 'Longest black: Maximum', '1 s');
     await app.button('Save').click();
-    await see(app, 'This is a preset');
+    await app.see('This is a preset');
     await app.show('SpecCheck', {itemId});
     await app.button(/^EBU R 128 copy/).click();
     await app.button('Show at 00:00:01.000').click();
     await app.waitForScreen('Player');
-    await see(app, '00:00:01:00');
+    await app.see('00:00:01:00');
   }));
 
 test('a long measurement shows progress, and is cancelled from the keyboard', () =>
@@ -119,7 +117,7 @@ test('a long measurement shows progress, and is cancelled from the keyboard', ()
     await app.button(/^EBU R 128/).press('Enter');
     await app.screen.getByRole('progressbar', {name: 'Measuring'}).waitFor();
     await app.button('Cancel').press('Enter');
-    await see(app, 'Not checked yet');
+    await app.see('Not checked yet');
     await app.checkAccessibility();
   }));
 
@@ -134,14 +132,14 @@ test('specs are imported, refused when wrong, shared and deleted', () =>
     await app.button('Menu').click();
     await app.button('Delivery Specs').click();
     await importSpec([9e6, 8e6]);
-    await see(app, 'Rule 1 (bitrate): The minimum is above the maximum');
+    await app.see('Rule 1 (bitrate): The minimum is above the maximum');
     await app.checkAccessibility();
     await importSpec(['8 Mb/s', '9 Mb/s']);
 
     await app.button(/^House/).click();
     await type(app, 'Bitrate (video): Minimum', '12 Mb/s');
     await app.button('Save').click();
-    await see(app, 'Not saved. Bitrate (video): The minimum is above');
+    await app.see('Not saved. Bitrate (video): The minimum is above');
     await app.checkAccessibility();
     await type(app, 'Bitrate (video): Maximum', '12,5 Mb/s');
     await app.button('Save').click();
@@ -159,5 +157,5 @@ test('specs are imported, refused when wrong, shared and deleted', () =>
       .getByRole('dialog', {name: 'Delete this spec?'})
       .getByRole('button', {name: 'Delete'})
       .click();
-    await see(app, 'None yet');
+    await app.see('None yet');
   }));

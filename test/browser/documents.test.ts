@@ -23,7 +23,6 @@ describe('with Pro', () => {
     await app.openInPlace(scratchFile(name, content));
     await app.screen.getByRole('heading', {name}).waitFor();
   };
-  const openTab = (name: string) => app.screen.getByRole('tab', {name}).click();
   const search = (query: string) =>
     app.screen.getByRole('searchbox').fill(query);
   const preview = () => app.screen.locator('iframe');
@@ -49,11 +48,11 @@ Lost`;
     await open('film.srt', flawed);
     const rows = app.screen.getByTestId('row');
     await app.checkAccessibility();
-    await search('helene');
+    await search('crepes');
     await eventually(async () => (await rows.count()) === 1);
     expect(await rows.innerText()).toContain('01:02:03.040 – 01:02:07.000');
 
-    await openTab('Problems');
+    await app.openTab('Problems');
     expect(await rows.allInnerTexts()).toEqual([
       expect.stringMatching(/Line 19\s+This timing can't be read/),
       expect.stringMatching(/Overlaps[^]*Too fast: 100 characters/),
@@ -68,13 +67,13 @@ Lost`;
 
   test('text can be read in another encoding', async () => {
     await open('short.txt', createSinglebyteEncoder('koi8-r')('да'));
-    await openTab('Details');
+    await app.openTab('Details');
     await app.screen.getByText('A guess from the content').waitFor();
     await app.checkAccessibility();
     await app.button('Read as: Automatic').click();
     await app.page.getByRole('radio', {name: 'KOI8-R'}).click();
     await app.screen.getByText('Your choice').waitFor();
-    await openTab('Contents');
+    await app.openTab('Contents');
     expect(await preview().contentFrame().getByText('да').innerText()).toBe(
       'да\n',
     );

@@ -12,8 +12,6 @@ const clip = fixture(
 );
 const tone = fixture('Tône.wav', path => ffmpeg`-f lavfi -i sine=d=3 ${path}`);
 
-const text = (app: App, wanted: string | RegExp) =>
-  app.screen.getByText(wanted).first().waitFor();
 const row = (app: App, name: string) =>
   app.screen.getByText(name, {exact: true});
 const waitForRecents = (app: App, names: string[]) =>
@@ -25,7 +23,7 @@ const waitForRecents = (app: App, names: string[]) =>
 
 test('acceptance 1: a picked MP4 shows its facts and joins the recents', () =>
   withApp({}, async app => {
-    await text(app, 'Open a file to inspect it');
+    await app.see('Open a file to inspect it');
     await app.checkAccessibility();
 
     await app.importFile(clip());
@@ -39,7 +37,7 @@ test('acceptance 1: a picked MP4 shows its facts and joins the recents', () =>
     await waitForRecents(app, [AWKWARD_NAME]);
     await app.restart();
     await row(app, AWKWARD_NAME).waitFor();
-    await text(app, /^0:02 · /);
+    await app.see(/^0:02 · /);
     await app.checkAccessibility();
     await app.button('Menu').click();
     await app.button('Settings').waitFor();
@@ -50,7 +48,7 @@ test('acceptance 10: a slow scan never shows over the file opened after it', () 
   withApp({switches: {probeDelayMs: 600_000}}, async app => {
     await app.page.clock.install();
     await app.importFile(clip());
-    await text(app, 'Reading the file…');
+    await app.see('Reading the file…');
     await app.setSwitches({probeDelayMs: 0});
     await app.drop(tone());
     await app.button('Duration 00:00:03.000').waitFor();
@@ -76,17 +74,18 @@ test('recents can be searched, reopened and removed, by a swipe or a button', ()
 
     await app.screen.getByRole('searchbox').fill('WAV tone');
     await row(app, AWKWARD_NAME).waitFor({state: 'detached'});
+    expect(await app.button('Remove').count()).toBe(0);
     const {y} = (await row(app, 'Tône.wav').boundingBox())!;
     await app.page.mouse.move(260, y);
     await app.page.mouse.down();
     await app.page.mouse.move(60, y, {steps: 10});
     await app.page.mouse.up();
     await app.button('Remove').click();
-    await text(app, 'No file matches');
+    await app.see('No file matches');
 
     await app.button('Clear search').click();
     await app.button(`Remove ${AWKWARD_NAME}`).click();
-    await text(app, 'Open a file to inspect it');
+    await app.see('Open a file to inspect it');
     await waitForRecents(app, []);
     expect([clip(), tone()].every(existsSync)).toBe(true);
   }));
@@ -100,8 +99,8 @@ test('a file that is unreadable, changed or moved says so, and keeps its row', (
     };
     writeFileSync(path, Buffer.alloc(2500));
     await app.openInPlace(path);
-    await text(app, "Can't read this file");
-    await text(app, 'Size: 2.5 kB (2500 bytes)');
+    await app.see("Can't read this file");
+    await app.see('Size: 2.5 kB (2500 bytes)');
     await app.checkAccessibility();
 
     copyFileSync(tone(), path);
@@ -111,6 +110,6 @@ test('a file that is unreadable, changed or moved says so, and keeps its row', (
     await app.button('Back').click();
     renameSync(path, `${path}.moved`);
     await row(app, 'export.mp4').click();
-    await text(app, 'The file has been moved, renamed or deleted.');
+    await app.see('The file has been moved, renamed or deleted.');
     expect(await app.recents()).toHaveLength(1);
   }));

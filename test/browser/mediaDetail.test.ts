@@ -1,7 +1,7 @@
 import {writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {ffmpeg, fixture} from '../support/fixture';
-import {withApp, type App} from './support/app';
+import {withApp} from './support/app';
 
 const episode = fixture('episode.mkv', path => {
   const beside = (name: string, content: string | Buffer) => {
@@ -24,25 +24,22 @@ const episode = fixture('episode.mkv', path => {
     -metadata:s:t mimetype=font/ttf ${path}`;
 });
 
-const openTab = (app: App, name: string) =>
-  app.screen.getByRole('tab', {name}).click();
-
 test('acceptance 11: an MKV lists each font with its size', () =>
   withApp({pro: true, size: 'desktop'}, async app => {
     await app.importFile(episode());
-    await openTab(app, 'Attachments');
+    await app.openTab('Attachments');
     expect(await app.screen.getByRole('tabpanel').innerText()).toMatch(
       /Title\.ttf\s+12\.3 kB[^]*Signs\.otf\s+456 kB/,
     );
     await app.checkAccessibility();
 
-    await openTab(app, 'Chapters');
+    await app.openTab('Chapters');
     await app
       .button('<b>Fin</b> {déjà} 00:00:00.500 to 00:00:02.000')
       .waitFor();
-    await openTab(app, 'Video');
+    await app.openTab('Video');
     await app.button(/^Frame rate 23\.976 fps/).waitFor();
-    await openTab(app, 'Audio');
+    await app.openTab('Audio');
     await app.button('Sample rate 48 kHz').waitFor();
     await app.checkAccessibility();
   }));
@@ -50,7 +47,7 @@ test('acceptance 11: an MKV lists each font with its size', () =>
 test('a locked field shows its name, holds no value and leads to Upgrade', () =>
   withApp({}, async app => {
     await app.importFile(episode());
-    await openTab(app, 'Audio');
+    await app.openTab('Audio');
     await app.button(/^Codec AAC/).waitFor();
     expect(await app.screen.innerHTML()).not.toMatch(/48 kHz|23\.976/);
     await app.checkAccessibility();

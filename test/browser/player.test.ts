@@ -10,6 +10,7 @@ import {
   numberedFfv1,
   pixelChecks,
   slowNumberedWebm,
+  withAc3,
 } from '../fixtures/playing';
 import {fixture} from '../support/fixture';
 import {openApp, withApp, type App} from './support/app';
@@ -28,8 +29,7 @@ describe('for a Pro user', () => {
   afterAll(() => app.close());
 
   const open = async (path: string) => {
-    await app.openInPlace(path);
-    await app.screen.getByRole('heading', {name: basename(path)}).waitFor();
+    await app.open(path);
     await app.button('Play').waitFor();
   };
   const openScopes = async (path: string) => {
@@ -38,10 +38,7 @@ describe('for a Pro user', () => {
     await app.screen.getByRole('img', {name: /^Waveform. Luma/}).waitFor();
   };
   const part = (testId: string) => app.screen.getByTestId(testId);
-  const seeText = (text: string | RegExp) =>
-    app.screen.getByText(text).first().waitFor();
   const press = (key: string) => app.page.keyboard.press(key);
-  const openTab = (name: string) => app.screen.getByRole('tab', {name}).click();
   const position = () => app.screen.getByRole('slider', {name: 'Position'});
   const timeMs = async () =>
     Number(await position().getAttribute('aria-valuenow'));
@@ -82,24 +79,24 @@ describe('for a Pro user', () => {
     await eventually(async () => (await barPlace()) === frame % 16);
 
     await app.button('Back').click();
-    await seeText(`Frame ${frame} / 119`);
-    await openTab('HDR');
+    await app.see(`Frame ${frame} / 119`);
+    await app.openTab('HDR');
     await app.button(/^Transfer function PQ/).waitFor();
     await app.button(/^MaxCLL 1000 nits/).waitFor();
   });
 
   test('Measure puts the real light beside the declared', async () => {
     await open(movingHdrBar());
-    await openTab('HDR');
+    await app.openTab('HDR');
     await app.button('Measure').click();
     await app.button(/^MaxCLL 1000 nits 1004 nits/).waitFor();
     // (1004.19 + 15 × 99.91) / 16
     await app.button(/^MaxFALL 100 nits 156 nits/).waitFor();
-    await seeText('56% brighter than its declared MaxFALL');
+    await app.see('56% brighter than its declared MaxFALL');
     await app.screen
       .getByRole('slider', {name: 'Brightness over time'})
       .click();
-    await seeText(/^Frame (59|60) /);
+    await app.see(/^Frame (59|60) /);
     await app.checkAccessibility();
   });
 
@@ -120,7 +117,7 @@ describe('for a Pro user', () => {
 
     await app.screen.getByRole('switch', {name: 'Bitrate'}).click();
     await app.screen.getByRole('slider', {name: 'Bitrate over time'}).click();
-    await seeText(/^Frame (59|60) /);
+    await app.see(/^Frame (59|60) /);
     await part('pixel-readout').getByText('509 512 512').waitFor();
     await app.checkAccessibility();
   });
@@ -143,7 +140,7 @@ describe('for a Pro user', () => {
     expect(Math.abs(png.data[0] - 65535 / 2)).toBeLessThanOrEqual(1);
 
     await app.button('Back').click();
-    await openTab('Stills');
+    await app.openTab('Stills');
     await app.button(/3840×2160 · 16-bit PNG/).click();
     await app.button('Delete').click();
     await app.page
@@ -165,6 +162,7 @@ describe('for a Pro user', () => {
     expect(
       await app.page.evaluate('document.querySelector("video").currentTime'),
     ).toBeGreaterThan(3600);
+    expect(await app.screen.getByText('No sound').count()).toBe(0);
     const frame = await pause(100);
     await waitForNumber(part('picture'), frame);
     await app.button('Capture Still').click();
@@ -188,13 +186,22 @@ describe('for a Pro user', () => {
     await waitForNumber(part('picture'), await pause(40));
   });
 
+  test('a picture that the system plays without its sound says so', async () => {
+    await open(withAc3());
+    await app.see('No sound');
+    await press(' ');
+    await eventually(() =>
+      app.page.evaluate('document.querySelector("video").currentTime > 0.2'),
+    );
+  });
+
   test('steps and typed timecodes follow drop-frame from the file’s start', async () => {
     await open(numberedDropFrame());
-    await seeText('00:00:59;20');
+    await app.see('00:00:59;20');
     await press('Shift+ArrowRight');
-    await seeText('00:01:00;02');
+    await app.see('00:01:00;02');
     await app.button('Previous frame').click();
-    await seeText('00:00:59;29');
+    await app.see('00:00:59;29');
     expect(await numberSeenAt(part('picture'))).toBe(9);
 
     await app.button(/go to$/).click();
@@ -215,7 +222,7 @@ describe('for a Pro user', () => {
     for (let step = 0; step < 5; step++) {
       await press('ArrowRight');
     }
-    await seeText(/^This frame (is damaged|can.t be decoded)/);
+    await app.see(/^This frame (is damaged|can.t be decoded)/);
     await press(' ');
     await waitForNumber(part('picture'), 29);
   });

@@ -26,7 +26,7 @@ export const useSession = (props: SessionProps) => {
   const {comparison, facts, files, view} = props;
   const {timeline} = facts.a;
   const playback = usePlayback(
-    useMemo(() => (timeline ? frameRuler(timeline) : timeRuler(0)), [timeline]),
+    useMemo(() => (timeline ? frameRuler(timeline) : timeRuler()), [timeline]),
   );
   const audible = SIDES.filter(side =>
     mainStream(files[side].report.info, 'audio'),

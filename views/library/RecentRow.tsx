@@ -1,5 +1,5 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {memo, useRef} from 'react';
+import {memo, useRef, useState} from 'react';
 import {Drawer} from 'react-native-ui-lib';
 import {IconButton} from '../../components/IconButton';
 import {iconOfKind} from '../../components/icons/kindIcons';
@@ -50,6 +50,8 @@ export const RecentRow = memo(
     const notation = useNotation();
     // A mouse that lets go of a swipe also clicks what it was holding.
     const isSwiped = useRef(false);
+    // Until a swipe, the button under the row would be an unseen keyboard stop.
+    const [hasAction, setHasAction] = useState(false);
     const row = {
       icon: iconOfKind(item.kind),
       label: item.displayName,
@@ -62,20 +64,22 @@ export const RecentRow = memo(
       );
     }
     const remove = () => onRemove([item]);
+    const action = {
+      text: t(messages.remove()),
+      background: colors.fail,
+      onPress: remove,
+    };
     return (
       <Drawer
-        onDragStart={() => (isSwiped.current = true)}
+        onDragStart={() => {
+          isSwiped.current = true;
+          setHasAction(true);
+        }}
         onSwipeableWillClose={() => (isSwiped.current = false)}
         itemsMinWidth={96}
         itemsTintColor={colors.ground}
         itemsTextStyle={TYPE.label}
-        rightItems={[
-          {
-            text: t(messages.remove()),
-            background: colors.fail,
-            onPress: remove,
-          },
-        ]}>
+        rightItems={hasAction ? [action] : []}>
         <ListRow {...row} onPress={() => isSwiped.current || onPress(item)}>
           <IconButton
             icon="close"

@@ -11,7 +11,6 @@ export const messages = phrases('library', {
     'Video, audio, photos, subtitles, archives and documents. Everything is read on this device. You can also drop files here.',
   noMatchTitle: 'No file matches',
   noMatchText: 'Try another part of its name.',
-  dropHere: 'Drop to open',
   importing: 'Opening {name}',
   importFailed: "{name} couldn't be opened. {reason}",
   dismiss: 'Dismiss',

@@ -19,7 +19,7 @@ const trackCountOf = (info: MediaInfo) => streamsOf(info, 'audio').length;
 
 export const NoSoundLabel = ({info, playback}: Props) => {
   const t = useTranslate();
-  return playback.system.isRefused && trackCountOf(info) > 0 ? (
+  return playback.system.isSilent && trackCountOf(info) > 0 ? (
     <PictureLabel icon="sound" text={t(messages.noSound())} />
   ) : null;
 };
@@ -75,7 +75,7 @@ export const SoundControls = ({info, playback}: Props) => {
   const {isMuted, setMuted} = playback;
   const toggle = () => setMuted(!isMuted);
   useKeys({m: toggle});
-  if (playback.system.isRefused || trackCountOf(info) === 0) {
+  if (playback.system.isSilent || trackCountOf(info) === 0) {
     return null;
   }
   const action =

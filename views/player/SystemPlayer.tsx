@@ -31,12 +31,13 @@ interface Run {
 
 const OpenPlayer = ({uri, playback, isHidden, shiftMs = 0}: Props) => {
   const {transport, setSystem, audioTrack} = playback;
-  const {files} = useServices();
+  const {device, files} = useServices();
   const source = useMemo(() => ({uri: files.playbackUri(uri)}), [files, uri]);
   const player = useRef<VideoRef>(null);
   const [loaded, setLoaded] = useState<OnLoadData>();
   const [isReady, setReady] = useState(false);
   const [hasFailed, setFailed] = useState(false);
+  const [lacksSound, setLacksSound] = useState(false);
   const [run, setRun] = useState<Run>();
 
   const epoch = useLivePart(transport, state => state.epoch);
@@ -61,6 +62,7 @@ const OpenPlayer = ({uri, playback, isHidden, shiftMs = 0}: Props) => {
   const hasPicture = isReady && Boolean(loaded?.naturalSize.width);
   const showsPicture = leads && state === 'rolling' && hasPicture;
   const audioTracks = loaded?.audioTracks;
+  const isSilent = isRefused || lacksSound;
 
   useEffect(
     () =>
@@ -72,9 +74,14 @@ const OpenPlayer = ({uri, playback, isHidden, shiftMs = 0}: Props) => {
     [leads, epoch, transport, shiftMs],
   );
   useEffect(() => {
-    setSystem({showsPicture, isRefused, audioTracks});
+    if (isReady && loaded && player.current) {
+      setLacksSound(device.playsNoSound?.(player.current, loaded) ?? false);
+    }
+  }, [device, isReady, loaded]);
+  useEffect(() => {
+    setSystem({showsPicture, isSilent, audioTracks});
     return () => setSystem({});
-  }, [setSystem, showsPicture, isRefused, audioTracks]);
+  }, [setSystem, showsPicture, isSilent, audioTracks]);
 
   return (
     <View aria-hidden style={[look.fill, isHidden && look.hidden]}>

@@ -35,7 +35,7 @@ export const messages = phrases('player', {
   picture: 'Picture of {name}',
   opening: 'Opening the video…',
   noPicture: "Nitpick can't decode this video. {reason}",
-  noSound: "No sound: the system can't play this file",
+  noSound: "No sound: this device can't play it",
   toneMapped: 'Tone-mapped preview',
   notPlayable: 'This file has no video or sound to play.',
 

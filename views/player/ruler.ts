@@ -24,7 +24,7 @@ export const frameRuler = (timeline: Timeline, info?: MediaInfo): Ruler => ({
     timeline.timeOf(0) - (mainStream(info, 'video')?.delayMs ?? 0),
     0,
   ),
-  endMs: Math.max(timeline.endMs, info?.durationMs ?? 0),
+  endMs: Math.max(timeline.endMs, timeRuler(info).endMs),
   textAt: timeMs => timeline.timecodeOf(timeline.indexAt(timeMs)),
   timeOfText: text => {
     const index = timeline.indexOfTimecode(text);
@@ -42,10 +42,13 @@ export const frameRuler = (timeline: Timeline, info?: MediaInfo): Ruler => ({
   },
 });
 
-export const timeRuler = (endMs: number): Ruler => ({
+export const timeRuler = ({
+  startMs = 0,
+  durationMs = 0,
+}: Pick<MediaInfo, 'startMs' | 'durationMs'> = {}): Ruler => ({
   unit: 'time',
-  startMs: 0,
-  endMs,
+  startMs,
+  endMs: startMs + durationMs,
   textAt: clockText,
   timeOfText: text => {
     const typed = text.trim().replace(',', '.');
@@ -53,7 +56,12 @@ export const timeRuler = (endMs: number): Ruler => ({
       .split(':')
       .reduce((sum, part) => sum * 60 + Number(part), 0);
     const isTime = /^\d+(:[0-5]?\d){0,2}(\.\d+)?$/.test(typed);
-    return isTime && seconds * 1000 <= endMs ? seconds * 1000 : undefined;
+    const timeMs = seconds * 1000;
+    return isTime &&
+      timeMs >= Math.floor(startMs) &&
+      timeMs <= startMs + durationMs
+      ? timeMs
+      : undefined;
   },
   stepFrom: (timeMs, steps) => timeMs + steps * AUDIO_STEP_SECONDS * 1000,
   timeOfMark: timeMs => timeMs,

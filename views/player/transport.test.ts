@@ -93,5 +93,5 @@ test.each([
   ['-1', undefined],
   ['', undefined],
 ])('in five minutes of sound, "%s" is at %s ms', (text, timeMs) => {
-  expect(timeRuler(300_000).timeOfText(text)).toBe(timeMs);
+  expect(timeRuler({durationMs: 300_000}).timeOfText(text)).toBe(timeMs);
 });

@@ -40,10 +40,7 @@ export const useClip = ({item, info, uri}: ClipFile, firstMs?: number) => {
     [first, timeline],
   );
   const ruler = useMemo(
-    () =>
-      facts
-        ? frameRuler(facts.timeline, info)
-        : timeRuler(info.durationMs ?? 0),
+    () => (facts ? frameRuler(facts.timeline, info) : timeRuler(info)),
     [facts, info],
   );
   const playback = usePlayback(ruler, firstMs);

@@ -9,8 +9,8 @@ import {createTransport, isRolling, TICK_MS} from './transport';
 interface SystemStatus {
   /** It is playing, with a picture of its own. */
   showsPicture?: boolean;
-  /** It can't play this file, so there is no sound. */
-  isRefused?: boolean;
+  /** It can't play this file, or not its sound. */
+  isSilent?: boolean;
   /** The tracks that it can switch between. */
   audioTracks?: OnLoadData['audioTracks'];
 }

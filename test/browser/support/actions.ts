@@ -1,5 +1,5 @@
 import {realpathSync} from 'node:fs';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import type {Download, Locator, Page} from 'playwright-core';
 import {messages} from '../../../components/messages';
 import {cannedUri} from '../../../dev/stand-ins/cannedProbe';
@@ -34,6 +34,13 @@ export const actionsOn = (page: Page) => {
       .getByText(String(messages.reading()))
       .waitFor({state: 'hidden'});
   };
+
+  /** Shares fixtures or scratch files with no copy, so they can be changed. */
+  const openInPlace = (...paths: string[]) =>
+    control(
+      'openInPlace',
+      paths.map(path => uriOfPath(realpathSync(path))),
+    );
 
   /** Presses `opener`, and chooses the files in the picker that it opens. */
   const pick = async (opener: Locator, paths: string | string[]) => {
@@ -103,12 +110,18 @@ export const actionsOn = (page: Page) => {
       }
       await session.detach();
     },
-    /** Shares fixtures or scratch files with no copy, so they can be changed. */
-    openInPlace: (...paths: string[]) =>
-      control(
-        'openInPlace',
-        paths.map(path => uriOfPath(realpathSync(path))),
-      ),
+    openInPlace,
+    /** From anywhere, up to the file's detail screen. */
+    open: async (path: string) => {
+      await openInPlace(path);
+      await page
+        .locator('[data-front][data-screen=Detail]')
+        .getByRole('heading', {name: basename(path)})
+        .waitFor();
+      await waitUntilRead();
+    },
+    see: (text: string | RegExp) => screen.getByText(text).first().waitFor(),
+    openTab: (name: string) => screen.getByRole('tab', {name}).first().click(),
     openCanned: (name: string) => control('openInPlace', [cannedUri(name)]),
     openSample: (name: string) => control('openSample', name),
     setSwitches: (changes: Partial<Switches>) =>
@@ -119,7 +132,7 @@ export const actionsOn = (page: Page) => {
     show: <Name extends ScreenName>(
       name: Name,
       params: ScreenParams[Name],
-      how: 'push' | 'showSheet' = 'push',
+      how: 'push' | 'showSheet' | 'showFromLibrary' = 'push',
     ) =>
       page.evaluate<void>(
         `devNavigation.getStacks().flat().at(-1).navigator.${how}(...${JSON.stringify([name, params])})`,

@@ -7,6 +7,8 @@ const OPTIONS = {
   iframes: false,
   preload: false,
   resultTypes: ['violations'],
+  // Voice control goes by the words that are seen.
+  rules: {'label-content-name-mismatch': {enabled: true}},
 };
 
 /** Throws with all that axe finds on the page as it stands. */

@@ -1,4 +1,3 @@
-import {basename} from 'node:path';
 import type {App} from './app';
 
 export const chooseSide = async (app: App, side: 'A' | 'B', path: string) => {
@@ -9,8 +8,7 @@ export const chooseSide = async (app: App, side: 'A' | 'B', path: string) => {
 
 /** Opens A, and goes from its detail screen to Compare with B. */
 export const openCompare = async (app: App, a: string, b: string) => {
-  await app.openInPlace(a);
-  await app.screen.getByRole('heading', {name: basename(a)}).waitFor();
+  await app.open(a);
   await app.button('Compare with…').click();
   await chooseSide(app, 'B', b);
 };

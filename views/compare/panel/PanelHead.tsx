@@ -66,7 +66,7 @@ export const PanelHead = ({
         )}
       </View>
       {facts.scalingNotice && <Notice text={t(facts.scalingNotice)} />}
-      {playback.system.isRefused && (
+      {playback.system.isSilent && (
         <Notice tone="caution" text={t(player.noSound())} />
       )}
       {showsFigures &&

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {StateView} from '../../components/StateView';
-import {RADIUS, themedLook} from '../../helpers/theme';
-import {useTranslate} from '../../helpers/useTranslate';
-import {useServices} from '../../services/context';
+import {RADIUS, themedLook} from '../helpers/theme';
+import {useTranslate} from '../helpers/useTranslate';
+import {useServices} from '../services/context';
 import {messages} from './messages';
+import {StateView} from './StateView';
 
-/** Covers the list while files are dragged over the app. */
+/** Covers the screen while files are dragged over the app. */
 export const DropTarget = () => {
   const t = useTranslate();
   const look = useLook();
