@@ -1,5 +1,6 @@
 import {PLAIN} from '../fields/notation';
 import {programmeOf} from '../measure/programme';
+import type {ImageMeta} from '../model/image';
 import type {Measured} from '../model/measured';
 import type {MediaInfo, Stream} from '../model/mediaInfo';
 import type {CheckResult} from './CheckResult';
@@ -215,4 +216,44 @@ test('a value just past its limit is not shown as the limit', () => {
     streams: [video({bitrate: 8001000})],
   });
   expect(resultRows(result, PLAIN)[0].actual).toBe('8.001 Mb/s');
+});
+
+test("judges an audio file's sound by the names that its report uses", () => {
+  const song = audio({codec: 'pcm_s16le', bitrate: 64000, bitDepth: 16});
+  const rules: Rule[] = [
+    ['codec', 'in', ['h264', 'PCM']],
+    ['bitrate', 'min', 128000],
+    ['bitDepth', 'min', 24],
+    ['width', 'eq', 1920],
+  ];
+  expect(check(rules, {streams: [song]})).toMatchObject({
+    verdict: 'fail',
+    lines: [
+      {field: 'codec', status: 'pass'},
+      {field: 'bitrate', status: 'fail', actual: '64000'},
+      {field: 'bitDepth', status: 'fail', actual: '16'},
+      {field: 'width', status: 'na'},
+    ],
+  });
+  expect(statusOf(rules[1], video(), song)).toBe('na');
+});
+
+test("judges a photo's width and height upright", () => {
+  const image = {width: 400, height: 300, orientation: 6} as ImageMeta;
+  const {lines} = judge(
+    ['width', 'height'].map(field => ({field, op: 'min', value: 400})),
+    {report: {item: {displayName: 'poster'}, image}, programme: []},
+  );
+  expect(lines).toMatchObject([
+    {status: 'fail', actual: '300'},
+    {status: 'pass', actual: '400'},
+  ]);
+});
+
+test.each([
+  ['framerate', 'frameRate'],
+  ['audio_channels', 'channels'],
+  ['loudness', 'loudnessLufs'],
+])('offers a field for %s', (typed, key) => {
+  expect(() => check([[typed, 'eq', 1]], {})).toThrow(`Did you mean ${key}?`);
 });

@@ -7,6 +7,7 @@ import type {Condition, SpecRule} from './DeliverySpec';
 import {messages} from './messages';
 import {readingsOf, type Delivery, type Reading} from './readings';
 import {ruleField} from './ruleField';
+import {namesakeOf} from './namesake';
 
 const MUST_BE_WHOLE: SpecRule = {field: 'cutOff', op: 'eq', value: false};
 
@@ -44,7 +45,8 @@ const lineOf = (
       };
 
 const judgeRule = (rule: SpecRule, delivery: Delivery): CheckLine => {
-  const field = ruleField(rule.field);
+  const namesake = namesakeOf(rule, delivery.report);
+  const field = namesake?.field ?? ruleField(rule.field);
   const wanted = {op: rule.op, value: rule.value} as Condition;
   const lines = readingsOf(field, delivery).map(reading =>
     lineOf(field, wanted, reading),
@@ -53,7 +55,12 @@ const judgeRule = (rule: SpecRule, delivery: Delivery): CheckLine => {
     lines.find(({status}) => status === 'fail') ??
     lines.find(({status}) => status === 'na') ??
     lines[0];
-  return {...worst, atMs: momentOf(field.key, delivery.report.measured)};
+  return {
+    ...worst,
+    field: rule.field,
+    judged: worst.judged ?? namesake?.judged,
+    atMs: momentOf(field.key, delivery.report.measured),
+  };
 };
 
 /** That a track is there says nothing of it, if every rule on it was n/a. */

@@ -34,6 +34,8 @@ export const messages = phrases('delivery', {
   subtitleMissing: 'The file has no subtitle track.',
   dataMissing: 'The file has no data track.',
   absent: 'The file does not state this.',
+  soundJudged: 'The sound, as there is no video',
+  photoJudged: 'The photo, upright',
   upright: 'As shown upright.',
 });
 
@@ -67,6 +69,7 @@ export const problems = phrases('specProblem', {
   unknownOperator: '“op” must be one of {choices}.',
   adviceNotBoolean: '“advice” must be true or false.',
   unknownField: 'There is no such field.',
+  nearField: 'There is no such field. Did you mean {choices}?',
   notARule: 'Rule {number} needs a “field”, an “op” and a “value”.',
   inRule: 'Rule {number} ({field}): {problem}',
   notJson:

@@ -1,13 +1,13 @@
 import {withOpenFile, type OpenFile} from '../core/Core';
 import {Failure, reasonOf} from '../failure';
-import {fieldByKey} from '../fields/table';
+import {fieldByKey, FIELDS} from '../fields/table';
 import type {Words} from '../phrase';
 import {clashes} from './condition';
+import {listWords} from './conditionWords';
 import type {Spec, SpecRule} from './DeliverySpec';
 import {problems} from './messages';
 import {readCondition} from './readCondition';
-import {ruleField} from './ruleField';
-import {isNameOf, knownNames} from './typedName';
+import {isAudioCodec} from './namesake';
 
 export const MAX_RULES = 200;
 const MAX_FILE_BYTES = 1e6;
@@ -21,14 +21,22 @@ const textIn = (value: unknown) =>
   (typeof value === 'string' && value.trim()) || undefined;
 
 /** A report says `codec` of sound too, and no video could meet such a rule. */
-const namesAudioCodecs = ({field, value}: SpecRule) => {
-  const audioCodec = ruleField('audioCodec');
-  const isAudio = (typed: unknown) =>
-    /^pcm/i.test(String(typed)) ||
-    knownNames(audioCodec).some(name =>
-      isNameOf(audioCodec, name, String(typed)),
-    );
-  return field === 'codec' && [value].flat().every(isAudio);
+const namesAudioCodecs = ({field, value}: SpecRule) =>
+  field === 'codec' && [value].flat().every(isAudioCodec);
+
+const unknownFieldWords = (typed: string) => {
+  const plain = (key: string) =>
+    key
+      .toLowerCase()
+      .replace(/[^a-z]/g, '')
+      .replace(/^(video|audio|subtitle)|(ms|lufs|dbtp|bytes)$/g, '')
+      .replace('colour', 'color');
+  const near = FIELDS.map(({key}) => key).filter(
+    key => plain(key) === plain(typed),
+  );
+  return near.length > 0
+    ? problems.nearField({choices: listWords(near)})
+    : problems.unknownField();
 };
 
 const ruleFailure = (index: number, field: string, problem: Words) =>
@@ -41,7 +49,7 @@ const readRule = (stated: unknown, index: number): SpecRule => {
   try {
     const field = fieldByKey(stated.field);
     if (!field) {
-      throw new Failure(problems.unknownField());
+      throw new Failure(unknownFieldWords(stated.field));
     }
     if (typeof (stated.advice ?? false) !== 'boolean') {
       throw new Failure(problems.adviceNotBoolean());
