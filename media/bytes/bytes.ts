@@ -11,6 +11,18 @@ export const codeAt = (bytes: Uint8Array, offset: number, length = 4) => {
   return code;
 };
 
+export const indexOfCode = (bytes: Uint8Array, code: string, from: number) => {
+  const [first, second] = [code.charCodeAt(0), code.charCodeAt(1)];
+  let at = bytes.indexOf(first, from);
+  while (
+    at >= 0 &&
+    (bytes[at + 1] !== second || codeAt(bytes, at, code.length) !== code)
+  ) {
+    at = bytes.indexOf(first, at + 1);
+  }
+  return at;
+};
+
 export const bytesOfCode = (code: string) =>
   Uint8Array.from(code, character => character.charCodeAt(0));
 

@@ -1,4 +1,5 @@
 import {PDF, type ProtectionOptions} from '@libpdf/core';
+import {deflateSync} from 'node:zlib';
 import {
   pdfOf,
   pdfWithObjectStream,
@@ -16,7 +17,7 @@ const FACTS = {
   ],
   info: {
     title: 'Delivery sheet',
-    author: 'Zoë',
+    author: 'Ciné',
     created: '2024-01-31T09:30:00+01:00',
   },
 };
@@ -46,7 +47,7 @@ describe.each([
 it('follows an incremental update', async () => {
   const update = {
     1: '<< /Type /Catalog /Pages 3 0 R /Version /1.7 >>',
-    2: '<< /Title 7 0 R /Author <EFBBBF5A6FC3AB> /ModDate (D:20240201120000) >>',
+    2: '<< /Title 7 0 R /Author <EFBBBF43696EC3A9> /ModDate (D:20240201120000) >>',
     3: '<< /Type /Pages /Count 1 /Kids [5 0 R] /MediaBox [0 0 500 500] >>',
     5: '<< /Type /Page /Parent 3 0 R /CropBox [10 10 110 60] /UserUnit 2 >>',
     7: '<FEFF65E5672C0000>',
@@ -56,7 +57,7 @@ it('follows an incremental update', async () => {
     encrypted: false,
     pageCount: 1,
     pageSizes: [{widthPt: 200, heightPt: 100, pageCount: 1}],
-    info: {title: '日本', author: 'Zoë', modified: '2024-02-01T12:00:00'},
+    info: {title: '日本', author: 'Ciné', modified: '2024-02-01T12:00:00'},
   });
 });
 
@@ -65,7 +66,7 @@ it('takes from XMP what the Info dictionary lacks', async () => {
       xmlns:d="http://purl.org/dc/elements/1.1/" xmlns:p="http://ns.adobe.com/pdf/1.3/">
     <r:Description p:Producer="Press">
       <d:title><r:Alt><r:li>Sheet</r:li><r:li>Feuille</r:li></r:Alt></d:title>
-      <d:creator><r:Seq><r:li>Ann</r:li><r:li>Bo</r:li></r:Seq></d:creator>
+      <d:creator><r:Seq><r:li>Sound</r:li><r:li>Picture</r:li></r:Seq></d:creator>
     </r:Description></r:RDF>`;
   const bytes = pdfOf({
     ...THREE_PAGES,
@@ -75,7 +76,7 @@ it('takes from XMP what the Info dictionary lacks', async () => {
   });
   expect((await read(bytes)).info).toEqual({
     title: 'Sheet',
-    author: 'Ann, Bo',
+    author: 'Sound, Picture',
     producer: 'Press',
   });
 });
@@ -125,4 +126,35 @@ it('refuses unread a file past the limit', async () => {
   const source = {sizeBytes: 251e6, read: jest.fn()};
   await expect(readPdf(source)).rejects.toThrow('up to 250 MB');
   expect(source.read).not.toHaveBeenCalled();
+});
+
+describe('a stream that unpacks to a thousand times its size', () => {
+  const packed = deflateSync(Buffer.alloc(40e6, ' '));
+  const readWith = (entries: string, data = packed) =>
+    readDocument(
+      pdfOf({...THREE_PAGES, 7: streamOf(entries, data.toString('latin1'))}),
+    );
+
+  test.each(['/ObjStm /N 1 /First 4', '/XRef', '/Metadata /Subtype /XML'])(
+    'is refused as %s',
+    async type => {
+      await expect(
+        readWith(`/Type ${type} /Filter /FlateDecode`),
+      ).rejects.toThrow('would unpack to more than 32');
+    },
+  );
+
+  test('is refused when it is compressed again', async () => {
+    await expect(
+      readWith(
+        '/Type /XRef /Filter [/FlateDecode /FlateDecode]',
+        deflateSync(packed),
+      ),
+    ).rejects.toThrow('twice over');
+  });
+
+  test('does no harm as a picture', async () => {
+    const parts = await readWith('/Subtype /Image /Filter /FlateDecode');
+    expect(parts?.pdf).toMatchObject(FACTS);
+  });
 });

@@ -5,6 +5,7 @@ import {Failure, reasonOf} from '../failure';
 import type {JobOptions} from '../job';
 import type {PdfMeta, PdfPageSize, PdfRestriction} from '../model/documents';
 import {messages} from './messages';
+import {refuseRunawayGrowth} from './pdfGrowth';
 import {pdfInfoOf} from './pdfInfo';
 import {readWhole} from './readWhole';
 
@@ -91,6 +92,7 @@ export const readPdf = async (
   options?: JobOptions,
 ): Promise<PdfMeta> => {
   const bytes = await readWhole(source, MAX_PDF_BYTES, options);
+  await refuseRunawayGrowth(bytes);
   const edges = [bytes.subarray(0, EDGE_BYTES), bytes.subarray(-EDGE_BYTES)]
     .map(latin1toString)
     .join();
