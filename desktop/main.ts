@@ -29,8 +29,12 @@ const isUsageError = (error: unknown) =>
   error instanceof UsageError ||
   String((error as NodeJS.ErrnoException).code).startsWith('ERR_PARSE_ARGS');
 
+/** After `--`, everything is a path. */
+const asksForHelp = (args: string[]) =>
+  /^(-h|--help)$/.test(args.find(arg => /^(-h|--help|--)$/.test(arg)) ?? '');
+
 const main = async ([name, ...args]: string[]) => {
-  if (name === '--help') {
+  if (name === 'help' || asksForHelp([name])) {
     console.log(await allUsages());
     return EXIT.fine;
   }
@@ -41,7 +45,7 @@ const main = async ([name, ...args]: string[]) => {
     return EXIT.trouble;
   }
   const {command} = await load();
-  if (args[0] === '--help') {
+  if (asksForHelp(args)) {
     console.log(usageOf(name, command));
     return EXIT.fine;
   }

@@ -89,3 +89,13 @@ test.each([[[]], [['--format', 'xml', 'in']], [['--deep', 'in']]])(
     expect(stderr).toContain('nitpick inspect [--format');
   },
 );
+
+test.each(['-h', 'help', 'inspect -h', 'inspect a.mp4 --help'])(
+  'helps at "%s"',
+  args => {
+    expect(nitpick(args.split(' '))).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining('nitpick inspect'),
+    });
+  },
+);
