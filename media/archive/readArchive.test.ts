@@ -41,7 +41,10 @@ describe.each([false, true])('a comic with ZIP64 records: %s', zip64 => {
       Buffer.concat(files.map(packedContentOf)).length,
     );
     expect(archive.pages).toEqual(COMIC_PAGES.map(({name}) => name));
-    expect(archive.comicInfo).toEqual({Series: 'Tom & Zoë', AgeRating: 'Teen'});
+    expect(archive.comicInfo).toEqual({
+      Series: 'Fish & Crêpes',
+      AgeRating: 'Teen',
+    });
   });
 
   it('is refused or stays within its bytes when damaged', () =>

@@ -98,7 +98,7 @@ describe('subtitles', () => {
 
   test('in WebVTT keep their placement', async () => {
     const vtt =
-      'WEBVTT\n\n00:00:00.100 --> 00:00:00.600 line:10%\n<v Ann>Fish &amp; <b>chips</b>\n';
+      'WEBVTT\n\n00:00:00.100 --> 00:00:00.600 line:10%\n<v Narrator>Fish &amp; <b>chips</b>\n';
     const path = encoded(
       'mkv',
       '-map 0:v -map 1 -c copy',

@@ -54,7 +54,7 @@ it.each([
 });
 
 it('keeps text that only looks like markup or timing', async () => {
-  const text = '2<3 and <John> go --> left {sic}\n10:30 - 11:00';
+  const text = '2<3 and <crew> go --> left {sic}\n10:30 - 11:00';
   const {cues} = await read(`1\n00:00:01,000 --> 00:00:09,000\n${text}`);
   expect(cues).toEqual([{number: 1, startMs: 1000, endMs: 9000, text}]);
 });
