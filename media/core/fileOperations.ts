@@ -3,7 +3,7 @@ import type {ByteRange} from '../bytes/ByteSource';
 export type Nothing = Record<string, never>;
 
 export interface FileOperations {
-  /** Takes over the descriptor. Without one, it opens the call's bytes. */
+  /** Takes over the descriptor, or else the call's bytes. Its buffer is the file's start. */
   open: {
     params: {descriptor?: number};
     result: {handle: number; sizeBytes: number; modifiedMs: number};

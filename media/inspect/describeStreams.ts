@@ -75,25 +75,31 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
       track.type === 'video'
         ? framesOf(track, scan, pacings[i], {...length, ...volume})
         : undefined;
-    const stream: Stream = {
-      ...identityOf(track, scan),
-      ...(track.type === 'audio' && describeAudio(track, tallies[i])),
-      ...(frames && describeVideo(track, structure.displayAspect)),
-      ...frames,
-      startTimecode: tagOf(track.tags, 'timecode') ?? (frames && fileTimecode),
-      durationMs: rounded(length.durationMs, 3) || undefined,
-      delayMs: length.delayMs,
-      bitrate: rounded(volume.bitrate) || undefined,
-      sizeBytes: volume.sizeBytes,
-      tags: Object.keys(track.tags).length > 0 ? track.tags : undefined,
-    };
+    const stream = identityOf(track, scan);
+    // Adding keys to a spread copy is several times as slow in V8.
+    Object.assign(
+      stream,
+      track.type === 'audio' && describeAudio(track, tallies[i]),
+      frames && describeVideo(track, structure.displayAspect),
+      frames,
+      {
+        startTimecode:
+          tagOf(track.tags, 'timecode') ?? (frames && fileTimecode),
+        durationMs: rounded(length.durationMs, 3) || undefined,
+        delayMs: length.delayMs,
+        bitrate: rounded(volume.bitrate) || undefined,
+        sizeBytes: volume.sizeBytes,
+        tags: Object.keys(track.tags).length > 0 ? track.tags : undefined,
+      } satisfies Partial<Stream>,
+    );
     const sampled = (frames?.sampled ?? [])
       .concat(
         length.isSampled ? 'durationMs' : [],
         volume.isSampled ? 'bitrate' : [],
       )
       .filter(key => stream[key] !== undefined);
-    return known({...stream, sampled: unlessEmpty(sampled)});
+    stream.sampled = unlessEmpty(sampled);
+    return known(stream);
   });
   const {file, startMs} = durations;
   return {streams, length: file, startMs, isCutOff, wholeBytes};
