@@ -1,5 +1,6 @@
 import {buildSync, type BuildOptions} from 'esbuild';
-import {readFileSync, writeFileSync} from 'node:fs';
+import {spawnSync} from 'node:child_process';
+import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {Script} from 'node:vm';
 import {buildAddon} from './buildAddon';
@@ -19,6 +20,18 @@ const bundle = (entry: string, name: string, options?: BuildOptions) => {
   return outfile;
 };
 
+/** Without the ffmpeg command the folder stays empty, and less is rehearsed. */
+const rehearsalFolder = () => {
+  const cwd = join(BUILD_FOLDER, 'rehearsal');
+  if (!existsSync(cwd)) {
+    mkdirSync(cwd);
+    const recipe =
+      '-f lavfi -i testsrc2=s=64x64:d=0.2 -f lavfi -i sine=d=0.2 a.mp4 a.mkv a.wav -frames:v 1 a.jpg';
+    spawnSync('ffmpeg', recipe.split(' '), {cwd});
+  }
+  return cwd;
+};
+
 /** The command is one function, which desktop/launch.ts loads and calls. */
 const buildCommand = () => {
   const filename = bundle('desktop/main.ts', 'command.js', {
@@ -35,6 +48,13 @@ const buildCommand = () => {
   writeFileSync(filename, source);
   const script = new Script(source, {filename});
   writeFileSync(`${filename}.cache`, script.createCachedData());
+  const rehearse = bundle('scripts/rehearse.ts', 'rehearse.js');
+  spawnSync(process.execPath, [
+    rehearse,
+    filename,
+    'inspect',
+    rehearsalFolder(),
+  ]);
   bundle('desktop/launch.ts', 'nitpick.js');
 };
 
