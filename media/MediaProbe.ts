@@ -2,7 +2,7 @@ import type {JobOptions} from './job';
 import type {MediaInfo} from './model/mediaInfo';
 import type {FrameProbe} from './picture/FrameProbe';
 
-export interface FileIdentity {
+interface FileIdentity {
   sizeBytes: number;
   modifiedMs: number;
   /** Whether the content is for `probe`, rather than a photo or a document. */

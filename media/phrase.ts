@@ -1,4 +1,4 @@
-export type PhraseValues = Record<string, string | number | Phrase>;
+type PhraseValues = Record<string, string | number | Phrase>;
 
 /**
  * Words that are not yet in any language. Screens translate them; the command

@@ -5,6 +5,7 @@ import type {
   ArchiveMeta,
   EncodingFacts,
 } from '../model/documents';
+import {sumOf} from '../numbers';
 import {readComicInfo} from './comicInfo';
 import {guessNameEncoding} from './legacyNames';
 import {pagesOf} from './pages';
@@ -45,7 +46,7 @@ export const readArchive = async (
     ({name}) => !name.endsWith('/') && !name.endsWith('\\'),
   );
   const total = (key: 'compressedBytes' | 'sizeBytes') =>
-    entries.reduce((sum, entry) => sum + entry[key], 0);
+    sumOf(entries.map(entry => entry[key]));
   return {
     compressedBytes: total('compressedBytes'),
     sizeBytes: total('sizeBytes'),

@@ -17,6 +17,10 @@ export interface ContainerFacts extends Partial<
 > {
   /** How long the headers say that the file is. */
   promisedBytes?: number;
+  /** The lengths in the headers are placeholders, or those of only a part. */
+  hasFalseLengths?: boolean;
+  /** Several recordings in a row, each on its own clock. */
+  isChained?: boolean;
   displayAspect?: Rational;
   tags?: TagFacts;
 }

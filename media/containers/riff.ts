@@ -56,6 +56,7 @@ export const readWave: ContainerReader = async (source, head) => {
 export const readAvi: ContainerReader = async source => {
   const parts = (await readChunks(source, 0)).filter(({id}) => id === 'RIFF');
   return {
+    hasFalseLengths: !endOf(parts[0]),
     containerProfile: parts.length > 1 ? 'OpenDML' : undefined,
     promisedBytes: endOf(parts.pop()),
   };

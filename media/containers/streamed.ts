@@ -1,10 +1,11 @@
 import {codeAt, viewOf} from '../bytes/bytes';
+import {sumOf} from '../numbers';
 import type {ContainerReader} from './ContainerFacts';
 
 const TRANSPORT_SYNC = 0x47;
 const [SECTOR_BYTES, END_CODE_BYTES] = [2048, 4];
 const MAX_OGG_PAGE_BYTES = 65307;
-const OGG_LAST_PAGE = 4;
+const [OGG_FIRST_PAGE, OGG_LAST_PAGE] = [2, 4];
 
 /** Blu-ray and AVCHD put four bytes of time before each packet. */
 export const readTransportStream: ContainerReader = ({sizeBytes}, head) => {
@@ -29,8 +30,24 @@ export const readProgramStream: ContainerReader = ({sizeBytes}, head) => {
   return {cutOff: isInSectors && sizeBytes % SECTOR_BYTES > END_CODE_BYTES};
 };
 
+const oggPageAt = (bytes: Uint8Array, at: number) => {
+  const body = at + 27 + bytes[at + 26];
+  const end = body + sumOf(bytes.subarray(at + 27, body));
+  return {flags: bytes[at + 5], serial: codeAt(bytes, at + 14), end};
+};
+
+/** The first page of every stream comes before any other page. */
+const firstOggSerials = (head: Uint8Array) => {
+  const serials = [];
+  let page = oggPageAt(head, 0);
+  for (; page.flags & OGG_FIRST_PAGE; page = oggPageAt(head, page.end)) {
+    serials.push(page.serial);
+  }
+  return serials;
+};
+
 /** A whole file ends with a whole page that is marked as the last. */
-export const readOgg: ContainerReader = async source => {
+export const readOgg: ContainerReader = async (source, head) => {
   const start = Math.max(0, source.sizeBytes - MAX_OGG_PAGE_BYTES);
   const tail = await source.read(start, MAX_OGG_PAGE_BYTES);
   let at = tail.length;
@@ -40,9 +57,17 @@ export const readOgg: ContainerReader = async source => {
   if (at < 0) {
     return {};
   }
-  const body = at + 27 + tail[at + 26];
-  const end = tail.subarray(at + 27, body).reduce((sum, n) => sum + n, body);
-  return {cutOff: !(end <= tail.length && tail[at + 5] & OGG_LAST_PAGE)};
+  const {flags, serial, end} = oggPageAt(tail, at);
+  const isChained =
+    codeAt(head, 0) === 'OggS' &&
+    codeAt(tail, at) === 'OggS' &&
+    serial.length === 4 &&
+    !firstOggSerials(head).includes(serial);
+  return {
+    cutOff: !(end <= tail.length && flags & OGG_LAST_PAGE),
+    hasFalseLengths: isChained,
+    isChained,
+  };
 };
 
 /** Each tag is followed by its size, so the last four bytes lead to a tag. */

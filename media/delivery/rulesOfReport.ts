@@ -1,5 +1,6 @@
 import {programmeOf} from '../measure/programme';
 import type {Report} from '../model/report';
+import {roundTo} from '../numbers';
 import type {SpecRule} from './DeliverySpec';
 import {readingsOf} from './readings';
 import {ruleField} from './ruleField';
@@ -26,7 +27,7 @@ export const rulesOfReport = (report: Report) => {
   const delivery = {report, programme: programmeOf(report.info)};
   return FORMAT_FIELDS.flatMap((field): SpecRule[] => {
     const [{value}] = readingsOf(ruleField(field), delivery);
-    const shown = typeof value === 'number' ? Number(value.toFixed(3)) : value;
+    const shown = typeof value === 'number' ? roundTo(value, 3) : value;
     return shown === undefined ? [] : [{field, op: 'eq', value: shown}];
   });
 };

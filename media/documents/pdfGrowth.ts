@@ -3,7 +3,7 @@ import {inflateUpTo, MAX_DEFLATE_GROWTH} from '../bytes/inflate';
 import {Failure} from '../failure';
 import {PLAIN} from '../fields/notation';
 import {amountText} from '../fields/units';
-import {sumOf} from '../inspect/known';
+import {sumOf} from '../numbers';
 import {messages} from './messages';
 
 const BASE_LIMIT_BYTES = 32e6;

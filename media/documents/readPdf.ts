@@ -4,6 +4,7 @@ import type {ByteSource} from '../bytes/ByteSource';
 import {Failure, reasonOf} from '../failure';
 import type {JobOptions} from '../job';
 import type {PdfMeta, PdfPageSize, PdfRestriction} from '../model/documents';
+import {roundTo} from '../numbers';
 import {messages} from './messages';
 import {refuseRunawayGrowth} from './pdfGrowth';
 import {pdfInfoOf} from './pdfInfo';
@@ -43,8 +44,8 @@ const pageSizesOf = (pdf: PDF) => {
   for (const {dict, width, height} of pdf.getPages()) {
     if (hasMediaBox(pdf, dict)) {
       const unit = dict.getNumber('UserUnit', ref => pdf.getObject(ref));
-      const [widthPt, heightPt] = [width, height].map(
-        side => Math.round(side * (unit?.value ?? 1) * 100) / 100,
+      const [widthPt, heightPt] = [width, height].map(side =>
+        roundTo(side * (unit?.value ?? 1), 2),
       );
       const key = `${widthPt} ${heightPt}`;
       const pageCount = (sizes.get(key)?.pageCount ?? 0) + 1;

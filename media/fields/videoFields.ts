@@ -1,5 +1,6 @@
 import {uprightSize} from '../inspect/mainStream';
 import type {Rational, Stream} from '../model/mediaInfo';
+import {roundTo} from '../numbers';
 import {quotientOf} from '../ratio';
 import {colorEntry} from './hdrFields';
 import type {FieldValue, Notation} from './Field';
@@ -15,7 +16,7 @@ const ratioEntry = (
   ...COUNT,
   read: (stream: Stream) => {
     const ratio = of(stream);
-    return ratio && Number(quotientOf(ratio).toFixed(6));
+    return ratio && roundTo(quotientOf(ratio), 6);
   },
   format: (value: FieldValue, notation: Notation) => {
     const ratio = Number(value);

@@ -1,4 +1,4 @@
-import {sumOf} from './known';
+import {sumOf} from '../numbers';
 import {fixedBitrateOf, isPictureOrSound, type Scan, type Track} from './Scan';
 import {statisticsOf} from './statistics';
 import type {Tally} from './tally';
@@ -45,7 +45,7 @@ const payloadShareOf = ({tables}: Scan) => {
   let [payload, passed, windowStart, windowEnd] = [0, 0, 0, 0];
   const ranges = tables
     .map(({positions, sizes}) => {
-      payload += sizes.reduce((sum, size) => sum + size, 0);
+      payload += sumOf(sizes);
       const placed = positions.filter(position => position >= 0);
       const last = positions.lastIndexOf(placed[placed.length - 1]);
       return {start: placed[0], end: positions[last] + sizes[last]};

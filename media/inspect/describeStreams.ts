@@ -51,7 +51,7 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     structure.cutOff ??
     (promisedBytes > 0
       ? promisedBytes > sizeBytes
-      : endsEarly(tallies, durations.file, scan));
+      : endsEarly(durations, scan));
   // A fragment promises only its own bytes, which says nothing of the whole.
   const isPromiseWhole = promisedBytes > sizeBytes && !structure.isFragmented;
   const wholeBytes = isCutOff

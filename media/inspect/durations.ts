@@ -1,4 +1,5 @@
-import {rounded, sumOf} from './known';
+import {sumOf} from '../numbers';
+import {rounded} from './known';
 import {lateStartOf, statedLengthOf} from './lateClock';
 import {
   fixedBitrateOf,
@@ -51,7 +52,8 @@ const lengthOfTrack = (
     return {durationMs: isOff && tally.count > 1 ? tally.playMs : untilEndMs};
   }
   if (track.durationMs && !hasTrait(scan, 'noStreamLengths')) {
-    const {startMs = 0, endMs = 0} = (scan.demuxer === 'ogg' && tally) || {};
+    const {startMs = 0, endMs = 0} =
+      (hasTrait(scan, 'streamsStateEnds') && tally) || {};
     const lateMs = lateStartOf(startMs);
     return {
       durationMs: statedLengthOf(track.durationMs, lateMs, endMs - startMs),
@@ -63,7 +65,9 @@ const lengthOfTrack = (
   if (scan.isWhole) {
     // Sound can stop early in its last packet.
     const limitMs = (track.type === 'audio' && scan.durationMs) || Infinity;
-    return {durationMs: Math.min(tally.playMs, limitMs)};
+    // The parts of a chain can differ in sample rate, which FFmpeg overlooks.
+    const isSampled = scan.structure.isChained;
+    return {durationMs: Math.min(tally.playMs, limitMs), isSampled};
   }
   if (!scan.streamsAtEnd.includes(track.index)) {
     return {};
@@ -126,13 +130,12 @@ export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
         durationMs: lastEndMs || scan.tracks[0].durationMs || undefined,
         isSampled: playing.some(({isSampled}) => isSampled),
       };
-  return {tracks, file, startMs};
+  return {tracks, file, startMs, seenMs};
 };
 
 /** Whether the packets stop short of the length that the headers promise. */
 export const endsEarly = (
-  tallies: (Tally | undefined)[],
-  {durationMs = 0}: Length,
+  {file: {durationMs = 0}, seenMs}: ReturnType<typeof durationsOf>,
   scan: Scan,
 ) => {
   const {tracks, demuxer, sizeBytes} = scan;
@@ -140,8 +143,7 @@ export const endsEarly = (
     return (durationMs * (fixedBitrateOf(tracks[0]) ?? 0)) / 8000 > sizeBytes;
   }
   // Monkey's Audio has packets of several seconds, with no stated length.
-  const endMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0));
   return demuxer === 'flac'
-    ? (scan.isWhole || scan.streamsAtEnd.length > 0) && endMs < durationMs - 1
-    : scan.isWhole && demuxer !== 'ape' && endMs < 0.98 * durationMs - 250;
+    ? (scan.isWhole || scan.streamsAtEnd.length > 0) && seenMs < durationMs - 1
+    : scan.isWhole && demuxer !== 'ape' && seenMs < 0.98 * durationMs - 250;
 };

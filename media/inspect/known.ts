@@ -1,3 +1,7 @@
+import {roundTo} from '../numbers';
+
+export {sumOf} from '../numbers';
+
 /** Leaves out what is unknown, so that it can't hide a known value in a spread. */
 export const known = <Facts extends object>(facts: Facts) => {
   const kept = {} as Facts;
@@ -12,11 +16,8 @@ export const known = <Facts extends object>(facts: Facts) => {
 /** What is not a finite number is unknown. */
 export const rounded = (value: number | undefined, decimals = 0) =>
   value !== undefined && Number.isFinite(value)
-    ? Math.round(value * 10 ** decimals) / 10 ** decimals
+    ? roundTo(value, decimals)
     : undefined;
 
 export const unlessEmpty = <Item>(items: Item[]) =>
   items.length > 0 ? items : undefined;
-
-export const sumOf = (values: (number | undefined)[]) =>
-  values.reduce<number>((sum, value = 0) => sum + value, 0);

@@ -1,11 +1,12 @@
 import {readBitstream} from '../bitstream/readBitstream';
 import {codeAt} from '../bytes/bytes';
+import type {ContainerFacts} from '../containers/ContainerFacts';
 import {readContainer} from '../containers/readContainer';
 import type {OpenFile, Reply} from '../core/Core';
-import type {StreamFacts, TagFacts} from '../core/probeOperations';
+import type {HeaderFacts, StreamFacts, TagFacts} from '../core/probeOperations';
 import type {JobOptions} from '../job';
+import {sumOf} from '../numbers';
 import {isAttachment} from './extras';
-import {sumOf} from './known';
 import {packetTablesOf} from './packets';
 import {readHeaders} from './readHeaders';
 import {readSample} from './readSample';
@@ -78,6 +79,46 @@ const trackOf = (
   };
 };
 
+const demuxerOf = ({format}: HeaderFacts) => format.split(',')[0];
+
+/** Ogg has no tags of its own: those of its first stream stand for the file. */
+const fileTagsOf = (facts: HeaderFacts, {tags = []}: ContainerFacts) => {
+  const [lender] = facts.format === 'ogg' ? facts.streams : facts.programs;
+  return [...facts.tags, ...tags, ...(lender?.tags ?? [])];
+};
+
+const tagValuesOf = ({streams, chapters}: HeaderFacts, fileTags: TagFacts) =>
+  [{tags: fileTags}, ...streams, ...chapters].flatMap(({tags}) =>
+    tags.map(tag => tag[1]),
+  );
+
+const headersOf = (
+  reply: Reply<'headers'>,
+  structure: ContainerFacts,
+  sizeBytes: number,
+  readTags: (tags: TagFacts) => Tags,
+): Headers => {
+  const facts = reply.result;
+  const tracks = facts.streams
+    .filter(stream => !isAttachment(stream))
+    .map(stream => trackOf(stream, readTags(stream.tags), reply));
+  if (structure.hasFalseLengths) {
+    tracks.forEach(track => (track.durationMs = undefined));
+  }
+  return {
+    demuxer: demuxerOf(facts),
+    structure,
+    durationMs:
+      structure.isFragmented || structure.hasFalseLengths
+        ? undefined
+        : (structure.durationMs ?? facts.durationMs),
+    hasTimestamps: facts.hasTimestamps,
+    sizeBytes,
+    attachedBytes: sumOf(facts.streams.map(stream => stream.attachedBytes)),
+    tracks,
+  };
+};
+
 /** Does all of the reading for a video or audio file, and none of the judging. */
 export const readScan = async (
   file: OpenFile,
@@ -86,37 +127,16 @@ export const readScan = async (
 ) => {
   const reply = await readHeaders(file, head, options);
   const {result: facts, buffers} = reply;
-  const [demuxer] = facts.format.split(',');
-  const structure = await readContainer(demuxer, file, head);
-  // Ogg has no tags of its own: those of its first stream stand for the file.
-  const lent = demuxer === 'ogg' ? facts.streams : facts.programs;
-  const fileTags = [facts, structure, ...lent.slice(0, 1)].flatMap(
-    ({tags = []}) => tags,
-  );
+  const structure = await readContainer(demuxerOf(facts), file, head);
+  const fileTags = fileTagsOf(facts, structure);
   const {textOf, guessedEncoding} = await chooseTagDecoding(
-    [{tags: fileTags}, ...facts.streams, ...facts.chapters].flatMap(({tags}) =>
-      tags.map(([, value]) => value),
-    ),
-    demuxer === 'mp3',
+    tagValuesOf(facts, fileTags),
+    facts.format === 'mp3',
   );
   const readTags = (tags: TagFacts) => tagsOf(tags, textOf);
-  const headers: Headers = {
-    demuxer,
-    structure,
-    durationMs: structure.isFragmented
-      ? undefined
-      : (structure.durationMs ?? facts.durationMs),
-    hasTimestamps: facts.hasTimestamps,
-    sizeBytes: file.sizeBytes,
-    attachedBytes: sumOf(facts.streams.map(stream => stream.attachedBytes)),
-    tracks: facts.streams
-      .filter(stream => !isAttachment(stream))
-      .map(stream => trackOf(stream, readTags(stream.tags), reply)),
-  };
+  const headers = headersOf(reply, structure, file.sizeBytes, readTags);
   const index = packetTablesOf(facts.tables, buffers);
-  const scan: Scan = {
-    ...headers,
-    ...(await readSample(file, headers, index, options)),
-  };
+  const sample = await readSample(file, headers, index, options);
+  const scan: Scan = Object.assign(headers, sample);
   return {scan, facts, readTags, tags: readTags(fileTags), guessedEncoding};
 };

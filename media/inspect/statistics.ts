@@ -1,4 +1,4 @@
-import {sumOf} from './known';
+import {sumOf} from '../numbers';
 import {isPictureOrSound, type Headers, type Track} from './Scan';
 import {tagOf} from './tags';
 

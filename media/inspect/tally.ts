@@ -1,4 +1,4 @@
-import {sumOf} from './known';
+import {sumOf} from '../numbers';
 import {msPerTick, type PacketTable} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
 import {hasTrait} from './traits';
@@ -70,10 +70,11 @@ const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
   const maySplice = hasTrait(scan, 'splices');
   // Broadcast and bare streams store no lengths, and FFmpeg guesses at them.
   const trustsLengths = scan.hasTimestamps && !maySplice;
+  const hasClock = scan.hasTimestamps && !scan.structure.isChained;
   let span = {startMs: Infinity, endMs: -Infinity};
   const spans = [span];
   for (let i = 0, nextMs = firstMs; i < times.length; i++) {
-    const isTimed = scan.hasTimestamps && !Number.isNaN(times[i]);
+    const isTimed = hasClock && !Number.isNaN(times[i]);
     const timeMs = isTimed ? times[i] * tickMs : nextMs;
     const step = timeMs - nextMs;
     if (
@@ -106,7 +107,7 @@ export const tallyOf = (
   return (
     tables[0] && {
       count: sumOf(tables.map(({sizes}) => sizes.length)),
-      bytes: sumOf(tables.map(({sizes}) => sizes.reduce((a, b) => a + b, 0))),
+      bytes: sumOf(tables.map(({sizes}) => sumOf(sizes))),
       playMs: sumOf(spans.map(({startMs, endMs}) => endMs - startMs)),
       startMs: spans[0].startMs,
       endMs: spans[spans.length - 1].endMs,

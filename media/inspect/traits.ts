@@ -11,6 +11,8 @@ const TRAITS = {
   selfSyncing: [...BARE_AUDIO, ...BROADCAST, 'flac'],
   /** The headers give every stream the file's length, or none that is sure. */
   noStreamLengths: [...BROADCAST, 'matroska', 'asf', 'flv', 'nut', 'ivf'],
+  /** A stream's stated length is its last sample's number, whatever its first's. */
+  streamsStateEnds: ['ogg', 'flac'],
   /** When the file is cut off, FFmpeg gives the length of what is left. */
   lengthFollowsSize: [...BROADCAST, 'avi', 'ogg'],
   /** Nothing could give one frame another length than the rest. */

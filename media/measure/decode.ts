@@ -7,6 +7,7 @@ import {
   type Measurement,
 } from '../model/measured';
 import type {Stream} from '../model/mediaInfo';
+import {sumOf} from '../numbers';
 import {merged, noted} from './GraphMeter';
 import {messages} from './messages';
 import {pictureMeter} from './pictures';
@@ -18,7 +19,7 @@ const errorsOf = (decoded: DecodedStream[], streamCount: number): Measured => {
   return decoded.length < streamCount
     ? noted(['errors'], messages.unsupported())
     : {
-        decodeErrors: decoded.reduce((sum, {errors}) => sum + errors, 0),
+        decodeErrors: sumOf(decoded.map(({errors}) => errors)),
         decodeErrorAtMs: times.length > 0 ? Math.min(...times) : undefined,
       };
 };

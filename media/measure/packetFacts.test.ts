@@ -1,8 +1,8 @@
 import {generated, packetBits, pattern} from '../../test/fixtures/measuring';
 import {withPath} from '../../test/support/core';
 import {measuredOf} from '../../test/support/measured';
-import {sumOf} from '../inspect/known';
 import {readReport} from '../inspect/readReport';
+import {sumOf} from '../numbers';
 import {readBitrateOverTime} from './bitrateOverTime';
 
 const packetsOf = (path: string) =>

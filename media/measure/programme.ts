@@ -1,7 +1,7 @@
 import {Failure} from '../failure';
-import {sumOf} from '../inspect/known';
 import {mainStream, streamsOf} from '../inspect/mainStream';
 import type {MediaInfo} from '../model/mediaInfo';
+import {sumOf} from '../numbers';
 import {messages} from './messages';
 
 /** The audio streams that are heard together. Tracks count from 1. */

@@ -1,4 +1,5 @@
 import type {Stream} from '../model/mediaInfo';
+import {sumOf} from '../numbers';
 import {messages} from './messages';
 import {channelCount} from './programme';
 
@@ -34,7 +35,7 @@ const weighedBits = (positions: string[]) => {
 };
 
 const joiningFilters = (streams: Stream[], bits: number[]) => {
-  const mask = bits.reduce((sum, bit) => sum + 2 ** bit, 0).toString(16);
+  const mask = sumOf(bits.map(bit => 2 ** bit)).toString(16);
   const places = bits.map(bit => bits.filter(other => other < bit).length);
   const pans = streams.map(({channels = 0}, track) => {
     // With gains of 1, FFmpeg 5.1 remixes the channels. Polarity is not heard.

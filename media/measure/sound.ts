@@ -5,6 +5,7 @@ import {
   type Measurement,
 } from '../model/measured';
 import type {Stream} from '../model/mediaInfo';
+import {roundTo} from '../numbers';
 import {merged, noted, type GraphMeter} from './GraphMeter';
 import {messages} from './messages';
 import {channelCount} from './programme';
@@ -24,7 +25,7 @@ const SHORT_TERM_MS = 3000;
 const MIN_RANGE_MS = 4000;
 
 /** EBU Tech 3341 reads to a tenth, so what is judged is what is shown. */
-const tenths = (decibels: number) => Math.round(decibels * 10) / 10 + 0;
+const tenths = (decibels: number) => roundTo(decibels, 1);
 
 /** BS.1770 finds peaks between the samples at about 192 kHz. */
 const truePeakFilters = ({sampleRate = 0}: Stream) => {

@@ -1,5 +1,6 @@
 import type {GraphReadings} from '../core/measureOperations';
 import type {Stretch} from '../model/measured';
+import {roundTo} from '../numbers';
 
 /** Shorter silences and freezes are only pauses and repeated frames. */
 export const MIN_STRETCH_SECONDS = 0.5;
@@ -7,7 +8,7 @@ export const MIN_STRETCH_SECONDS = 0.5;
 const MAX_LISTED = 100;
 
 /** To the microsecond, as the player's clock is. */
-export const tidyMs = (timeMs: number) => Math.round(timeMs * 1000) / 1000;
+export const tidyMs = (timeMs: number) => roundTo(timeMs, 3);
 
 /** The last stretch has no end when it runs to the end of the stream. */
 export const stretchesOf = (

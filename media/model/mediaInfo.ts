@@ -78,7 +78,7 @@ export interface VideoDetails extends ColorStatement {
   hdrWarnings?: Words[];
 }
 
-export interface AudioDetails {
+interface AudioDetails {
   channels?: number;
   /** FFmpeg's name, such as `stereo` or `5.1(side)`. */
   channelLayout?: string;
