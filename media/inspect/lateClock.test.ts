@@ -62,3 +62,16 @@ describe.each([2, 3600])('with a clock that starts at %d s', seconds => {
     }
   });
 });
+
+test('a first sample of two or three packets leaves the rate constant', async () => {
+  const noise =
+    '-f lavfi -i color=gray:s=320x240:r=25:d=4,noise=alls=100:allf=t';
+  const path = encoded(
+    'mkv',
+    `${noise} -c:v libx264 -preset ultrafast -qp 22 -bf 3 -output_ts_offset 3600`,
+  );
+  expect((await infoOf(path)).streams[0]).toMatchObject({
+    frameRate: 25,
+    frameRateMode: 'constant',
+  });
+});

@@ -1,10 +1,13 @@
 import type {Rational} from '../model/mediaInfo';
 import {quotientOf, ratioOf} from '../ratio';
 import {cadenceOf, frameRunsOf, type Cadence} from './frameRate';
+import {unlessEmpty} from './known';
 import {msPerTick, type PacketTable} from './packets';
 import {tablesOf, type Scan, type Track} from './Scan';
 import {hasTrait} from './traits';
 import {tidyRate} from './usualRates';
+
+const MIN_TELLING_PACKETS = 8;
 
 /** How a stream's packets follow each other in time. */
 export interface Pacing extends Partial<Cadence> {
@@ -62,10 +65,19 @@ const measureCadence = (
     : (decoded ?? shown);
 };
 
+/** A key frame and the next few packets lack the frames shown between them. */
+const tellingTables = (track: Track, scan: Scan) => {
+  const tables = tablesOf(scan, track);
+  return (
+    unlessEmpty(tables.filter(({pts}) => pts.length >= MIN_TELLING_PACKETS)) ??
+    tables
+  );
+};
+
 const measurePacing = (track: Track, scan: Scan, stated: Rational[]) => {
   const {hasFieldPackets, fieldOrder = 0, frameRate} = track.bitstream;
   const measure = (framesIn?: FramesIn) =>
-    measureCadence(tablesOf(scan, track), scan, stated, framesIn);
+    measureCadence(tellingTables(track, scan), scan, stated, framesIn);
   const cadence = measure(hasFieldPackets ? everyOther : undefined);
   const packetsPerFrame = hasFieldPackets ? 2 : 1;
   // Broadcast H.264 codes some frames whole, and others as a packet for each field.
