@@ -257,3 +257,12 @@ test.each([
 ])('offers a field for %s', (typed, key) => {
   expect(() => check([[typed, 'eq', 1]], {})).toThrow(`Did you mean ${key}?`);
 });
+
+test.each([
+  ['m2ts', 'm2ts'],
+  ['MTS', 'm2ts'],
+  ['ts', 'mpegts'],
+  ['wmv', 'asf'],
+])('takes the container %s for %s', (typed, container) => {
+  expect(check([['container', 'eq', typed]], {container}).verdict).toBe('pass');
+});

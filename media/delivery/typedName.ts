@@ -62,7 +62,11 @@ const ALIASES: Record<string, Aliases | undefined> = {
     matroska: 'mkv mka',
     webm: '',
     wav: 'wave',
-    mpegts: 'ts m2ts mts transportstream',
+    mpegts: 'ts transportstream',
+    m2ts: 'mts avchd bdav',
+    mpeg: 'mpg vob programstream',
+    asf: 'wmv wma',
+    ogg: 'oga ogv opus',
     aiff: 'aif',
   },
   colorSpace: {
