@@ -1,3 +1,5 @@
+import {existsSync} from 'node:fs';
+import {dirname} from 'node:path';
 import {parseArgs} from 'node:util';
 import {uriOfPath} from '../../media/fileUri';
 import {writeStill} from '../../media/still/still';
@@ -5,6 +7,16 @@ import {EXIT, UsageError, type Command} from '../Command';
 import {wholeNumberOf, withNumberedFrame} from '../numberedFrame';
 import {inspectPath, statusOfReport} from '../printEach';
 import {complain} from '../terminal';
+
+const targetOf = (path: string) => {
+  if (/\.(jpe?g|tiff?|webp|gif|bmp|heic|avif|exr|dpx)$/i.test(path)) {
+    throw new UsageError('A still is a PNG, so end its name in .png.');
+  }
+  if (!existsSync(dirname(path))) {
+    throw new UsageError(`There is no folder "${dirname(path)}".`);
+  }
+  return uriOfPath(path);
+};
 
 export const command: Command = {
   usage: '--frame N --out FILE.png VIDEO',
@@ -19,7 +31,7 @@ export const command: Command = {
       throw new UsageError('Name a frame, a file to write and one video.');
     }
     const index = wholeNumberOf('--frame', values.frame);
-    const target = uriOfPath(values.out);
+    const target = targetOf(values.out);
     const [path] = positionals;
     const report = await inspectPath(core, path);
     if (report.error) {

@@ -28,12 +28,14 @@ describe('still', () => {
   });
 
   test.each([
-    ['60', 'There is no frame 60. The last one is 59.'],
-    ['1.5', '--frame takes a whole number.'],
-  ])('refuses frame %s', (frame, reason) => {
+    ['60', 'a.png', 'There is no frame 60. The last one is 59.'],
+    ['1.5', 'a.png', '--frame takes a whole number.'],
+    ['1', 'a.jpg', 'A still is a PNG'],
+    ['1', 'new/a.png', 'There is no folder "new".'],
+  ])('refuses frame %s as %s', (frame, out, reason) => {
     const cwd = scratchFolder();
     expect(
-      nitpick(['still', '--frame', frame, '--out', 'a.png', plain()], {cwd}),
+      nitpick(['still', '--frame', frame, '--out', out, plain()], {cwd}),
     ).toMatchObject({status: 2, stderr: expect.stringContaining(reason)});
     expect(readdirSync(cwd)).toEqual([]);
   });
