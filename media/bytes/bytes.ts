@@ -26,10 +26,11 @@ export const indexOfCode = (bytes: Uint8Array, code: string, from: number) => {
 export const bytesOfCode = (code: string) =>
   Uint8Array.from(code, character => character.charCodeAt(0));
 
+export const lengthOf = (parts: readonly {length: number}[]) =>
+  parts.reduce((sum, part) => sum + part.length, 0);
+
 export const joinBytes = (pieces: readonly Uint8Array[]) => {
-  const joined = new Uint8Array(
-    pieces.reduce((sum, piece) => sum + piece.length, 0),
-  );
+  const joined = new Uint8Array(lengthOf(pieces));
   let offset = 0;
   for (const piece of pieces) {
     joined.set(piece, offset);

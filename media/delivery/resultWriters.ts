@@ -2,7 +2,7 @@ import {PLAIN} from '../fields/notation';
 import {clockText} from '../fields/units';
 import {printable} from '../printable';
 import {csvHeader, csvRow, type Cell} from '../report/csv';
-import {JSON_ARRAY, type Format, type Writer} from '../report/Writer';
+import {JSON_ARRAY, nameOf, type Format, type Writer} from '../report/Writer';
 import type {CheckResult} from './CheckResult';
 import {messages} from './messages';
 import {
@@ -13,8 +13,6 @@ import {
   type Mark,
   type ResultRow,
 } from './verdict';
-
-const nameOf = ({item}: CheckResult) => item.path ?? item.displayName;
 
 const shouted = (mark: Mark) => String(markWord(mark)).toUpperCase();
 

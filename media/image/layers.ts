@@ -16,9 +16,6 @@ export const untiledLayer = (
   tiles: [{x: 0, y: 0, width, height, setup: [], data}],
 });
 
-export const lengthOf = (parts: readonly FilePart[]) =>
-  parts.reduce((sum, part) => sum + part.length, 0);
-
 /** Moves the layers' own bytes into one block, as the core takes them. */
 export const packLayers = (layers: Layer<FilePart>[]) => {
   const blocks: Uint8Array[] = [];

@@ -1,7 +1,5 @@
 import {roundTo} from '../numbers';
 
-export {sumOf} from '../numbers';
-
 /** Leaves out what is unknown, so that it can't hide a known value in a spread. */
 export const known = <Facts extends object>(facts: Facts) => {
   const kept = {} as Facts;

@@ -1,3 +1,5 @@
+import type {Report} from '../model/report';
+
 export const FORMATS = {
   text: {extension: 'txt', mimeType: 'text/plain'},
   json: {extension: 'json', mimeType: 'application/json'},
@@ -12,6 +14,9 @@ export interface Writer<Item> {
   item(item: Item, index: number): string;
   end: string;
 }
+
+export const nameOf = ({item}: Pick<Report, 'item'>) =>
+  item.path ?? item.displayName;
 
 export const writeAll = <Item>(writer: Writer<Item>, items: readonly Item[]) =>
   writer.start + items.map(writer.item).join('') + writer.end;

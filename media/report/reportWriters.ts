@@ -6,11 +6,9 @@ import {csvHeader, csvRow} from './csv';
 import {SHORT_LISTS} from './listSections';
 import type {Row} from './Section';
 import {sectionsOf} from './sections';
-import {JSON_ARRAY, type Format, type Writer} from './Writer';
+import {JSON_ARRAY, nameOf, type Format, type Writer} from './Writer';
 
 const LABEL_WIDTH = 22;
-
-const nameOf = ({item}: Report) => item.path ?? item.displayName;
 
 const lineOf = (
   {label, text, note}: Row,

@@ -1,3 +1,4 @@
+import {lengthOf} from '../bytes/bytes';
 import type {Core} from '../core/Core';
 import {Failure} from '../failure';
 import {safeFileName, splitExtension} from '../fileName';
@@ -21,6 +22,6 @@ export const writeStill = async (
   }
   const {parts, width, height, bitDepth} = await reader.png(options);
   await core.write(uri, parts, options);
-  const sizeBytes = parts.reduce((sum, part) => sum + part.length, 0);
+  const sizeBytes = lengthOf(parts);
   return {...stamp, uri, width, height, bitDepth, sizeBytes};
 };

@@ -1,6 +1,6 @@
 import {copyFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {sumOf} from '../../media/inspect/known';
+import {sumOf} from '../../media/numbers';
 import {
   cutOffClip,
   faultyMaster,

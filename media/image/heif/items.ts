@@ -1,10 +1,9 @@
 import {boxesIn, readTopBoxes, type Box} from '../../bytes/boxes';
-import {codeAt, joinBytes} from '../../bytes/bytes';
+import {codeAt, joinBytes, lengthOf} from '../../bytes/bytes';
 import type {ByteRange, ByteSource} from '../../bytes/ByteSource';
 import {Cursor} from '../../bytes/Cursor';
 import {damaged, refuseTooManyParts} from '../failures';
 import {MAX_BLOCK_BYTES} from '../ImageStructure';
-import {lengthOf} from '../layers';
 import {bodyOf, childrenOf, openFullBox, type BoxContents} from './boxTree';
 
 export interface Property extends BoxContents {

@@ -1,4 +1,5 @@
 import {codeAt, viewOf} from '../../bytes/bytes';
+import {clamp} from '../../clamp';
 import type {ColorDescription} from '../../color/ColorDescription';
 import {tripleOf, type Matrix} from '../../color/matrix';
 import type {Curve} from '../../color/transfer';
@@ -21,7 +22,7 @@ const sampledCurve = (data: Uint8Array): Curve | undefined => {
   const view = viewOf(data);
   const count = view.getUint32(8);
   const sample = (index: number) =>
-    view.getUint16(12 + 2 * Math.min(Math.max(index, 0), count - 1));
+    view.getUint16(12 + 2 * clamp(index, 0, count - 1));
   if (data.length < 12 + 2 * count) {
     return undefined;
   }

@@ -1,29 +1,17 @@
 import {codeAt, joinBytes} from '../../bytes/bytes';
 import {Cursor} from '../../bytes/Cursor';
+import {inflateUpTo} from '../../bytes/inflate';
 import {MAX_BLOCK_BYTES} from '../ImageStructure';
 import {textOf} from '../tags/text';
 import {dataOf, type Chunk} from './chunks';
 
-/** Deflate grows at most 1,032 times, so a step can't go far past the limit. */
-const STEP_BYTES = 1024;
-
 /** Gives nothing for data that is damaged or unpacks past the limit. */
 const inflated = async (packed: Uint8Array, maxBytes = MAX_BLOCK_BYTES) => {
-  const {Unzlib} = await import('fflate');
   const pieces: Uint8Array[] = [];
-  let length = 0;
-  const stream = new Unzlib(piece => {
-    pieces.push(piece);
-    length += piece.length;
-  });
-  try {
-    for (let at = 0; at < packed.length && length <= maxBytes;) {
-      stream.push(packed.subarray(at, (at += STEP_BYTES)), at >= packed.length);
-    }
-  } catch {
-    return undefined;
-  }
-  return length <= maxBytes ? joinBytes(pieces) : undefined;
+  const {isWhole} = await inflateUpTo(packed, maxBytes, piece =>
+    pieces.push(piece),
+  );
+  return isWhole ? joinBytes(pieces) : undefined;
 };
 
 export const readProfile = async (chunks: Chunk[]) => {

@@ -1,3 +1,4 @@
+import {viewOf} from '../../bytes/bytes';
 import {isOrientation} from '../orientation';
 import {isTiff} from '../tiff/TiffFile';
 import {degreesOf, readableValue, type ReadTag} from './exifValues';
@@ -15,8 +16,7 @@ const UNLISTED = /Pointer$|^(ApplicationNotes|IPTC-NAA|ICC_Profile|Thumbnail)$/;
 /** ExifReader's groups of tags in a TIFF structure. It throws on some damage. */
 export const readTagGroups = async (tiff: Uint8Array) => {
   const {default: ExifReader} = await import('exifreader');
-  const view = new DataView(tiff.buffer, tiff.byteOffset, tiff.length);
-  return ExifReader.loadView(view, {
+  return ExifReader.loadView(viewOf(tiff), {
     expanded: true,
     computed: true,
     includeUnknown: true,

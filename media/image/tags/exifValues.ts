@@ -1,5 +1,6 @@
 import {utf16toStringLoose} from '@exodus/bytes/utf16.js';
 import {codeAt} from '../../bytes/bytes';
+import {roundTo} from '../../numbers';
 import {binaryValue, textOf, tidied} from './text';
 
 /** A tag as ExifReader gives it. */
@@ -12,19 +13,16 @@ export interface ReadTag {
 
 const MAX_LISTED_NUMBERS = 36;
 
-const rounded = (value: number, decimals: number) =>
-  Number(value.toFixed(decimals));
-
 const seconds = (time: number) =>
   time > 0 && time < 0.3
-    ? `1/${rounded(1 / time, time > 0.1 ? 1 : 0)} s`
-    : `${rounded(time, 2)} s`;
+    ? `1/${roundTo(1 / time, time > 0.1 ? 1 : 0)} s`
+    : `${roundTo(time, 2)} s`;
 
-const fNumber = (value: number) => `f/${rounded(value, 2)}`;
-const apexAperture = (value: number) => fNumber(rounded(2 ** (value / 2), 1));
+const fNumber = (value: number) => `f/${roundTo(value, 2)}`;
+const apexAperture = (value: number) => fNumber(roundTo(2 ** (value / 2), 1));
 const stops = (value: number) =>
-  `${value > 0 ? '+' : ''}${rounded(value, 2)} EV`;
-const degrees = (value: number) => `${rounded(value, 2)}°`;
+  `${value > 0 ? '+' : ''}${roundTo(value, 2)} EV`;
+const degrees = (value: number) => `${roundTo(value, 2)}°`;
 const named = (names: string[]) => (value: number) => names[value] || value;
 
 /** For tags of one number, where ExifReader's own wording lacks a unit or misleads. */
@@ -37,17 +35,17 @@ const WRITERS: Record<
   ExposureBiasValue: stops,
   ExposureTime: seconds,
   FNumber: fNumber,
-  GPSAltitude: value => `${rounded(value, 2)} m`,
+  GPSAltitude: value => `${roundTo(value, 2)} m`,
   GPSAltitudeRef: named(['Above sea level', 'Below sea level']),
   GPSDestBearing: degrees,
-  GPSHPositioningError: value => `${rounded(value, 2)} m`,
+  GPSHPositioningError: value => `${roundTo(value, 2)} m`,
   GPSImgDirection: degrees,
   GPSTrack: degrees,
   MaxApertureValue: apexAperture,
   Orientation: value => value,
   ShutterSpeedValue: value => seconds(2 ** -value),
-  XResolution: value => rounded(value, 2),
-  YResolution: value => rounded(value, 2),
+  XResolution: value => roundTo(value, 2),
+  YResolution: value => roundTo(value, 2),
 };
 
 /** Each starts with eight bytes that name its encoding. */
@@ -135,7 +133,7 @@ export const readableValue = (name: string, tag: ReadTag): string | number => {
   }
   if (/^GPS(Dest)?L(at|ong)itude$/.test(name)) {
     const angle = degreesOf(tag);
-    return angle === undefined ? '' : `${rounded(angle, 6)}°`;
+    return angle === undefined ? '' : `${roundTo(angle, 6)}°`;
   }
   if (isNumbers(value)) {
     if (ENCODED_TEXTS.includes(name)) {

@@ -1,9 +1,8 @@
-import {bytesOfCode, codeAt, viewOf} from '../../bytes/bytes';
+import {bytesOfCode, codeAt, lengthOf, viewOf} from '../../bytes/bytes';
 import type {ByteRange, ByteSource} from '../../bytes/ByteSource';
 import {bigEndian} from '../../bytes/Cursor';
 import type {FilePart} from '../../core/Core';
 import {refuseTooManyParts} from '../failures';
-import {lengthOf} from '../layers';
 
 /** The range is that of its contents, which a cut-off file lacks in part. */
 export interface RiffChunk extends ByteRange {

@@ -1,4 +1,4 @@
-import {bytesOfCode} from '../../bytes/bytes';
+import {bytesOfCode, lengthOf} from '../../bytes/bytes';
 import {CoreFailure} from '../../core/CoreFailure';
 import {readHeifFile, targetsOf, type Item} from '../../image/heif/items';
 import {
@@ -9,7 +9,6 @@ import {
 } from '../../image/heif/properties';
 import {brandsOf} from '../../image/heif/readHeif';
 import {readSequence} from '../../image/heif/sequence';
-import {lengthOf} from '../../image/layers';
 import type {Cleaner} from '../Cleaner';
 import {isNeededRole, propertyCleaner} from './cleanProperties';
 import {cleanSequence} from './cleanSequence';

@@ -1,10 +1,10 @@
+import {lengthOf} from '../../bytes/bytes';
 import type {ByteRange} from '../../bytes/ByteSource';
 import {bigEndian, Cursor} from '../../bytes/Cursor';
 import {Failure} from '../../failure';
 import {bodyOf, childrenOf, type BoxContents} from '../../image/heif/boxTree';
 import {ALPHA_ROLES, roleIn} from '../../image/heif/properties';
 import {bodyAt, mainTrackOf} from '../../image/heif/sequence';
-import {lengthOf} from '../../image/layers';
 import type {Cleaning} from '../Cleaner';
 import type {Findings} from '../Findings';
 import {messages} from '../messages';

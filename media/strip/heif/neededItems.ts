@@ -1,3 +1,4 @@
+import {lengthOf} from '../../bytes/bytes';
 import type {FilePart} from '../../core/Core';
 import {Failure} from '../../failure';
 import {damaged} from '../../image/failures';
@@ -9,7 +10,6 @@ import {
   type Item,
 } from '../../image/heif/items';
 import {apertureOf, codedSizeOf, isAlpha} from '../../image/heif/properties';
-import {lengthOf} from '../../image/layers';
 import type {Cleaning} from '../Cleaner';
 import {messages} from '../messages';
 import {neededUnits, neededUnitsIn, unitReaderFor} from './codedUnits';

@@ -1,7 +1,7 @@
+import {lengthOf} from '../../bytes/bytes';
 import {targetsOf, type HeifFile, type Item} from '../../image/heif/items';
 import {isGainMap, isXmp} from '../../image/heif/properties';
 import {cargoOf} from '../../image/heif/readHeif';
-import {lengthOf} from '../../image/layers';
 import type {Cleaning} from '../Cleaner';
 import type {SurplusKind} from '../Findings';
 import {noteTrailer} from '../trailer';

@@ -1,6 +1,5 @@
-import {bytesOfCode, joinBytes} from '../../bytes/bytes';
+import {bytesOfCode, joinBytes, lengthOf} from '../../bytes/bytes';
 import {bigEndian} from '../../bytes/Cursor';
-import {lengthOf} from '../../image/layers';
 
 export const boxHeader = (type: string, bodyBytes: number) =>
   joinBytes([bigEndian(4, 8 + bodyBytes), bytesOfCode(type)]);

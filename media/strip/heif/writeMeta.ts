@@ -1,9 +1,8 @@
-import {bytesOfCode} from '../../bytes/bytes';
+import {bytesOfCode, lengthOf} from '../../bytes/bytes';
 import {bigEndian} from '../../bytes/Cursor';
 import type {FilePart} from '../../core/Core';
 import type {Property} from '../../image/heif/items';
 import {XMP_TYPE} from '../../image/heif/properties';
-import {lengthOf} from '../../image/layers';
 import {box, fullBox, handlerBox} from './writeBox';
 
 export interface NewItem {

@@ -1,7 +1,6 @@
-import {codeAt} from '../../bytes/bytes';
+import {codeAt, lengthOf} from '../../bytes/bytes';
 import {hasCredentials} from '../../image/jpeg/readJpeg';
 import {type Segment, type SegmentKind} from '../../image/jpeg/segments';
-import {lengthOf} from '../../image/layers';
 import {isUpright} from '../../image/orientation';
 import type {Cleaning} from '../Cleaner';
 import {cleanProfile} from '../cleanProfile';

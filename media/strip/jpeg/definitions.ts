@@ -1,7 +1,7 @@
 import {fromHex} from '@exodus/bytes/hex.js';
 import {Cursor} from '../../bytes/Cursor';
 import {MARKER, type Segment} from '../../image/jpeg/segments';
-import {sumOf} from '../../inspect/known';
+import {sumOf} from '../../numbers';
 
 /** A table or the restart interval. A later one for the same slot replaces it. */
 export interface Definition {

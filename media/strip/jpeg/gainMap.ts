@@ -1,4 +1,4 @@
-import {bytesOfCode} from '../../bytes/bytes';
+import {bytesOfCode, lengthOf} from '../../bytes/bytes';
 import {bigEndian} from '../../bytes/Cursor';
 import type {FilePart} from '../../core/Core';
 import {Failure} from '../../failure';
@@ -7,7 +7,6 @@ import {
   type ExtraPicture,
 } from '../../image/jpeg/extraPictures';
 import {bodiesOf, iccOf} from '../../image/jpeg/segments';
-import {lengthOf} from '../../image/layers';
 import {readTags} from '../../image/tags/readTags';
 import {Directory} from '../../image/tiff/Directory';
 import type {Size} from '../../model/picture';

@@ -1,8 +1,8 @@
 import {toHex} from '@exodus/bytes/hex.js';
+import {lengthOf} from '../../bytes/bytes';
 import type {ByteRange} from '../../bytes/ByteSource';
 import type {OpenFile} from '../../core/Core';
 import type {JpegScan} from '../../core/imageOperations';
-import {lengthOf} from '../../image/layers';
 
 export type MeasureScan = (
   file: OpenFile,

@@ -4,7 +4,7 @@ import {Failure} from '../../failure';
 import {chromaOf, jpegLayer} from '../../image/jpeg/frame';
 import {MARKER, readSegments} from '../../image/jpeg/segments';
 import {packLayers} from '../../image/layers';
-import {sumOf} from '../../inspect/known';
+import {sumOf} from '../../numbers';
 import {recode, type Cleaning} from '../Cleaner';
 import {messages} from '../messages';
 import {IMAGE_START, type CodedPicture} from './codedPicture';

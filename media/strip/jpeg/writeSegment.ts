@@ -1,7 +1,6 @@
-import {bytesOfCode, joinBytes} from '../../bytes/bytes';
+import {bytesOfCode, joinBytes, lengthOf} from '../../bytes/bytes';
 import {bigEndian} from '../../bytes/Cursor';
 import {SEGMENT_KINDS, type SegmentKind} from '../../image/jpeg/segments';
-import {lengthOf} from '../../image/layers';
 
 export const segmentOf = (marker: number, ...contents: Uint8Array[]) =>
   joinBytes([

@@ -1,6 +1,5 @@
-import {bytesOfCode} from '../../bytes/bytes';
+import {bytesOfCode, lengthOf} from '../../bytes/bytes';
 import {bigEndian, Cursor} from '../../bytes/Cursor';
-import {lengthOf} from '../../image/layers';
 import {turnedRectangle} from '../../image/orientation';
 import {headerOf, type Chunk, type PngHeader} from '../../image/png/chunks';
 import {pngLayer} from '../../image/png/readPng';

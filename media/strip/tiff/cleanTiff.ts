@@ -1,13 +1,13 @@
+import {lengthOf} from '../../bytes/bytes';
 import type {FilePart} from '../../core/Core';
 import {CoreFailure} from '../../core/CoreFailure';
-import {lengthOf} from '../../image/layers';
 import {isUpright, turnOf} from '../../image/orientation';
 import type {Directory} from '../../image/tiff/Directory';
 import {blocksOf, blockTagsOf, withBlocksAfter} from '../../image/tiff/pages';
 import {readPages} from '../../image/tiff/readTiff';
 import {TAG} from '../../image/tiff/tags';
 import type {TiffFile} from '../../image/tiff/TiffFile';
-import {sumOf} from '../../inspect/known';
+import {sumOf} from '../../numbers';
 import type {Cleaner, Cleaning} from '../Cleaner';
 import {cleanProfile} from '../cleanProfile';
 import {copyBlocks} from './copyBlocks';

@@ -1,7 +1,8 @@
+import {lengthOf} from '../../bytes/bytes';
 import type {FilePart} from '../../core/Core';
 import {Failure} from '../../failure';
 import {damaged} from '../../image/failures';
-import {lengthOf, untiledLayer} from '../../image/layers';
+import {untiledLayer} from '../../image/layers';
 import {isUpright, turnedRectangle, turnedSize} from '../../image/orientation';
 import {
   chunksOfFrame,
