@@ -2,22 +2,19 @@ import {Component, type PropsWithChildren} from 'react';
 import {useTranslate} from '../helpers/useTranslate';
 import {reasonOf} from '../media/failure';
 import type {Words} from '../media/phrase';
-import {Button} from './Button';
 import {messages} from './messages';
 import {Screen} from './Screen';
-import {StateView} from './StateView';
+import {FailurePage} from './StatePage';
 
 const Crashed = ({reason, onRetry}: {reason: Words; onRetry(): void}) => {
   const t = useTranslate();
   return (
     <Screen title={t(messages.appName())}>
-      <StateView
-        icon="warning"
-        color="fail"
+      <FailurePage
         title={t(messages.crashed())}
-        text={t(reason)}>
-        <Button icon="reload" label={t(messages.retry())} onPress={onRetry} />
-      </StateView>
+        text={t(reason)}
+        onRetry={onRetry}
+      />
     </Screen>
   );
 };

@@ -7,6 +7,8 @@ import {Toolbar, type Tool} from './Toolbar';
 
 const MAX_SHARE_OF_HEIGHT = 0.36;
 const MIN_PICTURE_HEIGHT = 200;
+/** The transport takes a second row. */
+const MIN_CRAMPED_HEIGHT = 224;
 
 interface Props {
   /** Fills the black area that it is given. */
@@ -23,24 +25,26 @@ export const DetailLayout = ({
   tools,
   children,
 }: PropsWithChildren<Props>) => {
-  const {width, height, isWide, isLandscape} = useRoom();
-  const isBeside = isWide || isLandscape;
+  const {width, height, hasTwoColumns, isCramped} = useRoom();
   const isTyping = useIsKeyboardUp();
   const pictureHeight = Math.min(
-    Math.max(width / aspect, MIN_PICTURE_HEIGHT),
+    Math.max(
+      width / aspect,
+      isCramped ? MIN_CRAMPED_HEIGHT : MIN_PICTURE_HEIGHT,
+    ),
     height * MAX_SHARE_OF_HEIGHT,
   );
   return (
-    <View style={[look.fill, isBeside && look.beside]}>
+    <View style={[look.fill, hasTwoColumns && look.beside]}>
       <Stage
         style={
-          isBeside
+          hasTwoColumns
             ? look.fill
             : [{height: pictureHeight}, isTyping && look.collapsed]
         }>
         {picture}
       </Stage>
-      <View style={isBeside ? look.column : look.fill}>
+      <View style={hasTwoColumns ? look.column : look.fill}>
         <View style={look.fill}>{children}</View>
         <Toolbar tools={tools} />
       </View>

@@ -6,11 +6,10 @@ import type {Notation} from '../media/fields/Field';
 import {amountText} from '../media/fields/units';
 import type {MediaItem} from '../media/model/item';
 import type {Report} from '../media/model/report';
-import {Button} from './Button';
 import {messages} from './messages';
-import {Page} from './Page';
 import {Screen} from './Screen';
-import {LoadingView, StateView} from './StateView';
+import {FailurePage} from './StatePage';
+import {LoadingView} from './StateView';
 
 /** A file that has been read. */
 export interface ItemProps {
@@ -47,15 +46,11 @@ export const ItemScreen = ({itemId, children}: Props) => {
       {failure === undefined ? (
         <LoadingView label={t(messages.reading())} />
       ) : (
-        <Page>
-          <StateView
-            icon="file-exclamation"
-            color="fail"
-            title={t(messages.unreadable())}
-            text={[failure, ...size].map(t).join('\n')}>
-            <Button icon="reload" label={t(messages.retry())} onPress={retry} />
-          </StateView>
-        </Page>
+        <FailurePage
+          title={t(messages.unreadable())}
+          text={[failure, ...size].map(t).join('\n')}
+          onRetry={retry}
+        />
       )}
     </Screen>
   );

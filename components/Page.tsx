@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
-import {READING_WIDTH} from '../helpers/theme';
+import {READING_COLUMN} from '../helpers/theme';
 
 interface Props extends ScrollViewProps {
   /** Takes the whole width, where forms and prose keep to a column. */
@@ -22,5 +22,5 @@ export const Page = ({fullWidth, contentContainerStyle, ...rest}: Props) => (
 
 const look = StyleSheet.create({
   content: {flexGrow: 1, paddingBottom: 24},
-  column: {width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center'},
+  column: READING_COLUMN,
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useRoom} from '../helpers/useRoom';
 import {useTranslate} from '../helpers/useTranslate';
 import {useNavigator} from '../services/context';
@@ -7,9 +7,6 @@ import {Button} from './Button';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
 import {Text} from './Text';
-
-/** In points at the normal text size. */
-const MIN_ONE_LINE_WIDTH = 290;
 
 export interface TopBarProps {
   title: string;
@@ -46,9 +43,7 @@ const useWayOut = (): Action => {
 
 export const TopBar = ({title, actions = [], leading}: TopBarProps) => {
   const wayOut = useWayOut();
-  const {fontScale} = useWindowDimensions();
-  const {width} = useRoom();
-  const isCramped = fontScale > 1 && width / fontScale < MIN_ONE_LINE_WIDTH;
+  const {isCramped} = useRoom();
   const isTitleBelow = isCramped && actions.some(({icon}) => !icon);
   const heading = (
     <Text

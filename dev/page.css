@@ -33,6 +33,11 @@ textarea {
   flex: 0 0 auto !important;
 }
 
+/* Inside the control, where no neighbour or scrolling edge covers it. */
+:focus-visible {
+  outline-offset: -4px;
+}
+
 /* The app's frame */
 
 .app {

@@ -53,7 +53,12 @@ export const FONTS = {
 export const GUTTER = 16;
 export const RADIUS = 4;
 export const TOUCH_SIZE = 44;
-export const READING_WIDTH = 720;
+/** Keeps forms and prose to a width that can be read. */
+export const READING_COLUMN = {
+  width: '100%',
+  maxWidth: 720,
+  alignSelf: 'center',
+} as const;
 
 export const ShadeContext = createContext<Shade>('light');
 

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {createDownloader} from '../helpers/download/createDownloader';
 import {createCore} from '../modules/media-probe/createCore';
 import {createMediaProbe} from '../modules/media-probe/createMediaProbe';
@@ -39,6 +40,11 @@ export const createServices = (natives: Natives): Services => {
       locale: new Intl.NumberFormat().resolvedOptions().locale,
       appVersion: deviceInfo.getVersion(),
       copyText: text => natives.clipboard.setString(text),
+      // ExoPlayer selects no track that it has no decoder for.
+      playsNoSound: (_, {audioTracks}) =>
+        Platform.OS === 'android' &&
+        audioTracks.length > 0 &&
+        !audioTracks.some(({selected}) => selected),
       onKey: followKeys(system),
     },
     surfaces: natives.surfaces,

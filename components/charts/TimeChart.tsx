@@ -42,24 +42,24 @@ export const TimeChart = ({label, plot, range, height = 120}: Props) => {
           <Text variant="caption" color="muted">
             {shortClockText(plotted.min)}
           </Text>
-          <View style={look.legend}>
-            {legend.map(entry => (
-              <View key={entry.name} style={look.entry}>
-                <View
-                  style={[
-                    look[entry.shape],
-                    {backgroundColor: colors[entry.color]},
-                  ]}
-                />
-                <Text variant="caption" color="muted">
-                  {entry.name}
-                </Text>
-              </View>
-            ))}
-          </View>
           <Text variant="caption" color="muted">
             {shortClockText(endMs)}
           </Text>
+        </View>
+        <View style={look.legend}>
+          {legend.map(entry => (
+            <View key={entry.name} style={look.entry}>
+              <View
+                style={[
+                  look[entry.shape],
+                  {backgroundColor: colors[entry.color]},
+                ]}
+              />
+              <Text variant="caption" color="muted" style={look.name}>
+                {entry.name}
+              </Text>
+            </View>
+          ))}
         </View>
       </View>
     </View>
@@ -81,15 +81,15 @@ const look = StyleSheet.create({
     width: 1,
     pointerEvents: 'none',
   },
-  foot: {flexDirection: 'row', gap: 8},
+  foot: {flexDirection: 'row', justifyContent: 'space-between'},
   legend: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 12,
   },
-  entry: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  entry: {flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%'},
+  name: {flexShrink: 1},
   area: {width: 10, height: 10},
   line: {width: 12, height: 2},
   span: {width: 10, height: 10, opacity: 0.35},

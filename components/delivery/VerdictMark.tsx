@@ -1,9 +1,8 @@
-import {StyleSheet, View} from 'react-native';
 import type {ColorToken} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {markWord, type Mark} from '../../media/delivery/verdict';
-import {Icon, type IconName} from '../icons/Icon';
-import {Text} from '../Text';
+import {IconLabel} from '../IconLabel';
+import {type IconName} from '../icons/Icon';
 
 const MARKS: Record<Mark, {icon: IconName; color: ColorToken}> = {
   pass: {icon: 'check-circle', color: 'pass'},
@@ -19,21 +18,9 @@ interface Props {
   isLarge?: boolean;
 }
 
-/** An outcome as an icon and a word, so that colour never stands alone. */
 export const VerdictMark = ({mark, isLarge}: Props) => {
   const t = useTranslate();
-  const {icon, color} = MARKS[mark];
   return (
-    <View style={[look.mark, isLarge && look.large]}>
-      <Icon name={icon} color={color} size={isLarge ? 32 : 18} />
-      <Text variant={isLarge ? 'display' : 'label'} color={color}>
-        {t(markWord(mark))}
-      </Text>
-    </View>
+    <IconLabel {...MARKS[mark]} text={t(markWord(mark))} isLarge={isLarge} />
   );
 };
-
-const look = StyleSheet.create({
-  mark: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  large: {gap: 12},
-});

@@ -1,7 +1,8 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Live} from '../../helpers/live';
 import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
+import {useRoom} from '../../helpers/useRoom';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {LumaLevel, Scopes} from '../../media/scopes/Scopes';
 import {Text} from '../Text';
@@ -17,7 +18,7 @@ export const ScopeSummary = ({
 }) => {
   const t = useTranslate();
   const notation = useNotation();
-  const isLargeText = useWindowDimensions().fontScale > 1.2;
+  const {hasLargeText} = useRoom();
   const {summary, scale} = useReadable(reading) ?? {};
   const levelCell = (level: LumaLevel | undefined) => ({
     value: level && levelText(level, notation),
@@ -46,7 +47,7 @@ export const ScopeSummary = ({
         <View
           key={label.id}
           accessible
-          style={isLargeText ? look.wideCell : look.cell}>
+          style={hasLargeText ? look.wideCell : look.cell}>
           <Text variant="caption" color="muted">
             {t(label)}
           </Text>

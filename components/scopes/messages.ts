@@ -1,6 +1,7 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('scopes', {
+  scopes: 'Scopes',
   waveform: 'Waveform',
   vectorscope: 'Vectorscope',
   histogram: 'Histogram',

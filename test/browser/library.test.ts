@@ -80,8 +80,8 @@ test('recents can be searched, reopened and removed, by a swipe or a button', ()
     await app.page.mouse.down();
     await app.page.mouse.move(60, y, {steps: 10});
     await app.page.mouse.up();
-    await app.button('Remove').click();
-    await app.see('No file matches');
+    await app.screen.getByText('Remove', {exact: true}).click();
+    await app.see('Nothing matches');
 
     await app.button('Clear search').click();
     await app.button(`Remove ${AWKWARD_NAME}`).click();

@@ -5,6 +5,7 @@ import {Segments} from '../../components/forms/Segments';
 import {messages as common} from '../../components/messages';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
+import {titles} from '../../components/titleMessages';
 import {GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {useServices} from '../../services/context';
@@ -19,7 +20,7 @@ export const About = () => {
   const {appVersion} = useServices().device;
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('privacy');
   return (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.about())}>
       <Page>
         <Brand
           name={t(common.appName())}

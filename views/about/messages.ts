@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('about', {
-  title: 'About',
   version: 'Version {version}',
   sections: 'Sections',
   privacy: 'Privacy Policy',

@@ -3,6 +3,7 @@ import {FieldTable} from '../../components/FieldTable';
 import type {ItemProps} from '../../components/ItemScreen';
 import {Notice} from '../../components/Notice';
 import {StateView} from '../../components/StateView';
+import {linesOfTags} from '../../components/TableList';
 import {ValueTable} from '../../components/ValueTable';
 import {useTranslate} from '../../helpers/useTranslate';
 import {pagesOf} from '../../media/archive/pages';
@@ -90,13 +91,7 @@ export const ArchiveDetail = (props: ItemProps) => {
         {legacyNames && (
           <EncodingSelect value={chosen} onChange={choose} failure={failure} />
         )}
-        <ValueTable
-          title="ComicInfo"
-          lines={Object.entries(comicInfo ?? {}).map(([label, value]) => ({
-            label,
-            value,
-          }))}
-        />
+        <ValueTable title="ComicInfo" lines={linesOfTags(comicInfo)} />
       </DocumentPanes>
     </DocumentScreen>
   );

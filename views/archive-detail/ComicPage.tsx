@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {ItemScreen, type ItemProps} from '../../components/ItemScreen';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
-import {LoadingView, StateView} from '../../components/StateView';
+import {FailurePage} from '../../components/StatePage';
+import {LoadingView} from '../../components/StateView';
 import {PictureViewer} from '../../components/zoom/PictureViewer';
 import {useZoom} from '../../components/zoom/useZoom';
 import {ZoomControls} from '../../components/zoom/ZoomControls';
@@ -67,12 +68,7 @@ const PageViewer = ({page, nameEncoding, ...props}: ItemProps & Params) => {
           {failure === undefined ? (
             <LoadingView label={t(messages.opening())} />
           ) : (
-            <StateView
-              icon="file-exclamation"
-              color="fail"
-              title={t(messages.pageFailed())}
-              text={t(failure)}
-            />
+            <FailurePage title={t(messages.pageFailed())} text={t(failure)} />
           )}
         </Page>
       )}

@@ -1,6 +1,7 @@
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
 import {LockedView} from '../../components/StateView';
+import {titles} from '../../components/titleMessages';
 import {useGate} from '../../helpers/useGate';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {ScreenParams} from '../../services/Navigator';
@@ -11,7 +12,7 @@ export const Batch = (params: ScreenParams['Batch']) => {
   const t = useTranslate();
   const {isLocked} = useGate('batch');
   return (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.batch())}>
       {isLocked ? (
         <Page>
           <LockedView

@@ -1,4 +1,5 @@
 import {Heading} from '../../components/Heading';
+import {messages as common} from '../../components/messages';
 import {Text} from '../../components/Text';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -15,7 +16,7 @@ export const BatchSummary = ({rows}: {rows: BatchRow[]}) => {
     .map(mark => t(messages[mark]({number: number(counts[mark])})));
   const count = rows.length;
   return (
-    <Heading title={t(messages.fileCount({count, number: number(count)}))}>
+    <Heading title={t(common.fileCount({count, number: number(count)}))}>
       <Text variant="small">{tallies.join(' · ')}</Text>
     </Heading>
   );

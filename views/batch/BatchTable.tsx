@@ -6,6 +6,7 @@ import {DropTarget} from '../../components/DropTarget';
 import {JobProgress} from '../../components/JobProgress';
 import {Notice} from '../../components/Notice';
 import {StateView} from '../../components/StateView';
+import {titles} from '../../components/titleMessages';
 import {Toolbar, type Tool} from '../../components/Toolbar';
 import {useFilePicker} from '../../components/useFilePicker';
 import {GUTTER} from '../../helpers/theme';
@@ -68,7 +69,7 @@ export const BatchTable = (params: ScreenParams['Batch']) => {
     {icon: 'clear', label: t(messages.clear()), onPress: clear},
     {
       icon: 'export',
-      label: t(messages.export()),
+      label: t(titles.export()),
       disabled: job.isRunning || rows.length === 0,
       onPress: () => setExporting(true),
     },

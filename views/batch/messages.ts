@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('batch', {
-  title: 'Batch',
   emptyTitle: 'Inspect many files at once',
   emptyText:
     "Pick or drop files for one table and one export. They aren't added to your recent files.",
@@ -9,12 +8,10 @@ export const messages = phrases('batch', {
     'Inspect a whole delivery, or check it against a spec, and export one table.',
   add: 'Add Files',
   clear: 'Clear',
-  export: 'Export',
   reading: 'Reading {done} of {total}…',
   checking: 'Checking {done} of {total}…',
   stopped: 'Stopped after {done} of {total} files.',
   resume: 'Continue',
-  fileCount: '{number} {count, plural, one {file} other {files}}',
   fail: '{number} failed',
   error: '{number} unreadable',
   unchecked: '{number} with nothing to check',

@@ -4,6 +4,7 @@ import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
 import {LoadingView, StateView} from '../../components/StateView';
+import {titles} from '../../components/titleMessages';
 import {useLoaded} from '../../helpers/useLoaded';
 import {useOpened, type Keep} from '../../helpers/useOpened';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -51,7 +52,7 @@ export const Compare = (params: ScreenParams['Compare']) => {
   } as const;
   return (
     <Screen
-      title={t(messages.title())}
+      title={t(titles.compare())}
       onStage={Boolean(opened)}
       actions={opened ? [pictureOnly] : []}>
       {opened && chosen.files ? (

@@ -4,6 +4,7 @@ import {Dialog} from '../../components/Dialog';
 import {SearchField} from '../../components/forms/SearchField';
 import {iconOfKind} from '../../components/icons/kindIcons';
 import {ListRow} from '../../components/ListRow';
+import {messages as common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import {useFilePicker} from '../../components/useFilePicker';
 import {matcherOf} from '../../helpers/search';
@@ -42,14 +43,14 @@ export const RecentsDialog = ({title, onRecent, onPicked, onClose}: Props) => {
   return (
     <Dialog title={title} onClose={onClose}>
       <SearchField
-        label={t(messages.search())}
+        label={t(common.searchRecents())}
         value={query}
         onChange={setQuery}
         style={look.search}
       />
       <ListRow
         icon="folder-open"
-        label={t(messages.openFile())}
+        label={t(common.openFile())}
         onPress={picker.pick}
       />
       {recents

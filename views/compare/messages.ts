@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('compare', {
-  title: 'Compare',
   a: 'A',
   b: 'B',
   intro: 'Compare two videos or two photos',
@@ -11,8 +10,6 @@ export const messages = phrases('compare', {
   ofSide: '{side}: {text}',
   change: 'Choose another file',
   chooseDetail: 'A recent file, or one from this device',
-  openFile: 'Open File',
-  search: 'Search recent files',
   noRecents: 'No recent videos or photos to choose from.',
   moreRecents:
     'Search to find {count, plural, one {# more file} other {# more files}}.',

@@ -29,20 +29,19 @@ export const DocumentPanes = ({
 }: PropsWithChildren<Props>) => {
   const t = useTranslate();
   const look = useLook();
-  const {isWide, isLandscape} = useRoom();
+  const {hasTwoColumns} = useRoom();
   const [chosen, choose] = useState<string>();
-  const isBeside = isWide || isLandscape;
   const details = {
     key: 'details',
     label: t(messages.details()),
     content: <Page fullWidth>{children}</Page>,
   };
-  const tabs = isBeside ? panes : [...panes, details];
+  const tabs = hasTwoColumns ? panes : [...panes, details];
   const shown = tabs.find(({key}) => key === chosen) ?? tabs[0];
   return (
     <View style={look.row}>
       <View style={look.fill}>
-        {!isBeside && <DocumentBadges report={report} />}
+        {!hasTwoColumns && <DocumentBadges report={report} />}
         {tabs.length > 1 && (
           <Tabs tabs={tabs} selected={shown.key} onSelect={choose} />
         )}
@@ -50,7 +49,7 @@ export const DocumentPanes = ({
           {shown.content}
         </View>
       </View>
-      {isBeside && (
+      {hasTwoColumns && (
         <View style={look.side}>
           <Page fullWidth>
             <DocumentBadges report={report} />

@@ -1,9 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import type {ItemProps} from '../../components/ItemScreen';
 import {Screen} from '../../components/Screen';
-import {useTranslate} from '../../helpers/useTranslate';
-import {useNavigator} from '../../services/context';
-import {messages} from './messages';
+import {useFileTools} from '../detail/useFileTools';
 
 /** The frame of the detail screens of subtitles, archives and documents. */
 export const DocumentScreen = ({
@@ -11,20 +9,9 @@ export const DocumentScreen = ({
   report,
   children,
 }: PropsWithChildren<Omit<ItemProps, 'uri'>>) => {
-  const t = useTranslate();
-  const navigator = useNavigator();
+  const tools = useFileTools({item, report});
   return (
-    <Screen
-      title={item.displayName}
-      actions={[
-        {
-          icon: 'export',
-          label: t(messages.export()),
-          pro: 'exports',
-          onPress: () =>
-            navigator.showSheet('Export', {itemId: item.id, report}),
-        },
-      ]}>
+    <Screen title={item.displayName} actions={[tools.export]}>
       {children}
     </Screen>
   );

@@ -8,9 +8,9 @@ import {
 } from 'react';
 import {FlatList, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
+import {NoMatch} from '../../components/NoMatch';
 import {matcherOf} from '../../helpers/search';
 import {GUTTER, themedLook} from '../../helpers/theme';
-import {NoMatch} from './NoMatch';
 
 interface Props<Item> {
   searchLabel: string;

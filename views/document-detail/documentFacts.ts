@@ -1,3 +1,4 @@
+import {messages as common} from '../../components/messages';
 import {encodingName} from '../../media/fields/documentField';
 import type {Notation} from '../../media/fields/Field';
 import type {Report} from '../../media/model/report';
@@ -23,7 +24,7 @@ export const documentFactsOf = (report: Report, notation: Notation) => {
     text?.lineEndings?.join(' + '),
     svg?.width && svg.height && `${svg.width} × ${svg.height}`,
     counted(messages.cueCount, subtitle?.cues.length),
-    counted(messages.fileCount, archive?.entries.length),
+    counted(common.fileCount, archive?.entries.length),
     counted(messages.lineCount, text?.lineCount),
     counted(messages.pageCount, pdf?.pageCount),
     pdf?.encrypted && messages.encrypted(),

@@ -1,15 +1,11 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('documentDetail', {
-  export: 'Export',
   details: 'Details',
   cueCount: '{number} {count, plural, one {cue} other {cues}}',
-  fileCount: '{number} {count, plural, one {file} other {files}}',
   lineCount: '{number} {count, plural, one {line} other {lines}}',
   pageCount: '{number} {count, plural, one {page} other {pages}}',
   encrypted: 'Encrypted',
-  noMatchTitle: 'Nothing matches',
-  noMatchText: 'Try fewer or other words.',
   readAs: 'Read as',
   readAsHint: 'If letters look wrong, choose another encoding.',
   automatic: 'Automatic',

@@ -6,7 +6,8 @@ import {Heading} from '../../components/Heading';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {READING_WIDTH} from '../../helpers/theme';
+import {titles} from '../../components/titleMessages';
+import {READING_COLUMN} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {fileExports} from '../../media/export/fileExports';
 import type {ScreenParams} from '../../services/Navigator';
@@ -25,7 +26,7 @@ export const Export = ({itemId, report}: ScreenParams['Export']) => {
   const sections = useParts(offers, report.info?.chapters.length ?? 0);
 
   return (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.export())}>
       <SectionList
         sections={sections}
         contentContainerStyle={look.column}
@@ -71,9 +72,7 @@ export const Export = ({itemId, report}: ScreenParams['Export']) => {
 
 const look = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     paddingBottom: 24,
   },
 });

@@ -1,12 +1,10 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('export', {
-  title: 'Export',
   report: 'Report',
   chapters: 'Chapters',
   chapterCount: '{count, plural, one {# chapter} other {# chapters}}',
   subtitles: 'Subtitles',
-  track: 'Track {number}',
   pictures:
     '{codec} subtitles are pictures, so they hold no text to export. Turning them into text takes a character recognition (OCR) tool.',
   undecodable: 'Nitpick can’t take {codec} out of this container.',

@@ -1,3 +1,4 @@
+import {messages as common} from '../../components/messages';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {ExportFormat} from '../../media/export/ExportFormat';
@@ -37,7 +38,7 @@ export const useParts = (
       : messages.undecodable;
     return {
       title: joined([
-        t(messages.track({number: i + 1})),
+        t(common.track({number: i + 1})),
         stream.language,
         stream.title,
       ]),

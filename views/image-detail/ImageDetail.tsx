@@ -3,6 +3,8 @@ import {BadgeRow} from '../../components/BadgeRow';
 import {DetailLayout} from '../../components/DetailLayout';
 import {IconButton} from '../../components/IconButton';
 import type {ItemProps} from '../../components/ItemScreen';
+import {messages as common} from '../../components/messages';
+import {messages as scopeMessages} from '../../components/scopes/messages';
 import {Screen} from '../../components/Screen';
 import {COLORS, RADIUS} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
@@ -12,6 +14,7 @@ import type {Notation} from '../../media/fields/Field';
 import {turnedSize, turnOf} from '../../media/image/orientation';
 import type {ImageMeta} from '../../media/model/image';
 import {useNavigator} from '../../services/context';
+import {useFileTools} from '../detail/useFileTools';
 import {ImageTabs} from './ImageTabs';
 import {messages} from './messages';
 import {PhotoPreview} from './PhotoPreview';
@@ -38,7 +41,8 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
   const t = useTranslate();
   const notation = useNotation();
   const navigator = useNavigator();
-  const {item, report, uri} = file;
+  const tools = useFileTools(file);
+  const {item, uri} = file;
   const itemId = item.id;
   const photo = usePhoto(uri, image);
   const upright = turnedSize(image, turnOf(image.orientation));
@@ -58,7 +62,7 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
           <View style={look.corner}>
             <IconButton
               icon="fullscreen"
-              label={t(messages.fullScreen())}
+              label={t(common.fullScreen())}
               onPress={enlarge}
             />
           </View>
@@ -67,15 +71,7 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
     </WhenDecoded>
   );
   return (
-    <Screen
-      title={item.displayName}
-      actions={[
-        {
-          icon: 'diff',
-          label: t(messages.compareWith()),
-          onPress: () => navigator.push('Compare', {itemIdA: itemId}),
-        },
-      ]}>
+    <Screen title={item.displayName} actions={[tools.compare]}>
       <DetailLayout
         picture={picture}
         aspect={upright.width / upright.height}
@@ -87,18 +83,13 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
           },
           {
             icon: 'fund',
-            label: t(messages.scopes()),
+            label: t(scopeMessages.scopes()),
             pro: 'scopes',
             disabled: photo.failure !== undefined,
             onPress: () =>
               navigator.push('ImageViewer', {itemId, showScopes: true}),
           },
-          {
-            icon: 'export',
-            label: t(messages.export()),
-            pro: 'exports',
-            onPress: () => navigator.showSheet('Export', {itemId, report}),
-          },
+          tools.export,
         ]}>
         <BadgeRow badges={badges.map(value => ({label: value, value}))} />
         <ImageTabs {...file} image={image} photo={photo} />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ItemScreen, type ItemProps} from '../../components/ItemScreen';
+import {messages as scopeMessages} from '../../components/scopes/messages';
 import {PictureScopes} from '../../components/scopes/PictureScopes';
 import {Screen} from '../../components/Screen';
 import {PictureViewer} from '../../components/zoom/PictureViewer';
@@ -13,7 +14,6 @@ import {useTranslate} from '../../helpers/useTranslate';
 import type {ImageMeta} from '../../media/model/image';
 import type {PictureReader} from '../../media/picture/PictureReader';
 import type {ScreenParams} from '../../services/Navigator';
-import {messages} from './messages';
 import {PhotoLabels} from './PhotoLabels';
 import {usePhoto} from './usePhoto';
 import {WhenDecoded} from './WhenDecoded';
@@ -63,7 +63,7 @@ const Viewer = ({
       actions={[
         {
           icon: 'fund',
-          label: t(messages.scopes()),
+          label: t(scopeMessages.scopes()),
           pro: 'scopes',
           isOn: hasScopes,
           onPress: () => setWantsScopes(!hasScopes),

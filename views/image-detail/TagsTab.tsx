@@ -1,8 +1,9 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
+import {NoMatch} from '../../components/NoMatch';
 import {Page} from '../../components/Page';
-import {StateView} from '../../components/StateView';
+import {StatePage} from '../../components/StatePage';
 import {TableList} from '../../components/TableList';
 import {matcherOf} from '../../helpers/search';
 import {GUTTER} from '../../helpers/theme';
@@ -27,13 +28,11 @@ export const TagsTab = ({image}: {image: ImageMeta}) => {
   });
   if (all.every(({data}) => data.length === 0)) {
     return (
-      <Page>
-        <StateView
-          icon="tags"
-          title={t(messages.noTags())}
-          text={t(image.warnings?.[0] ?? messages.noTagsText())}
-        />
-      </Page>
+      <StatePage
+        icon="tags"
+        title={t(messages.noTags())}
+        text={t(image.warnings?.[0] ?? messages.noTagsText())}
+      />
     );
   }
   return (
@@ -48,11 +47,7 @@ export const TagsTab = ({image}: {image: ImageMeta}) => {
         <TableList tables={tables} />
       ) : (
         <Page>
-          <StateView
-            icon="search"
-            title={t(messages.noMatch())}
-            text={t(messages.noMatchText())}
-          />
+          <NoMatch />
         </Page>
       )}
     </>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {Page} from '../../components/Page';
-import {LoadingView, StateView} from '../../components/StateView';
+import {messages as common} from '../../components/messages';
+import {StatePage} from '../../components/StatePage';
+import {LoadingView} from '../../components/StateView';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {PictureReader} from '../../media/picture/PictureReader';
 import {messages} from './messages';
@@ -15,13 +16,11 @@ export const WhenDecoded = ({photo: {reader, failure}, children}: Props) => {
   const t = useTranslate();
   if (failure !== undefined) {
     return (
-      <Page>
-        <StateView
-          icon="file-image"
-          title={t(messages.noPreview())}
-          text={t(failure)}
-        />
-      </Page>
+      <StatePage
+        icon="file-image"
+        title={t(common.noPreview())}
+        text={t(failure)}
+      />
     );
   }
   return reader ? (

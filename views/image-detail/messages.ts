@@ -2,12 +2,7 @@ import {phrases} from '../../media/phrase';
 
 export const messages = phrases('imageDetail', {
   strip: 'Strip Metadata',
-  scopes: 'Scopes',
-  export: 'Export',
-  compareWith: 'Compare with…',
-  fullScreen: 'Full screen',
   opening: 'Opening the picture…',
-  noPreview: 'No preview',
   toneMapped: 'HDR, tone-mapped',
   inks: 'CMYK, shown approximately',
   rawPreview: 'Embedded preview, not the raw data',
@@ -26,8 +21,6 @@ export const messages = phrases('imageDetail', {
   iptc: 'IPTC',
   comments: 'Comments',
   search: 'Search tags',
-  noMatch: 'No tag matches',
-  noMatchText: 'Try part of a name or of a value.',
   noTags: 'No tags',
   noTagsText: 'Nitpick found no EXIF, GPS, XMP or IPTC tags in this picture.',
   tagsLocked: 'EXIF is part of Pro',

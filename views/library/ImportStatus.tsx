@@ -3,6 +3,7 @@ import {Dialog} from '../../components/Dialog';
 import {JobProgress} from '../../components/JobProgress';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {titles} from '../../components/titleMessages';
 import {useTranslate} from '../../helpers/useTranslate';
 import {useNavigator} from '../../services/context';
 import {messages} from './messages';
@@ -49,7 +50,7 @@ export const ImportStatus = ({
           <ListRow
             icon="table"
             pro="batch"
-            label={t(messages.batch())}
+            label={t(titles.batch())}
             detail={t(messages.batchDetail())}
             onPress={() => {
               dismiss();

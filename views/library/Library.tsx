@@ -4,8 +4,10 @@ import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {DropTarget} from '../../components/DropTarget';
 import {SearchField} from '../../components/forms/SearchField';
+import {messages as common} from '../../components/messages';
+import {NoMatch} from '../../components/NoMatch';
 import {Screen} from '../../components/Screen';
-import {StateView} from '../../components/StateView';
+import {titles} from '../../components/titleMessages';
 import {Toolbar, type Tool} from '../../components/Toolbar';
 import {useFilePicker} from '../../components/useFilePicker';
 import {matcherOf} from '../../helpers/search';
@@ -17,7 +19,6 @@ import {useNavigator} from '../../services/context';
 import {useStoreDispatch, useStored} from '../../store/hooks';
 import {itemOpened, selectRecents} from '../../store/recents';
 import {ImportStatus} from './ImportStatus';
-import {messages} from './messages';
 import {RecentRow} from './RecentRow';
 import {SelectionTools} from './SelectionTools';
 import {useImport} from './useImport';
@@ -30,7 +31,7 @@ export const Library = () => {
   const t = useTranslate();
   const navigator = useNavigator();
   const dispatch = useStoreDispatch();
-  const {isWide} = useRoom();
+  const {hasTwoColumns} = useRoom();
   const now = useNow();
   const recents = useStored(selectRecents);
   const [query, setQuery] = useState('');
@@ -52,15 +53,15 @@ export const Library = () => {
   );
 
   const tools: Tool[] = [
-    {icon: 'folder-open', label: t(messages.openFile()), onPress: picker.pick},
+    {icon: 'folder-open', label: t(common.openFile()), onPress: picker.pick},
     {
       icon: 'link',
-      label: t(messages.openUrl()),
+      label: t(titles.openUrl()),
       onPress: () => navigator.showSheet('OpenUrl', {}),
     },
     {
       icon: 'diff',
-      label: t(messages.compare()),
+      label: t(titles.compare()),
       onPress: () => navigator.push('Compare', {}),
     },
   ];
@@ -78,12 +79,12 @@ export const Library = () => {
       {hasRecents && (
         <ButtonRow style={[look.column, look.head]}>
           <SearchField
-            label={t(messages.search())}
+            label={t(common.searchRecents())}
             value={query}
             onChange={setQuery}
             style={look.search}
           />
-          {isWide && buttons}
+          {hasTwoColumns && buttons}
         </ButtonRow>
       )}
       <FlatList
@@ -94,15 +95,7 @@ export const Library = () => {
         contentContainerStyle={[look.column, look.list]}
         ListHeaderComponent={<ImportStatus {...importing} />}
         ListEmptyComponent={
-          hasRecents ? (
-            <StateView
-              icon="search"
-              title={t(messages.noMatchTitle())}
-              text={t(messages.noMatchText())}
-            />
-          ) : (
-            <Welcome>{buttons}</Welcome>
-          )
+          hasRecents ? <NoMatch /> : <Welcome>{buttons}</Welcome>
         }
         renderItem={({item}) => (
           <RecentRow
@@ -123,7 +116,7 @@ export const Library = () => {
           }}
         />
       ) : (
-        hasRecents && !isWide && <Toolbar tools={tools} />
+        hasRecents && !hasTwoColumns && <Toolbar tools={tools} />
       )}
       {picker.dialog}
       {removal.dialog}

@@ -1,17 +1,15 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {memo, useRef, useState} from 'react';
-import {Drawer} from 'react-native-ui-lib';
+import {memo} from 'react';
 import {IconButton} from '../../components/IconButton';
 import {iconOfKind} from '../../components/icons/kindIcons';
 import {ListRow} from '../../components/ListRow';
-import {TYPE} from '../../components/Text';
-import {useColors} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Notation} from '../../media/fields/Field';
 import {amountText, shortClockText} from '../../media/fields/units';
 import type {MediaItem} from '../../media/model/item';
 import {messages} from './messages';
+import {SwipeToRemove} from './SwipeToRemove';
 
 const MINUTE_MS = 60000;
 
@@ -46,12 +44,7 @@ interface Props {
 export const RecentRow = memo(
   ({item, now, isSelected, onPress, onRemove}: Props) => {
     const t = useTranslate();
-    const colors = useColors();
     const notation = useNotation();
-    // A mouse that lets go of a swipe also clicks what it was holding.
-    const isSwiped = useRef(false);
-    // Until a swipe, the button under the row would be an unseen keyboard stop.
-    const [hasAction, setHasAction] = useState(false);
     const row = {
       icon: iconOfKind(item.kind),
       label: item.displayName,
@@ -64,32 +57,20 @@ export const RecentRow = memo(
       );
     }
     const remove = () => onRemove([item]);
-    const action = {
-      text: t(messages.remove()),
-      background: colors.fail,
-      onPress: remove,
-    };
     return (
-      <Drawer
-        onDragStart={() => {
-          isSwiped.current = true;
-          setHasAction(true);
-        }}
-        onSwipeableWillClose={() => (isSwiped.current = false)}
-        itemsMinWidth={96}
-        itemsTintColor={colors.ground}
-        itemsTextStyle={TYPE.label}
-        rightItems={hasAction ? [action] : []}>
-        <ListRow {...row} onPress={() => isSwiped.current || onPress(item)}>
-          <IconButton
-            icon="close"
-            size={16}
-            color="muted"
-            label={t(messages.removeNamed({name: item.displayName}))}
-            onPress={remove}
-          />
-        </ListRow>
-      </Drawer>
+      <SwipeToRemove onRemove={remove}>
+        {isSwiped => (
+          <ListRow {...row} onPress={() => isSwiped() || onPress(item)}>
+            <IconButton
+              icon="close"
+              size={16}
+              color="muted"
+              label={t(messages.removeNamed({name: item.displayName}))}
+              onPress={remove}
+            />
+          </ListRow>
+        )}
+      </SwipeToRemove>
     );
   },
 );

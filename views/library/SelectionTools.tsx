@@ -1,3 +1,4 @@
+import {titles} from '../../components/titleMessages';
 import {Toolbar} from '../../components/Toolbar';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {MediaItem} from '../../media/model/item';
@@ -19,20 +20,20 @@ export const SelectionTools = ({items, onRemove}: Props) => {
       tools={[
         {
           icon: 'table',
-          label: t(messages.batch()),
+          label: t(titles.batch()),
           pro: 'batch',
           disabled: items.length === 0,
           onPress: () => navigator.push('Batch', {itemIds}),
         },
         {
           icon: 'eye-invisible',
-          label: t(messages.strip()),
+          label: t(titles.strip()),
           disabled: !mayHavePhoto,
           onPress: () => navigator.push('Strip', {itemIds}),
         },
         {
           icon: 'diff',
-          label: t(messages.compare()),
+          label: t(titles.compare()),
           disabled: items.length !== 2,
           onPress: () =>
             navigator.push('Compare', {

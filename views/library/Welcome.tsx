@@ -9,7 +9,7 @@ import {messages} from './messages';
 /** The Library with no recent files. Its children are the ways to open one. */
 export const Welcome = ({children}: PropsWithChildren) => {
   const t = useTranslate();
-  const {isWide, isLandscape} = useRoom();
+  const {isWide, isLandscape, hasTwoColumns} = useRoom();
   return (
     <View style={look.welcome}>
       <Logo size={isLandscape && !isWide ? 56 : 96} />
@@ -19,8 +19,7 @@ export const Welcome = ({children}: PropsWithChildren) => {
       <Text color="muted" style={look.words}>
         {t(messages.emptyText())}
       </Text>
-      <View
-        style={[look.buttons, isWide || isLandscape ? look.row : look.column]}>
+      <View style={[look.buttons, hasTwoColumns ? look.row : look.column]}>
         {children}
       </View>
     </View>

@@ -1,23 +1,15 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('library', {
-  title: 'Library',
-  search: 'Search recent files',
-  openFile: 'Open File',
-  openUrl: 'Open URL',
-  compare: 'Compare',
   emptyTitle: 'Open a file to inspect it',
   emptyText:
     'Video, audio, photos, subtitles, archives and documents. Everything is read on this device. You can also drop files here.',
-  noMatchTitle: 'No file matches',
-  noMatchText: 'Try another part of its name.',
   importing: 'Opening {name}',
   importFailed: "{name} couldn't be opened. {reason}",
   dismiss: 'Dismiss',
   manyTitle: '{count, number} files',
   addAll: 'Add to Library',
   addAllDetail: 'Each gets a row among the recent files.',
-  batch: 'Batch',
   batchDetail: 'Inspect or check them in one table.',
   rowDetail: '{amount} · {opened}',
   justNow: 'just now',
@@ -33,5 +25,4 @@ export const messages = phrases('library', {
   selectAll: 'All',
   selectNone: 'None',
   endSelection: 'End selection',
-  strip: 'Strip Metadata',
 });

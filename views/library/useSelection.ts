@@ -1,13 +1,24 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+import {titles} from '../../components/titleMessages';
 import type {TopBarProps} from '../../components/TopBar';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {MediaItem} from '../../media/model/item';
+import {useNavigator} from '../../services/context';
 import {messages} from './messages';
 
 /** Choosing several of the listed files, and the top bar that goes with it. */
 export const useSelection = (recents: MediaItem[], listed: MediaItem[]) => {
   const t = useTranslate();
   const [ids, setIds] = useState<ReadonlySet<string>>();
+  const navigator = useNavigator();
+  const isSelecting = ids !== undefined && recents.length > 0;
+  useEffect(
+    () =>
+      isSelecting
+        ? navigator.interceptBack(() => setIds(undefined))
+        : undefined,
+    [isSelecting, navigator],
+  );
   const toggle = useCallback(
     ({id}: MediaItem) =>
       setIds(earlier => {
@@ -17,13 +28,13 @@ export const useSelection = (recents: MediaItem[], listed: MediaItem[]) => {
     [],
   );
 
-  if (!ids || recents.length === 0) {
+  if (!isSelecting) {
     const select = {
       label: t(messages.select()),
       onPress: () => setIds(new Set()),
     };
     const topBar: TopBarProps = {
-      title: t(messages.title()),
+      title: t(titles.library()),
       actions: recents.length > 0 ? [select] : [],
     };
     return {topBar};

@@ -1,10 +1,12 @@
 import {DetailLayout} from '../../components/DetailLayout';
 import type {ItemProps} from '../../components/ItemScreen';
+import {messages as scopeMessages} from '../../components/scopes/messages';
 import {Screen} from '../../components/Screen';
 import type {Tool} from '../../components/Toolbar';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {MediaInfo} from '../../media/model/mediaInfo';
 import {useNavigator} from '../../services/context';
+import {useFileTools} from '../detail/useFileTools';
 import {InlinePlayer} from '../player/InlinePlayer';
 import {playerParamsOf, useClip} from '../player/useClip';
 import {useCapture} from '../still/useCapture';
@@ -21,21 +23,17 @@ const ClipDetail = ({info, ...file}: ItemProps & {info: MediaInfo}) => {
   const capture = useCapture(clip);
   const scopes: Tool = {
     icon: 'fund',
-    label: t(messages.scopes()),
+    label: t(scopeMessages.scopes()),
     pro: 'scopes',
     disabled: clip.failure !== undefined,
     onPress: () =>
       navigator.push('Player', {...playerParamsOf(clip), showScopes: true}),
   };
-  const compare = {
-    icon: 'diff',
-    label: t(messages.compareWith()),
-    onPress: () => navigator.push('Compare', {itemIdA: itemId}),
-  } as const;
+  const tools = useFileTools(file);
   return (
     <Screen
       title={item.displayName}
-      actions={report.item.kind === 'video' ? [compare] : []}>
+      actions={report.item.kind === 'video' ? [tools.compare] : []}>
       <DetailLayout
         picture={<InlinePlayer clip={clip} />}
         aspect={clip.facts?.displayAspect}
@@ -47,12 +45,7 @@ const ClipDetail = ({info, ...file}: ItemProps & {info: MediaInfo}) => {
             pro: 'checks',
             onPress: () => navigator.push('SpecCheck', {itemId}),
           },
-          {
-            icon: 'export',
-            label: t(messages.export()),
-            pro: 'exports',
-            onPress: () => navigator.showSheet('Export', {itemId, report}),
-          },
+          tools.export,
         ]}>
         <MediaBadges report={report} />
         <MediaTabs {...file} clip={clip} />

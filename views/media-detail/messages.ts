@@ -9,8 +9,5 @@ export const messages = phrases('mediaDetail', {
   attachments: 'Attachments',
   hdr: 'HDR',
   stills: 'Stills',
-  scopes: 'Scopes',
   checkSpec: 'Check Spec',
-  export: 'Export',
-  compareWith: 'Compare with…',
 });

@@ -4,7 +4,9 @@ import {Brand} from '../../components/Brand';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {messages as common} from '../../components/messages';
 import {Stage} from '../../components/Stage';
+import {titles} from '../../components/titleMessages';
 import {GUTTER, themedLook} from '../../helpers/theme';
 import {useGate} from '../../helpers/useGate';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -12,12 +14,12 @@ import {useNavigator} from '../../services/context';
 import {messages} from './messages';
 
 const ENTRIES = [
-  {screen: 'Library', icon: 'folder-open', label: messages.library},
-  {screen: 'Compare', icon: 'diff', label: messages.compare},
-  {screen: 'Batch', icon: 'table', label: messages.batch, pro: 'batch'},
-  {screen: 'Specs', icon: 'file-done', label: messages.specs, pro: 'checks'},
-  {screen: 'Settings', icon: 'setting', label: messages.settings},
-  {screen: 'About', icon: 'info-circle', label: messages.about},
+  {screen: 'Library', icon: 'folder-open', label: titles.library},
+  {screen: 'Compare', icon: 'diff', label: titles.compare},
+  {screen: 'Batch', icon: 'table', label: titles.batch, pro: 'batch'},
+  {screen: 'Specs', icon: 'file-done', label: titles.specs, pro: 'checks'},
+  {screen: 'Settings', icon: 'setting', label: titles.settings},
+  {screen: 'About', icon: 'info-circle', label: titles.about},
 ] as const;
 
 export const Menu = () => {
@@ -33,7 +35,7 @@ export const Menu = () => {
       <Stage style={{paddingTop: top, paddingLeft: left}}>
         <View style={look.brand}>
           <View style={look.fill}>
-            <Brand name={t(messages.appName())} text={t(messages.tagline())} />
+            <Brand name={t(common.appName())} text={t(messages.tagline())} />
           </View>
           <IconButton
             icon="close"

@@ -7,6 +7,7 @@ import {messages as common} from '../../components/messages';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {titles} from '../../components/titleMessages';
 import {parseAddress} from '../../helpers/download/address';
 import {GUTTER} from '../../helpers/theme';
 import {useJob} from '../../helpers/useJob';
@@ -53,7 +54,7 @@ export const OpenUrl = () => {
   });
 
   return (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.openUrl())}>
       <Page contentContainerStyle={look.form}>
         <TextEntry
           autoFocus

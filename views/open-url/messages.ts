@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('openUrl', {
-  title: 'Open URL',
   url: 'URL',
   example: 'https://example.com/clip.mp4',
   hint: 'A direct http or https link to a file of up to 2 GB.',

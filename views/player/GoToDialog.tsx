@@ -6,6 +6,7 @@ import {Dialog} from '../../components/Dialog';
 import {TextEntry} from '../../components/forms/TextEntry';
 import {Heading} from '../../components/Heading';
 import {ListRow} from '../../components/ListRow';
+import {messages as common} from '../../components/messages';
 import {GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {clamp} from '../../media/clamp';
@@ -81,7 +82,7 @@ export const GoToDialog = ({playback, chapters, onClose}: Props) => {
       {listed.map(({index, title, startMs}) => (
         <ListRow
           key={index}
-          label={title || t(messages.chapter({number: index + 1}))}
+          label={title || t(common.chapter({number: index + 1}))}
           detail={ruler.textAt(ruler.timeOfMark(startMs))}
           onPress={() => goTo(ruler.timeOfMark(startMs))}
         />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ChoiceDialog} from '../../components/forms/ChoiceDialog';
 import type {Option} from '../../components/forms/Option';
+import {messages as common} from '../../components/messages';
 import {PictureLabel} from '../../components/PictureLabel';
 import {useKeys} from '../../helpers/useKeys';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -39,7 +40,7 @@ const TrackDialog = ({
   const tracks: Option<Heard>[] = canSwitch
     ? audioTracks.map(({index, title, language}, place) => ({
         value: index,
-        label: title || t(messages.track({number: place + 1})),
+        label: title || t(common.track({number: place + 1})),
         detail: language || undefined,
       }))
     : [

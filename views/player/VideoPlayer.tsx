@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {messages as common} from '../../components/messages';
 import {ScopePanel} from '../../components/scopes/ScopePanel';
 import {useScopeChoices} from '../../components/scopes/useScopeChoices';
 import {Screen} from '../../components/Screen';
@@ -105,7 +106,7 @@ export const VideoPlayer = ({clip, showScopes}: Props) => {
                 icon={isFull ? 'fullscreen-exit' : 'fullscreen'}
                 size={20}
                 label={t(
-                  isFull ? messages.leaveFullScreen() : messages.fullScreen(),
+                  isFull ? messages.leaveFullScreen() : common.fullScreen(),
                 )}
                 onPress={full.toggle}
               />

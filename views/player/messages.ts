@@ -13,11 +13,9 @@ export const messages = phrases('player', {
   rate: '{rate}×',
   mute: 'Mute',
   audioTrack: 'Audio track',
-  track: 'Track {number}',
   defaultTrack: 'Default track',
   defaultTrackOnly:
     "This device's player can't switch between the audio tracks of this file.",
-  fullScreen: 'Full screen',
   leaveFullScreen: 'Leave full screen',
   openPlayer: 'Open Player',
 
@@ -30,7 +28,6 @@ export const messages = phrases('player', {
   go: 'Go',
   chapters: 'Chapters',
   nearChapters: 'Nearby chapters',
-  chapter: 'Chapter {number}',
 
   picture: 'Picture of {name}',
   opening: 'Opening the video…',
@@ -44,7 +41,6 @@ export const messages = phrases('player', {
   readingWaveform: 'Reading the waveform…',
   noWaveform: "The waveform can't be drawn. {reason}",
 
-  scopes: 'Scopes',
   falseColor: 'False Colour',
   exposureKey: 'False colour key',
   below: 'under {to}',

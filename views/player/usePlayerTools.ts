@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {messages as scopeMessages} from '../../components/scopes/messages';
 import type {Tool} from '../../components/Toolbar';
 import {pixelAt} from '../../components/zoom/geometry';
 import type {Zoom} from '../../components/zoom/useZoom';
@@ -42,7 +43,7 @@ export const usePlayerTools = (
   const alone = hasOnePanel ? {scopes: false, bitrate: false} : {};
   const tool = (name: keyof Shown, icon: Tool['icon'], on: Shown): Tool => ({
     icon,
-    label: t(messages[name]()),
+    label: t(name === 'scopes' ? scopeMessages.scopes() : messages[name]()),
     pro: name === 'bitrate' ? 'measurements' : 'scopes',
     disabled: isUnreadable && (name === 'falseColor' || name === 'pixel'),
     isOn: Boolean(shown[name]),

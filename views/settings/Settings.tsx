@@ -5,6 +5,7 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segments} from '../../components/forms/Segments';
 import {messages as scopeMessages} from '../../components/scopes/messages';
+import {titles} from '../../components/titleMessages';
 import {useTranslate} from '../../helpers/useTranslate';
 import {SCOPE_KINDS} from '../../media/scopes/Scopes';
 import {useNavigator} from '../../services/context';
@@ -35,7 +36,7 @@ export const Settings = () => {
   });
   return (
     <FormScreen
-      title={t(messages.title())}
+      title={t(titles.settings())}
       isDirty={form.dirty}
       onSave={form.submitForm}>
       <FormGroup title={t(messages.display())}>

@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('settings', {
-  title: 'Settings',
   display: 'Display',
   theme: 'Theme',
   auto: 'Automatic',

@@ -6,6 +6,7 @@ import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
 import {StateView} from '../../components/StateView';
+import {titles} from '../../components/titleMessages';
 import {Toolbar} from '../../components/Toolbar';
 import {useTranslate} from '../../helpers/useTranslate';
 import {measurementsFor} from '../../media/delivery/checkFile';
@@ -95,7 +96,7 @@ export const CheckScreen = (subject: CheckSubject) => {
           },
           {
             icon: 'export',
-            label: t(messages.export()),
+            label: t(titles.export()),
             pro: 'exports',
             // Whoever receives it could not see that the file has changed.
             disabled: !result || changed === 'fileChanged',

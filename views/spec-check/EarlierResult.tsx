@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {VerdictMark} from '../../components/delivery/VerdictMark';
-import {Icon} from '../../components/icons/Icon';
+import {IconLabel} from '../../components/IconLabel';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {GUTTER, themedLook} from '../../helpers/theme';
@@ -34,12 +34,11 @@ export const EarlierResult = ({kept, item, onPress}: Props) => {
         </Text>
       </View>
       {whatChanged(kept, item, spec) ? (
-        <View style={look.stale}>
-          <Icon name="history" size={18} color="caution" />
-          <Text variant="label" color="caution">
-            {t(messages.outOfDate())}
-          </Text>
-        </View>
+        <IconLabel
+          icon="history"
+          color="caution"
+          text={t(messages.outOfDate())}
+        />
       ) : (
         <VerdictMark mark={markOfResult(result)} />
       )}
@@ -59,5 +58,4 @@ const useLook = themedLook(colors => ({
     borderColor: colors.rule,
   },
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2},
-  stale: {flexDirection: 'row', alignItems: 'center', gap: 4},
 }));

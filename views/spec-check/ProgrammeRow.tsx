@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {ListRow} from '../../components/ListRow';
+import {messages as common} from '../../components/messages';
 import {Text} from '../../components/Text';
 import {GUTTER} from '../../helpers/theme';
 import {useNotation} from '../../helpers/useNotation';
@@ -70,7 +71,7 @@ export const ProgrammeRow = ({spec, report, tracks, onChange}: Props) => {
           {streams.map((stream, index) => (
             <ListRow
               key={stream.index}
-              label={t(messages.track({number: index + 1}))}
+              label={t(common.track({number: index + 1}))}
               detail={describe(stream)}
               choice={{role: 'checkbox', isChosen: draft.includes(stream)}}
               onPress={() =>

@@ -39,7 +39,7 @@ export const ResultLine = ({row, index, itemId}: Props) => {
   const t = useTranslate();
   const look = useLook();
   const navigator = useNavigator();
-  const {isWide} = useRoom();
+  const {hasTwoColumns} = useRoom();
   const {judged, note, atMs, status} = row.line;
   const remarks = [judged, note].flatMap(words => (words ? t(words) : []));
   const values = (
@@ -55,12 +55,12 @@ export const ResultLine = ({row, index, itemId}: Props) => {
           <Text variant="strong" style={look.label}>
             {t(row.label)}
           </Text>
-          {isWide && <View style={look.columns}>{values}</View>}
-          <View style={isWide && look.mark}>
+          {hasTwoColumns && <View style={look.columns}>{values}</View>}
+          <View style={hasTwoColumns && look.mark}>
             <VerdictMark mark={row.mark} />
           </View>
         </View>
-        {!isWide && values}
+        {!hasTwoColumns && values}
         {remarks.length > 0 && (
           <Text variant="caption" color="muted">
             {remarks.join(' · ')}

@@ -22,7 +22,6 @@ export const messages = phrases('specCheck', {
   idleText: 'The check stopped before it had a result.',
   edit: 'Edit Spec',
   view: 'View Spec',
-  export: 'Export',
   exportTitle: 'Export Results',
   checkedAt: 'Checked {date}',
   actual: 'Actual',
@@ -34,6 +33,5 @@ export const messages = phrases('specCheck', {
   changeTracks: 'Choose among the {count} tracks',
   programmeHelp:
     'Choose the tracks that are heard together, such as two monos that make a stereo pair.',
-  track: 'Track {number}',
   useTracks: 'Check with These Tracks',
 });

@@ -10,10 +10,10 @@ import {useTranslate} from '../../helpers/useTranslate';
 import {ruleLabel} from '../../media/delivery/ruleField';
 import {FIELDS} from '../../media/fields/table';
 import {addRule, messages} from './messages';
-import {sectionOf, type Section} from './sections';
+import {sectionOf, type RuleTopic} from './sections';
 
 interface Props {
-  section: Section;
+  section: RuleTopic;
   onChoose(key: string): void;
   onClose(): void;
 }

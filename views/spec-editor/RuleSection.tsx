@@ -9,11 +9,11 @@ import {MAX_RULES} from '../../media/delivery/specFile';
 import {FieldDialog} from './FieldDialog';
 import {addRule, messages} from './messages';
 import {RuleRow} from './RuleRow';
-import {sectionOf, type Section} from './sections';
+import {sectionOf, type RuleTopic} from './sections';
 import {emptyDraft, type RuleDraft} from './specForm';
 
 interface Props {
-  section: Section;
+  section: RuleTopic;
   /** Of the whole form. */
   drafts: RuleDraft[];
   wasSubmitted: boolean;

@@ -3,9 +3,9 @@ import type {Field} from '../../media/fields/Field';
 
 export const SECTIONS = ['video', 'audio', 'file', 'measured'] as const;
 
-export type Section = (typeof SECTIONS)[number];
+export type RuleTopic = (typeof SECTIONS)[number];
 
-export const sectionOf = (field: Field): Section => {
+export const sectionOf = (field: Field): RuleTopic => {
   const type = streamTypeOf(field);
   if (field.group === 'measured') {
     return 'measured';

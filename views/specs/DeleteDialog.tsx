@@ -1,4 +1,5 @@
 import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {messages as common} from '../../components/messages';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
 import {useStoreDispatch} from '../../store/hooks';
@@ -18,7 +19,7 @@ export const DeleteDialog = ({spec, onDeleted, onCancel}: Props) => {
     <ConfirmDialog
       title={t(messages.deleteTitle())}
       text={t(messages.deleteText({name: spec.name}))}
-      confirmLabel={t(messages.delete())}
+      confirmLabel={t(common.delete())}
       onCancel={onCancel}
       onConfirm={() => {
         dispatch(specRemoved(spec.id));

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {Dialog} from '../../components/Dialog';
-import {ExportPanel} from '../../components/export/ExportPanel';
+import {ExportDialog} from '../../components/export/ExportDialog';
 import {ListRow} from '../../components/ListRow';
+import {messages as common} from '../../components/messages';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
 import {isPreset} from '../../media/delivery/presets';
@@ -29,9 +30,7 @@ export const SpecMenu = ({spec, onClose}: Props) => {
       content: () => specJson(spec),
     };
     return (
-      <Dialog title={spec.name} onClose={onClose}>
-        <ExportPanel formats={[format]} onDone={onClose} />
-      </Dialog>
+      <ExportDialog title={spec.name} formats={[format]} onClose={onClose} />
     );
   }
   return (
@@ -54,7 +53,7 @@ export const SpecMenu = ({spec, onClose}: Props) => {
       {!isPreset(spec.id) && (
         <ListRow
           icon="delete"
-          label={t(messages.delete())}
+          label={t(common.delete())}
           onPress={() => setStep('delete')}
         />
       )}

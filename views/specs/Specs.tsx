@@ -6,6 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
+import {titles} from '../../components/titleMessages';
 import {GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import type {Spec} from '../../media/delivery/DeliverySpec';
@@ -21,7 +22,7 @@ export const Specs = () => {
   const {pick, failure} = useSpecImport();
   const [menuSpec, setMenuSpec] = useState<Spec>();
   return (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.specs())}>
       <Page>
         {failure !== undefined && <Notice tone="fail" text={t(failure)} />}
         <ButtonRow style={look.buttons}>

@@ -1,7 +1,6 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('specs', {
-  title: 'Delivery Specs',
   create: 'New Spec',
   import: 'Import Spec',
   imported: '“{name}” imported',
@@ -16,7 +15,6 @@ export const messages = phrases('specs', {
   share: 'Share Spec',
   json: 'JSON',
   jsonDetail: 'For Import Spec on another device, and for automation.',
-  delete: 'Delete',
   deleteTitle: 'Delete this spec?',
   deleteText:
     '“{name}” will be gone for good. Results already made with it stay.',

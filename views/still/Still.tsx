@@ -1,9 +1,8 @@
 import {useCallback, useState} from 'react';
-import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {messages as common} from '../../components/messages';
-import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
+import {FailurePage} from '../../components/StatePage';
 import {LoadingView, StateView} from '../../components/StateView';
 import {useOpened, type Keep} from '../../helpers/useOpened';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -53,7 +52,7 @@ const StillScreen = ({still}: {still: KeptStill}) => {
       actions={[
         {
           icon: 'delete',
-          label: t(messages.delete()),
+          label: t(common.delete()),
           onPress: () => setConfirming(true),
         },
       ]}>
@@ -62,21 +61,17 @@ const StillScreen = ({still}: {still: KeptStill}) => {
         <LoadingView label={t(messages.opening())} />
       )}
       {failure !== undefined && (
-        <Page>
-          <StateView
-            icon="file-exclamation"
-            color="fail"
-            title={t(messages.unreadable())}
-            text={t(failure)}>
-            <Button icon="reload" label={t(common.retry())} onPress={retry} />
-          </StateView>
-        </Page>
+        <FailurePage
+          title={t(messages.unreadable())}
+          text={t(failure)}
+          onRetry={retry}
+        />
       )}
       {isConfirming && (
         <ConfirmDialog
           title={t(messages.deleteTitle())}
           text={t(messages.deleteText())}
-          confirmLabel={t(messages.delete())}
+          confirmLabel={t(common.delete())}
           onConfirm={discard}
           onCancel={() => setConfirming(false)}
         />

@@ -28,7 +28,7 @@ interface Props {
 export const StillPreview = ({still, uri, reader}: Props) => {
   const t = useTranslate();
   const notation = useNotation();
-  const {isWide, isLandscape} = useRoom();
+  const {hasTwoColumns} = useRoom();
   const zoom = useZoom(reader.shape);
   const [isExporting, setExporting] = useState(false);
   return (
@@ -42,7 +42,7 @@ export const StillPreview = ({still, uri, reader}: Props) => {
           <PictureLabel icon="warning" text={t(messages.damaged())} />
         )}
       </PictureLabels>
-      <View style={[look.foot, (isWide || isLandscape) && look.row]}>
+      <View style={[look.foot, hasTwoColumns && look.row]}>
         <View accessible>
           <Text variant="readout">{still.timecode}</Text>
           <Text variant="small" color="muted">

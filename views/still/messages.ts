@@ -9,7 +9,6 @@ export const messages = phrases('still', {
   unreadable: "This still can't be shown",
   gone: 'This still has been deleted',
   exportPng: 'Export PNG',
-  delete: 'Delete',
   deleteTitle: 'Delete this still?',
   deleteText: 'Copies that you exported are kept, and so is the video.',
   facts: '{width}×{height} · {bits}-bit PNG · {size}',

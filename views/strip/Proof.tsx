@@ -24,15 +24,14 @@ export const Proof = ({
   children,
 }: PropsWithChildren<{copy: CleanCopy}>) => {
   const t = useTranslate();
-  const {isWide, isLandscape} = useRoom();
-  const isBeside = isWide || isLandscape;
+  const {hasTwoColumns} = useRoom();
   const [side, setSide] = useState<Side>('before');
   const tables = useProofTables(copy);
   const {image} = copy.after;
   const photo = usePhoto(copy.uri, image);
 
   const picture = (
-    <Stage style={isBeside ? look.fill : look.above}>
+    <Stage style={hasTwoColumns ? look.fill : look.above}>
       <WhenDecoded photo={photo}>
         {reader => (
           <PhotoPreview
@@ -46,7 +45,7 @@ export const Proof = ({
   );
   const header = (
     <>
-      {!isBeside && photo.failure === undefined && picture}
+      {!hasTwoColumns && photo.failure === undefined && picture}
       <Verdict
         isClean
         title={t(messages.clean())}
@@ -64,8 +63,8 @@ export const Proof = ({
   );
   return (
     <View style={look.beside}>
-      {isBeside && picture}
-      <View style={isBeside ? look.column : look.fill}>
+      {hasTwoColumns && picture}
+      <View style={hasTwoColumns ? look.column : look.fill}>
         <TableList header={header} tables={tables[side]} />
         {children}
       </View>

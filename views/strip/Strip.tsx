@@ -1,10 +1,12 @@
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {JobProgress} from '../../components/JobProgress';
+import {messages as common} from '../../components/messages';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/Screen';
-import {StateView} from '../../components/StateView';
-import {READING_WIDTH} from '../../helpers/theme';
+import {StatePage} from '../../components/StatePage';
+import {titles} from '../../components/titleMessages';
+import {READING_COLUMN} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
 import {useNavigator} from '../../services/context';
 import type {ScreenParams} from '../../services/Navigator';
@@ -25,14 +27,12 @@ const OneOutcome = ({
   return outcome?.copy ? (
     <Proof copy={outcome.copy}>{children}</Proof>
   ) : (
-    <Page>
-      <StateView
-        icon="close-circle"
-        color="fail"
-        title={t(messages.refused())}
-        text={t(outcome?.refusal ?? storeMessages.removedItem())}
-      />
-    </Page>
+    <StatePage
+      icon="close-circle"
+      color="fail"
+      title={t(messages.refused())}
+      text={t(outcome?.refusal ?? storeMessages.removedItem())}
+    />
   );
 };
 
@@ -48,11 +48,11 @@ const Outcomes = ({outcomes}: {outcomes: Outcome[]}) => {
   const saveBar = copies.length > 0 && <SaveBar copies={copies} />;
   return (
     <Screen
-      title={chosen?.item.displayName ?? t(messages.title())}
+      title={chosen?.item.displayName ?? t(titles.strip())}
       leading={
         chosen && {
           icon: 'arrow-left',
-          label: t(messages.back()),
+          label: t(common.back()),
           onPress: () => setChosen(undefined),
         }
       }>
@@ -81,7 +81,7 @@ export const Strip = ({itemIds}: ScreenParams['Strip']) => {
   return outcomes ? (
     <Outcomes outcomes={outcomes} />
   ) : (
-    <Screen title={t(messages.title())}>
+    <Screen title={t(titles.strip())}>
       <Page>
         <JobProgress
           label={t(messages.working({count: items.length}))}
@@ -96,9 +96,7 @@ export const Strip = ({itemIds}: ScreenParams['Strip']) => {
 const look = StyleSheet.create({
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
   },
   hidden: {display: 'none'},
 });

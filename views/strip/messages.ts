@@ -1,14 +1,12 @@
 import {phrases} from '../../media/phrase';
 
 export const messages = phrases('stripScreen', {
-  title: 'Strip Metadata',
   working:
     '{count, plural, one {Writing a copy and checking it…} other {Cleaning # photos…}}',
   clean: 'The copy is clean',
   cleanText:
     '{count, plural, =0 {There was nothing to remove.} one {# item was removed.} other {# items were removed.}} The copy was read again, and holds only what the picture needs. The original is unchanged.',
   refused: 'No copy was made',
-  back: 'Back',
   allClean: 'All {count, number} copies are clean',
   someClean: '{count, number} of {total, number} files cleaned',
   severalText:

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/icons/Icon';
+import {IconLabel} from '../../components/IconLabel';
 import {Text} from '../../components/Text';
 import {useNotation} from '../../helpers/useNotation';
 import {useTranslate} from '../../helpers/useTranslate';
@@ -12,26 +12,17 @@ import {messages} from './messages';
 
 export type CueItem = Cue | LineFault;
 
-const Mark = ({tone, text}: {tone: 'caution' | 'fail'; text: string}) => (
-  <View style={look.mark}>
-    <Icon
-      name={tone === 'fail' ? 'close-circle' : 'warning'}
-      size={14}
-      color={tone}
-    />
-    <Text variant="label" color={tone} style={look.shrink}>
-      {text}
-    </Text>
-  </View>
-);
-
 export const CueRow = memo(({item}: {item: CueItem}) => {
   const t = useTranslate();
   const {number} = useNotation();
   if ('reason' in item) {
     return (
       <>
-        <Mark tone="fail" text={t(messages.line({line: number(item.line)}))} />
+        <IconLabel
+          icon="close-circle"
+          color="fail"
+          text={t(messages.line({line: number(item.line)}))}
+        />
         <Text selectable>{t(item.reason)}</Text>
       </>
     );
@@ -65,7 +56,12 @@ export const CueRow = memo(({item}: {item: CueItem}) => {
       {flags && (
         <View style={look.line}>
           {flags.map(flag => (
-            <Mark key={flag} tone="caution" text={t(wordsOf(flag))} />
+            <IconLabel
+              key={flag}
+              icon="warning"
+              color="caution"
+              text={t(wordsOf(flag))}
+            />
           ))}
         </View>
       )}
@@ -81,6 +77,4 @@ const look = StyleSheet.create({
     columnGap: 12,
   },
   timing: {flexGrow: 1, flexShrink: 1, fontSize: 12},
-  mark: {flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%'},
-  shrink: {flexShrink: 1},
 });

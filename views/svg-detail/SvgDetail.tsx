@@ -5,6 +5,7 @@ import {FieldTable} from '../../components/FieldTable';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segments} from '../../components/forms/Segments';
 import type {ItemProps} from '../../components/ItemScreen';
+import {messages as common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {LoadingView, StateView} from '../../components/StateView';
@@ -50,10 +51,7 @@ export const SvgDetail = ({item, report, uri}: ItemProps) => {
         tools={[]}
         picture={
           fault ? (
-            <StateView
-              icon="file-exclamation"
-              title={t(messages.noPreview())}
-            />
+            <StateView icon="file-exclamation" title={t(common.noPreview())} />
           ) : (
             preview
           )

@@ -3,7 +3,6 @@ import {phrases} from '../../media/phrase';
 export const messages = phrases('svgDetail', {
   preview: 'Preview of {name}',
   drawing: 'Drawing the preview…',
-  noPreview: 'No preview',
   backdrop: 'Backdrop',
   chequered: 'Chequered',
   white: 'White',

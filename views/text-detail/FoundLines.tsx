@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import {JobProgress} from '../../components/JobProgress';
+import {NoMatch} from '../../components/NoMatch';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {matcherOf} from '../../helpers/search';
@@ -10,7 +11,6 @@ import {withOpenFile} from '../../media/core/Core';
 import {findLines} from '../../media/documents/textLines';
 import type {JobOptions} from '../../media/job';
 import {useServices} from '../../services/context';
-import {NoMatch} from '../document-detail/NoMatch';
 import {LinesView} from './LinesView';
 import {messages} from './messages';
 

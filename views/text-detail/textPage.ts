@@ -23,7 +23,7 @@ export const textPage = (
   const digits = String(lines.at(-1)?.number ?? '').length;
   const style = `
     html {scrollbar-color: ${colors.outline} ${colors.ground}}
-    body {padding: 4px ${GUTTER}px ${GUTTER}px; background: ${colors.ground}; color: ${colors.ink};
+    body {outline-offset: -4px; padding: 4px ${GUTTER}px ${GUTTER}px; background: ${colors.ground}; color: ${colors.ink};
       font: ${FONT_SIZE * fontScale}px/1.5 ${FONTS.mono}, ui-monospace, monospace}
     div {position: relative; padding-left: ${digits + 1.5}ch; tab-size: 4;
       white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext}

@@ -3,6 +3,7 @@ import {Text} from '../../../components/Text';
 import {useLive} from '../../../helpers/live';
 import {GUTTER} from '../../../helpers/theme';
 import {useNotation} from '../../../helpers/useNotation';
+import {useRoom} from '../../../helpers/useRoom';
 import {useTranslate} from '../../../helpers/useTranslate';
 import type {Score} from '../../../media/compare/Comparison';
 import type {Phrase} from '../../../media/phrase';
@@ -13,6 +14,7 @@ import {psnrText} from './scoreText';
 const ScoreRow = ({name, score}: {name: Phrase; score?: Score}) => {
   const t = useTranslate();
   const notation = useNotation();
+  const {hasLargeText} = useRoom();
   const {psnr = NaN, ssim} = score ?? {};
   const cells = [
     [messages.psnr(), Number.isNaN(psnr) ? '–' : psnrText(psnr, notation)],
@@ -20,7 +22,10 @@ const ScoreRow = ({name, score}: {name: Phrase; score?: Score}) => {
   ] as const;
   return (
     <View accessible testID={name.id} style={look.row}>
-      <Text variant="small" color="muted" style={look.cell}>
+      <Text
+        variant="small"
+        color="muted"
+        style={hasLargeText ? look.above : look.cell}>
         {t(name)}
       </Text>
       {cells.map(([label, value]) => (
@@ -58,5 +63,6 @@ const look = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: GUTTER,
   },
+  above: {width: '100%'},
   cell: {flexGrow: 1, minWidth: '31%'},
 });

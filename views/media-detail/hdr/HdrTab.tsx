@@ -6,7 +6,7 @@ import {Heading} from '../../../components/Heading';
 import {JobProgress} from '../../../components/JobProgress';
 import {Notice} from '../../../components/Notice';
 import {Page} from '../../../components/Page';
-import {StateView} from '../../../components/StateView';
+import {StatePage} from '../../../components/StatePage';
 import {Text} from '../../../components/Text';
 import {GUTTER} from '../../../helpers/theme';
 import {useGate} from '../../../helpers/useGate';
@@ -82,7 +82,7 @@ export const HdrTab = ({report, ...props}: Props & {report: Report}) => {
   const {isLocked} = useGate('advancedFields');
   const {stream} = props.clip;
   if (!stream) {
-    return <StateView icon="video-camera" title={t(messages.noVideo())} />;
+    return <StatePage icon="video-camera" title={t(messages.noVideo())} />;
   }
   const {transfer, unreadable} = colorOfStream(stream);
   // A warning quotes the values that are locked.

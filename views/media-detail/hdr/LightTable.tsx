@@ -3,6 +3,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {GUTTER, themedLook} from '../../../helpers/theme';
 import {useNotation} from '../../../helpers/useNotation';
+import {useRoom} from '../../../helpers/useRoom';
 import {useTranslate} from '../../../helpers/useTranslate';
 import {amountText} from '../../../media/fields/units';
 import type {Measured} from '../../../media/model/measured';
@@ -21,6 +22,7 @@ export const LightTable = ({
   const t = useTranslate();
   const look = useLook();
   const notation = useNotation();
+  const {hasLargeText} = useRoom();
   const {ruler, transport} = clip.playback;
   const nitsText = (nits?: number) =>
     nits === undefined
@@ -29,7 +31,7 @@ export const LightTable = ({
   return (
     <View testID="light-levels">
       <View aria-hidden style={look.row}>
-        <View style={look.name} />
+        {!hasLargeText && <View style={look.name} />}
         {[messages.declared(), messages.measured()].map(heading => (
           <Text
             key={heading.id}
@@ -54,7 +56,10 @@ export const LightTable = ({
             accessibilityHint={t(messages.rowHint())}
             onPress={() => transport.stopAt(timeMs)}
             style={[look.row, index === 0 && look.stripe]}>
-            <Text variant="small" color="muted" style={look.name}>
+            <Text
+              variant="small"
+              color="muted"
+              style={hasLargeText ? look.above : look.name}>
               {texts.name}
             </Text>
             <Text variant="value" style={look.cell}>
@@ -76,12 +81,14 @@ export const LightTable = ({
 const useLook = themedLook(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     paddingVertical: 6,
     paddingHorizontal: GUTTER,
   },
   stripe: {backgroundColor: colors.stripe},
   name: {flex: 3},
+  above: {width: '100%'},
   cell: {flex: 4},
 }));

@@ -1,4 +1,4 @@
-import {StateView} from '../../../components/StateView';
+import {StatePage} from '../../../components/StatePage';
 import {useNotation} from '../../../helpers/useNotation';
 import {useTranslate} from '../../../helpers/useTranslate';
 import {amountText} from '../../../media/fields/units';
@@ -15,7 +15,7 @@ export const AttachmentsTab = ({attachments}: {attachments: Attachment[]}) => {
     note: isCover ? t(messages.cover({type: mimeType})) : mimeType,
   }));
   return data.length === 0 ? (
-    <StateView
+    <StatePage
       icon="paper-clip"
       title={t(messages.noAttachments())}
       text={t(messages.noAttachmentsText())}

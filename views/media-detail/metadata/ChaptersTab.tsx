@@ -1,6 +1,7 @@
 import {FlatList} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
-import {StateView} from '../../../components/StateView';
+import {messages as common} from '../../../components/messages';
+import {StatePage} from '../../../components/StatePage';
 import {useTranslate} from '../../../helpers/useTranslate';
 import {clockText} from '../../../media/fields/units';
 import type {Chapter} from '../../../media/model/mediaInfo';
@@ -14,7 +15,7 @@ interface Props {
 export const ChaptersTab = ({chapters, onJump}: Props) => {
   const t = useTranslate();
   return chapters.length === 0 ? (
-    <StateView icon="ordered-list" title={t(messages.noChapters())} />
+    <StatePage icon="ordered-list" title={t(messages.noChapters())} />
   ) : (
     <FlatList
       data={chapters}
@@ -22,7 +23,7 @@ export const ChaptersTab = ({chapters, onJump}: Props) => {
       renderItem={({item: {title, startMs, endMs}, index}) => (
         <ListRow
           icon="play-circle"
-          label={title || t(messages.untitledChapter({number: index + 1}))}
+          label={title || t(common.chapter({number: index + 1}))}
           detail={t(
             messages.chapterSpan({
               start: clockText(startMs),

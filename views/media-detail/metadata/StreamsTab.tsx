@@ -1,4 +1,4 @@
-import {StateView} from '../../../components/StateView';
+import {StatePage} from '../../../components/StatePage';
 import {iconOfKind} from '../../../components/icons/kindIcons';
 import {useTranslate} from '../../../helpers/useTranslate';
 import type {Report} from '../../../media/model/report';
@@ -24,6 +24,6 @@ export const StreamsTab = ({
   return tables.length > 0 ? (
     <TableList key={type} tables={tables} />
   ) : (
-    <StateView icon={iconOfKind(type)} title={t(NONE[type]())} />
+    <StatePage icon={iconOfKind(type)} title={t(NONE[type]())} />
   );
 };

@@ -13,7 +13,6 @@ export const messages = phrases('metadata', {
   noChapters: 'No chapters',
   noAttachments: 'No attachments',
   noAttachmentsText: 'Fonts and cover art inside a file are listed here.',
-  untitledChapter: 'Chapter {number}',
   chapterSpan: '{start} to {end}',
   cover: 'Cover art · {type}',
 });

@@ -1,5 +1,5 @@
-import {StateView} from '../../components/StateView';
-import {useTranslate} from '../../helpers/useTranslate';
+import {StateView} from './StateView';
+import {useTranslate} from '../helpers/useTranslate';
 import {messages} from './messages';
 
 export const NoMatch = () => {
