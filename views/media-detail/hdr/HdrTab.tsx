@@ -28,6 +28,7 @@ interface Props {
 
 const LightLevels = ({clip, light: {job, measured, start}}: Props) => {
   const t = useTranslate();
+  const {isLocked} = useGate('measurements');
   const note = measured?.notes?.light;
   if (job.isRunning) {
     return (
@@ -38,7 +39,7 @@ const LightLevels = ({clip, light: {job, measured, start}}: Props) => {
       />
     );
   }
-  if (!measured) {
+  if (!measured || isLocked) {
     return (
       <>
         {job.failure !== undefined && (
