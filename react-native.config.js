@@ -7,5 +7,8 @@ module.exports = {
     'nitpick-billing': ownModule('billing'),
     'nitpick-media-probe': ownModule('media-probe'),
     'nitpick-system': ownModule('system'),
+    // ui-lib imports it, but we use none of its native parts. Linked, it breaks
+    // the Android build: autolinking resolves only the first of its three classes.
+    'uilib-native': {platforms: {android: null, ios: null}},
   },
 };
