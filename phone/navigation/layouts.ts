@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   OptionsModalPresentationStyle,
   type Layout,
@@ -6,7 +7,11 @@ import {
 import {COLORS, type Shade} from '../../helpers/theme';
 import type {Route} from './routes';
 
-const MENU_WIDTH = 304;
+/**
+ * iOS keeps its own. It applies a given width again for each new screen, and one
+ * that opens while the menu is closing would stay pushed aside by that much.
+ */
+const MENU_WIDTH = Platform.select({android: 304});
 const {stage} = COLORS.dark;
 
 export const DEFAULT_OPTIONS: Options = {
