@@ -2,6 +2,9 @@ import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import type {WebSurfaceProps} from '../../services/Surfaces';
 
+/** One array for every render, since iOS warns when it is given another. */
+const NO_DETECTORS = ['none' as const];
+
 export const WebSurface = ({html, label, style}: WebSurfaceProps) => (
   <WebView
     source={{html}}
@@ -14,7 +17,7 @@ export const WebSurface = ({html, label, style}: WebSurfaceProps) => (
     onShouldStartLoadWithRequest={({url}) => url === 'about:blank'}
     setSupportMultipleWindows={false}
     allowsLinkPreview={false}
-    dataDetectorTypes={['none']}
+    dataDetectorTypes={NO_DETECTORS}
     incognito
     // The document has already sized its text by the system's setting.
     textZoom={100}
