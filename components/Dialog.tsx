@@ -18,7 +18,10 @@ interface Props {
   onClose(): void;
 }
 
-/** A small window over the screen, shown for as long as it is rendered. */
+/**
+ * A small window over the screen, shown for as long as it is rendered. Never
+ * put one inside another: iOS freezes when both close at once.
+ */
 export const Dialog = ({
   title,
   onClose,

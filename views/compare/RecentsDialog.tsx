@@ -40,6 +40,9 @@ export const RecentsDialog = ({title, onRecent, onPicked, onClose}: Props) => {
     ({kind, displayName}) =>
       OFFERED_KINDS.includes(kind) && matches(displayName),
   );
+  if (picker.dialog) {
+    return picker.dialog;
+  }
   return (
     <Dialog title={title} onClose={onClose}>
       <SearchField
@@ -74,7 +77,6 @@ export const RecentsDialog = ({title, onRecent, onPicked, onClose}: Props) => {
           text={t(messages.moreRecents({count: recents.length - MAX_LISTED}))}
         />
       )}
-      {picker.dialog}
     </Dialog>
   );
 };

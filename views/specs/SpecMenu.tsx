@@ -21,6 +21,9 @@ export const SpecMenu = ({spec, onClose}: Props) => {
   const t = useTranslate();
   const duplicate = useDuplicate(spec);
   const [step, setStep] = useState<'share' | 'delete'>();
+  if (step === 'delete') {
+    return <DeleteDialog spec={spec} onDeleted={onClose} onCancel={onClose} />;
+  }
   if (step === 'share') {
     const format = {
       label: messages.json(),
@@ -56,9 +59,6 @@ export const SpecMenu = ({spec, onClose}: Props) => {
           label={t(common.delete())}
           onPress={() => setStep('delete')}
         />
-      )}
-      {step === 'delete' && (
-        <DeleteDialog spec={spec} onDeleted={onClose} onCancel={onClose} />
       )}
     </Dialog>
   );
