@@ -36,28 +36,35 @@ export const absentCore: Core = {
 export const withCannedAnswers = (
   probe: MediaProbe,
   delayMs: (uri: string) => number = () => 0,
-): MediaProbe => ({
-  ...probe,
-  identify: async uri => {
-    const file = cannedFileAt(uri);
-    return file
-      ? {sizeBytes: file.sizeBytes, modifiedMs: 0, isAudioOrVideo: true}
-      : probe.identify(uri);
-  },
-  probe: async (itemId, uri, options) => {
-    const delay = pause(delayMs(uri));
-    try {
+): MediaProbe => {
+  // A scan starts by identifying its file, so that is when its delay is fixed.
+  const delays = new Map<string, number>();
+  return {
+    ...probe,
+    identify: async uri => {
+      delays.set(uri, delayMs(uri));
       const file = cannedFileAt(uri);
-      if (!file) {
-        return await probe.probe(itemId, uri, options);
+      return file
+        ? {sizeBytes: file.sizeBytes, modifiedMs: 0, isAudioOrVideo: true}
+        : probe.identify(uri);
+    },
+    probe: async (itemId, uri, options) => {
+      const heldMs = delays.get(uri) ?? delayMs(uri);
+      delays.delete(uri);
+      const delay = pause(heldMs);
+      try {
+        const file = cannedFileAt(uri);
+        if (!file) {
+          return await probe.probe(itemId, uri, heldMs > 0 ? {} : options);
+        }
+        if (!file.info) {
+          throw new CoreFailure('invalid', 'this canned file always is');
+        }
+        const scannedAt = new Date().toISOString();
+        return {...file.info, itemId, scannedAt} as MediaInfo;
+      } finally {
+        await delay;
       }
-      if (!file.info) {
-        throw new CoreFailure('invalid', 'this canned file always is');
-      }
-      const scannedAt = new Date().toISOString();
-      return {...file.info, itemId, scannedAt} as MediaInfo;
-    } finally {
-      await delay;
-    }
-  },
-});
+    },
+  };
+};
