@@ -2,7 +2,7 @@ import type {Notation} from '../../media/fields/Field';
 import {amountText} from '../../media/fields/units';
 
 /** Three significant digits, or whole nits from 100 up. */
-export const nitsText = (nits: number, notation: Notation) =>
+const nitsText = (nits: number, notation: Notation) =>
   amountText(
     nits >= 100 ? Math.round(nits) : Number(nits.toPrecision(3)),
     'nits',

@@ -1,7 +1,7 @@
 import type {Notation} from '../fields/Field';
 import type {Report} from '../model/report';
 import type {Words} from '../phrase';
-import type {Row} from '../report/Section';
+import type {Row} from '../report/Row';
 import {sectionsOf} from '../report/sections';
 
 export interface FieldDifference {

@@ -3,7 +3,7 @@ import {amountText, clockText} from '../fields/units';
 import type {Report} from '../model/report';
 import {messages as subtitleMessages} from '../subtitles/messages';
 import {messages} from './messages';
-import {rowsOfRecord, type Row} from './Section';
+import {rowsOfRecord, type Row} from './Row';
 
 const spanText = ({startMs, endMs}: {startMs: number; endMs: number}) =>
   `${clockText(startMs)} - ${clockText(endMs)}`;

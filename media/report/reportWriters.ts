@@ -4,7 +4,7 @@ import type {Report} from '../model/report';
 import {printable} from '../printable';
 import {csvHeader, csvRow} from './csv';
 import {SHORT_LISTS} from './listSections';
-import type {Row} from './Section';
+import type {Row} from './Row';
 import {sectionsOf} from './sections';
 import {JSON_ARRAY, nameOf, type Format, type Writer} from './Writer';
 

@@ -11,7 +11,7 @@ import type {Stream} from '../model/mediaInfo';
 import type {Report} from '../model/report';
 import {listSections} from './listSections';
 import {messages} from './messages';
-import {rowsOfRecord, type Row, type Section} from './Section';
+import {rowsOfRecord, type Row, type ReportSection} from './Row';
 
 const FILE_GROUPS: FieldGroup[] = [
   'overview',
@@ -37,7 +37,7 @@ const streamSections = (
   type: Stream['type'],
   notation: Notation,
 ) =>
-  streamsOf(report.info, type).flatMap((stream, i): Section[] => {
+  streamsOf(report.info, type).flatMap((stream, i): ReportSection[] => {
     const title = messages[type]({number: i + 1});
     return [
       {title, rows: rowsOf(STREAM_GROUPS[type], {report, stream}, notation)},
@@ -49,7 +49,10 @@ const streamSections = (
   });
 
 /** All of a report, for a file of any kind. */
-export const sectionsOf = (report: Report, notation = PLAIN): Section[] => {
+export const sectionsOf = (
+  report: Report,
+  notation = PLAIN,
+): ReportSection[] => {
   const {item, error, cause = ''} = report;
   const [warnings, ...lists] = listSections(report);
   return [

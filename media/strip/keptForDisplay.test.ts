@@ -114,7 +114,7 @@ describe('a colour profile', () => {
     ['sRGB IEC61966-2.1', true],
     ['Copyright (c) 1998 Hewlett-Packard Company', true],
     ['Copyright Apple Inc., 2022', true],
-    ['Anna’s iMac', false],
+    ['Edit suite 2’s iMac', false],
     ['Display 2024-05-06', false],
     ['sRGB 51.5074 0.1278', false],
     ['Иван', false],

@@ -8,7 +8,7 @@ import {launchChromium} from './chromium';
 import {PATIENCE_MS} from './eventually';
 import {awaitBundle, serverAddress} from './server';
 
-export const SIZES = {
+const SIZES = {
   phone: {width: 360, height: 740},
   sideways: {width: 740, height: 360},
   tablet: {width: 820, height: 1180},

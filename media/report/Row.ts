@@ -11,7 +11,7 @@ export interface Row {
 }
 
 /** A titled part of a report, as the text and the CSV of one file list it. */
-export interface Section {
+export interface ReportSection {
   title: Words;
   rows: Row[];
 }
