@@ -40,6 +40,8 @@ export const UNREACHED: Record<string, string[] | undefined> = {
     'VirtualViewMode',
     'VirtualViewRenderState',
   ],
+  // react-native-worklets defines it natively, in each runtime.
+  'react-native-gesture-handler': ['_WORKLET'],
   // For the web and for tests.
   'react-native-reanimated': [
     'HTMLElement',

@@ -5,6 +5,7 @@ import {useTranslate} from '../../../helpers/useTranslate';
 import type {FieldDifference} from '../../../media/compare/fieldDifferences';
 import {messages} from '../messages';
 import {SIDES} from '../sides';
+import {distinctPart} from './distinctPart';
 
 interface Props {
   differences: FieldDifference[];
@@ -16,13 +17,12 @@ export const DifferenceRow = ({differences, index}: Props) => {
   const t = useTranslate();
   const difference = differences[index];
   const section = t(difference.section);
+  const [a, b] = SIDES.map(side =>
+    t(difference[side]?.text ?? messages.absent()),
+  );
+  const shown = {a: distinctPart(a, b), b: distinctPart(b, a)};
   const lines = SIDES.map(side =>
-    t(
-      messages.ofSide({
-        side: messages[side](),
-        text: difference[side]?.text ?? messages.absent(),
-      }),
-    ),
+    t(messages.ofSide({side: messages[side](), text: shown[side]})),
   );
   return (
     <View>
