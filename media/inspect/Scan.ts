@@ -36,10 +36,12 @@ export interface Sample {
   isIndex?: boolean;
   /** In a sample that is not whole, the streams whose last packets it has. */
   streamsAtEnd: number[];
+  /** A place that was read held no packet. */
+  ranDry?: boolean;
 }
 
 /** The raw facts from which every value is worked out. */
-export type Scan = Headers & Sample;
+export type Scan = Headers & Sample & {zeroTail?: 'lost' | 'unexplained'};
 
 export const tablesOf = ({tables}: Sample, {index}: Track) =>
   tables.filter(({streamIndex}) => streamIndex === index);

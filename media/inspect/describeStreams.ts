@@ -48,10 +48,12 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     ...tracks.map(({indexed}) => indexed?.endOffset ?? 0),
   );
   const isCutOff =
-    structure.cutOff ??
-    (promisedBytes > 0
-      ? promisedBytes > sizeBytes
-      : endsEarly(durations, scan));
+    scan.zeroTail === 'lost' ||
+    (scan.zeroTail === 'unexplained' && endsEarly(durations, scan)) ||
+    (structure.cutOff ??
+      (promisedBytes > 0
+        ? promisedBytes > sizeBytes
+        : endsEarly(durations, scan)));
   // A fragment promises only its own bytes, which says nothing of the whole.
   const isPromiseWhole = promisedBytes > sizeBytes && !structure.isFragmented;
   const wholeBytes = isCutOff

@@ -142,8 +142,14 @@ export const endsEarly = (
   if (tracks.every(fixedBitrateOf)) {
     return (durationMs * (fixedBitrateOf(tracks[0]) ?? 0)) / 8000 > sizeBytes;
   }
+  const sawEnd =
+    scan.isWhole ||
+    scan.streamsAtEnd.length > 0 ||
+    Boolean(scan.zeroTail && scan.ranDry);
   // Monkey's Audio has packets of several seconds, with no stated length.
   return demuxer === 'flac'
-    ? (scan.isWhole || scan.streamsAtEnd.length > 0) && seenMs < durationMs - 1
-    : scan.isWhole && demuxer !== 'ape' && seenMs < 0.98 * durationMs - 250;
+    ? sawEnd && seenMs < durationMs - 1
+    : (scan.zeroTail ? sawEnd : scan.isWhole) &&
+        demuxer !== 'ape' &&
+        seenMs < 0.98 * durationMs - 250;
 };

@@ -98,6 +98,7 @@ const readWindows = async (
         tables,
         isWhole: result.reachedEnd && i === 0,
         streamsAtEnd: found.map(({streamIndex}) => streamIndex),
+        ranDry: found.length === 0,
       };
     }
     if (i === 0) {

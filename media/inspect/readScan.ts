@@ -13,6 +13,7 @@ import {readSample} from './readSample';
 import type {Headers, Scan, Track} from './Scan';
 import {chooseTagDecoding} from './tagEncoding';
 import {tagsOf, type Tags} from './tags';
+import {zeroTailOf} from './zeroTail';
 
 const codeOfTag = (tag: number) => {
   const code = String.fromCharCode(
@@ -138,5 +139,6 @@ export const readScan = async (
   const index = packetTablesOf(facts.tables, buffers);
   const sample = await readSample(file, headers, index, options);
   const scan: Scan = Object.assign(headers, sample);
+  scan.zeroTail = await zeroTailOf(file, scan);
   return {scan, facts, readTags, tags: readTags(fileTags), guessedEncoding};
 };
