@@ -38,7 +38,7 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       transform: {[sources]: 'babel-jest'},
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: '<rootDir>/test/phone/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     },
     {
