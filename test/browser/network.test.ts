@@ -1,9 +1,10 @@
-import {readFileSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {readFileSync} from 'node:fs';
+import type {Locator} from 'playwright-core';
+import {scratchFile} from '../fixtures/inspecting';
 import {oddRateClip} from '../fixtures/pro';
 import {startFileServer, type FileServer} from '../support/fileServer';
-import {scratchFolder} from '../support/fixture';
-import {withApp} from './support/app';
+import {withApp, type App} from './support/app';
+import {eventually} from './support/eventually';
 import {serverAddress} from './support/server';
 
 let web: FileServer;
@@ -15,18 +16,40 @@ beforeAll(async () => {
 });
 afterAll(() => web.stop());
 
-/** Files that ask whoever opens them to fetch something. */
-const filesPointingAt = (url: string) =>
-  Object.entries({
-    'logo.svg': `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 9 9"><style>@import url(${url}.css);</style><image width="9" height="9" href="${url}.png"/></svg>`,
-    'page.html': `<html><img src="${url}.png"><script src="${url}.js"></script></html>`,
-    'playlist.mp4': `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${url}.ts\n#EXT-X-ENDLIST\n`,
-    'cues.srt': `1\n00:00:01,000 --> 00:00:02,000\n<img src="${url}.png">Hello\n`,
-  }).map(([name, content]) => {
-    const path = join(scratchFolder(), name);
-    writeFileSync(path, content);
-    return path;
-  });
+/** Opens files that ask for a fetch, each until it is shown in full. */
+const openFilesPointingAt = async (app: App, url: string) => {
+  const open = async (name: string, content: string, shown: Locator) => {
+    await app.importFile(scratchFile(name, content));
+    // A preview is replaced when its page changes, so it is found anew each time.
+    await eventually(() =>
+      shown
+        .evaluate(element => element.ownerDocument.readyState === 'complete')
+        .catch(() => false),
+    );
+    await app.button('Back').click();
+  };
+  const preview = app.screen.frameLocator('iframe');
+  await open(
+    'logo.svg',
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 9 9"><style>@import url(${url}.css);</style><image width="9" height="9" href="${url}.png"/></svg>`,
+    preview.getByRole('img'),
+  );
+  await open(
+    'page.html',
+    `<html><img src="${url}.png"><script src="${url}.js"></script></html>`,
+    preview.getByText(url),
+  );
+  await open(
+    'playlist.mp4',
+    `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${url}.ts\n#EXT-X-ENDLIST\n`,
+    preview.getByText(url),
+  );
+  await open(
+    'cues.srt',
+    `1\n00:00:01,000 --> 00:00:02,000\n<img src="${url}.png">Hello\n`,
+    app.screen.getByText('Hello'),
+  );
+};
 
 test("the app makes no request besides the person's download", () =>
   withApp({size: 'desktop'}, async app => {
@@ -38,13 +61,7 @@ test("the app makes no request besides the person's download", () =>
     await app.show('Upgrade', {}, 'showSheet');
     await app.button(/^Buy/).click();
     await app.waitForScreen('Library');
-    for (const path of filesPointingAt(`${web.origin}/beacon`)) {
-      await app.importFile(path);
-      await Promise.all(
-        app.page.frames().map(frame => frame.waitForLoadState()),
-      );
-      await app.button('Back').click();
-    }
+    await openFilesPointingAt(app, `${web.origin}/beacon`);
     const itemId = await app.importFile(oddRateClip());
     for (const name of [
       'Player',

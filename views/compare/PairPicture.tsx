@@ -73,7 +73,9 @@ export const PairPicture = ({facts, files, feed, view}: Props) => {
               {layerOf('a')}
             </WipeClip>
           </ZoomFrame>
-          {mode === 'wipe' && <WipeDivider wipe={wipe} width={width} />}
+          {mode === 'wipe' && width > 0 && (
+            <WipeDivider wipe={wipe} width={width} />
+          )}
           <SourceLabels
             files={files}
             feed={feed}

@@ -41,15 +41,13 @@ export const TextParts = ({uri, encoding, firstLines, ...paging}: Props) => {
   );
   const first = part && (firstLines ?? [1]).at(part.index);
   const lines = useMemo(
-    () =>
-      part?.texts.map((text, at) => ({text, number: first && first + at})) ??
-      [],
+    () => part?.texts.map((text, at) => ({text, number: first && first + at})),
     [first, part],
   );
   return (
     <>
       {failure !== undefined && <Notice tone="fail" text={t(failure)} />}
-      <LinesView lines={lines} />
+      <View style={look.fill}>{lines && <LinesView lines={lines} />}</View>
       {paging.count > 1 && (
         <View style={look.bar}>
           <Pager {...paging} words={messages} />
@@ -60,5 +58,6 @@ export const TextParts = ({uri, encoding, firstLines, ...paging}: Props) => {
 };
 
 const useLook = themedLook(colors => ({
+  fill: {flex: 1},
   bar: {borderTopWidth: 1, borderColor: colors.rule},
 }));

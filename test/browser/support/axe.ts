@@ -1,6 +1,7 @@
 import type {AxeResults} from 'axe-core';
 import {readFileSync} from 'node:fs';
 import type {Page} from 'playwright-core';
+import {lasting} from './eventually';
 
 const OPTIONS = {
   // A web surface runs no script, so axe can't enter it.
@@ -18,8 +19,10 @@ export const checkAccessibility = async (page: Page) => {
       readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8'),
     );
   }
-  const violations = await page.evaluate<AxeResults['violations']>(
-    `axe.run(${JSON.stringify(OPTIONS)}).then(found => found.violations)`,
+  const violations = await lasting(() =>
+    page.evaluate<AxeResults['violations']>(
+      `axe.run(${JSON.stringify(OPTIONS)}).then(found => found.violations)`,
+    ),
   );
   const lines = violations.flatMap(({id, nodes}) =>
     nodes.map(({html, failureSummary}) => `${id}: ${html}\n${failureSummary}`),

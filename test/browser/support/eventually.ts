@@ -13,3 +13,15 @@ export const eventually = async (isSo: () => unknown, what = String(isSo)) => {
     await sleep(20);
   }
 };
+
+const LOOKS = 6;
+
+/** What `find` still finds once the page has had time to settle. */
+export const lasting = async <Fault>(find: () => Promise<Fault[]>) => {
+  let faults = await find();
+  for (let look = 1; look < LOOKS && faults.length > 0; look++) {
+    await sleep(100 * look);
+    faults = await find();
+  }
+  return faults;
+};

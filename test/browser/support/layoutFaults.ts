@@ -1,4 +1,5 @@
 import type {Page} from 'playwright-core';
+import {lasting} from './eventually';
 
 /** Runs in the page, so it can use nothing from around it. */
 const findFaults = () => {
@@ -77,4 +78,5 @@ const findFaults = () => {
 };
 
 /** Small targets, and whatever is cut off or broken, on what is in front. */
-export const layoutFaults = (page: Page) => page.evaluate(findFaults);
+export const layoutFaults = (page: Page) =>
+  lasting(() => page.evaluate(findFaults));
