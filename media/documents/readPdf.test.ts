@@ -61,6 +61,31 @@ it('follows an incremental update', async () => {
   });
 });
 
+describe('an offset of an index', () => {
+  const whole = pdfOf(THREE_PAGES, {7: '(A note)'}, {8: '(Another)'});
+  const edited = (pattern: RegExp, offsetOf: (offset: number) => number) =>
+    Buffer.from(
+      Buffer.from(whole)
+        .toString('latin1')
+        .replace(pattern, offset => `${offsetOf(Number(offset))}`),
+      'latin1',
+    );
+
+  it('may point at the line end before it', async () => {
+    const early = edited(/(?<=Prev |startxref\n)\d+/g, offset => offset - 1);
+    expect(await read(early)).toEqual(await read(whole));
+  });
+
+  it.each([/\d+(?=\n%%EOF\n$)/, /(?<=Prev )\d+/g])(
+    'that leads nowhere costs no value, and is told: %s',
+    async pattern => {
+      const pdf = await read(edited(pattern, offset => offset + 1));
+      expect(pdf).toMatchObject(FACTS);
+      expect(String(pdf.warnings)).toContain('index is damaged');
+    },
+  );
+});
+
 it('takes from XMP what the Info dictionary lacks', async () => {
   const xmp = `<r:RDF xmlns:r="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
       xmlns:d="http://purl.org/dc/elements/1.1/" xmlns:p="http://ns.adobe.com/pdf/1.3/">

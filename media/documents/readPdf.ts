@@ -1,5 +1,5 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
-import {PDF, type PdfDict, type PdfRef} from '@libpdf/core';
+import {PDF, PdfRef, type PdfDict} from '@libpdf/core';
 import type {ByteSource} from '../bytes/ByteSource';
 import {Failure, reasonOf} from '../failure';
 import type {JobOptions} from '../job';
@@ -7,6 +7,7 @@ import type {PdfMeta, PdfPageSize, PdfRestriction} from '../model/documents';
 import {roundTo} from '../numbers';
 import {messages} from './messages';
 import {refuseRunawayGrowth} from './pdfGrowth';
+import {alignIndexes, dropIndexes} from './pdfIndexes';
 import {pdfInfoOf} from './pdfInfo';
 import {readWhole} from './readWhole';
 
@@ -17,6 +18,8 @@ const MAX_PDF_BYTES = 250e6;
 const EDGE_BYTES = 256 * 1024;
 const END_MARK_WITHIN = 1024;
 const MAX_PAGE_TREE_DEPTH = 64;
+
+const ENCRYPTION = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/;
 
 const RESTRICTIONS: PdfRestriction[] = [
   'print',
@@ -66,8 +69,11 @@ const factsOf = (pdf: PDF, headerVersion = ''): PdfMeta => {
   const declared = catalog
     .getDict('Pages', resolve)
     ?.getNumber('Count', resolve)?.value;
+  const isIndexDamaged =
+    pdf.recoveredViaBruteForce ||
+    pdf.warnings.some(warning => /^Error parsing \/?xref/i.test(warning));
   const warnings = [
-    ...(pdf.recoveredViaBruteForce ? [messages.pdfRebuilt()] : []),
+    ...(isIndexDamaged ? [messages.pdfRebuilt()] : []),
     ...(declared === undefined || declared === found || needsPassword
       ? []
       : [messages.pdfPagesDiffer({declared, found})]),
@@ -88,6 +94,24 @@ const factsOf = (pdf: PDF, headerVersion = ''): PdfMeta => {
   };
 };
 
+/** `bytes` start at the header, from which offsets count. */
+const load = async (bytes: Uint8Array, edges: string) => {
+  alignIndexes(bytes);
+  const pdf = await PDF.load(bytes).catch(error => {
+    if (ENCRYPTION.test(edges)) {
+      throw error;
+    }
+    dropIndexes(bytes);
+    return PDF.load(bytes);
+  });
+  const info = [...edges.matchAll(/\/Info\s+(\d+)\s+(\d+)\s+R/g)].pop();
+  // The trailer that the library rebuilds leads only to the catalogue.
+  if (pdf.recoveredViaBruteForce && info) {
+    pdf.context.info.trailer.set('Info', PdfRef.of(+info[1], +info[2]));
+  }
+  return pdf;
+};
+
 export const readPdf = async (
   source: ByteSource,
   options?: JobOptions,
@@ -99,11 +123,10 @@ export const readPdf = async (
     .join();
   const header = /%PDF-(\d\.\d)/.exec(edges.slice(0, EDGE_BYTES));
   const version = header?.[1];
-  const namesEncryption = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/.test(edges);
+  const namesEncryption = ENCRYPTION.test(edges);
   const hasEnd = edges.slice(-END_MARK_WITHIN).includes('%%EOF');
   try {
-    // Offsets count from the header, whatever stands before it.
-    const pdf = await PDF.load(bytes.subarray(header?.index));
+    const pdf = await load(bytes.subarray(header?.index), edges);
     const facts = factsOf(pdf, version);
     const mayHaveLostKey =
       pdf.recoveredViaBruteForce &&
