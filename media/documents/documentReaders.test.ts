@@ -32,6 +32,13 @@ describe('what is not text', () => {
   it.each([
     ['an empty file', new Uint8Array(0)],
     ['zeros', new Uint8Array(100)],
+    [
+      'frames of silent AAC',
+      Buffer.from(
+        'fff95080021ffc210049900219002380'.repeat(99).slice(2),
+        'hex',
+      ),
+    ],
     ['erased flash', new Uint8Array(2000).fill(0xff)],
   ])('%s', async (_, bytes) => {
     expect(await readDocument(bytes)).toBeUndefined();

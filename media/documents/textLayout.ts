@@ -57,6 +57,7 @@ const isUtf16 = (head: Uint8Array, littleEndian: boolean) => {
   const view = viewOf(head);
   const count = head.length >> 1;
   let ascii = 0;
+  let hasSpace = false;
   let wantsLowSurrogate = false;
   for (let index = 0; index < count; index++) {
     const unit = view.getUint16(index * 2, littleEndian);
@@ -70,11 +71,12 @@ const isUtf16 = (head: Uint8Array, littleEndian: boolean) => {
     }
     wantsLowSurrogate = (unit & 0xfc00) === 0xd800;
     ascii += unit < 0x80 ? 1 : 0;
+    hasSpace ||= unit <= 0x20;
   }
   return (
     count > 0 &&
     (view.getUint16(0, littleEndian) === 0xfeff ||
-      ascii >= Math.max(4, count / 10))
+      ascii >= Math.max(4, count / (hasSpace ? 10 : 2)))
   );
 };
 
