@@ -48,17 +48,21 @@ export const boxesIn = (bytes: Uint8Array, start = 0, end = bytes.length) => {
 };
 
 /**
- * Walks a file's top-level boxes, reading only their headers. It stops after
- * the box that `isLast` accepts, after one that is cut off, or at `maxBoxes`.
+ * Walks the boxes of a file or `within` a box, reading only their headers. It
+ * stops after one that `isLast` accepts or that is cut off, or at `maxBoxes`.
  */
-export const readTopBoxes = async (
+export const readBoxes = async (
   source: ByteSource,
-  {isLast = (_: Box): boolean => false, maxBoxes = 1000} = {},
+  {
+    within = {body: 0, end: source.sizeBytes},
+    isLast = (_: Box): boolean => false,
+    maxBoxes = 1000,
+  } = {},
 ) => {
   const boxes: Box[] = [];
-  for (let at = 0; at < source.sizeBytes && boxes.length < maxBoxes;) {
+  for (let at = within.body; at < within.end && boxes.length < maxBoxes;) {
     const header = await source.read(at, MAX_HEADER_BYTES);
-    const box = boxOf(header, at, source.sizeBytes);
+    const box = boxOf(header, at, within.end);
     if (!box) {
       break;
     }

@@ -17,10 +17,18 @@ export interface ContainerFacts extends Partial<
 > {
   /** How long the headers say that the file is. */
   promisedBytes?: number;
+  /** Near the end of the media, where a whole file has a header and so no zeros. */
+  endMark?: number;
+  /** The length is FFmpeg's guess: the time at which the last packet starts. */
+  isLengthGuessed?: boolean;
   /** The lengths in the headers are placeholders, or those of only a part. */
   hasFalseLengths?: boolean;
   /** Several recordings in a row, each on its own clock. */
   isChained?: boolean;
+  refersToOtherFiles?: boolean;
+  /** The scheme that protects all picture and sound, or each track by its ID. */
+  encryption?: string;
+  trackEncryptions?: Record<number, string | undefined>;
   displayAspect?: Rational;
   tags?: TagFacts;
 }

@@ -1,7 +1,8 @@
-import {boxesIn, readTopBoxes, type Box} from '../bytes/boxes';
+import {boxesIn, readBoxes, type Box} from '../bytes/boxes';
 import type {ByteSource} from '../bytes/ByteSource';
 import {codeAt, viewOf} from '../bytes/bytes';
 import type {ContainerReader} from './ContainerFacts';
+import {readIsoTracks} from './isoTracks';
 
 /** Enough to reach the end of a short fragmented file, and no long one's. */
 const MAX_BOXES = 64;
@@ -39,13 +40,14 @@ const readMovieDuration = async (source: ByteSource, movie: Box) => {
 };
 
 export const readIso: ContainerReader = async (source, head) => {
-  const boxes = await readTopBoxes(source, {maxBoxes: MAX_BOXES});
+  const boxes = await readBoxes(source, {maxBoxes: MAX_BOXES});
   const find = (wanted: string) => boxes.find(({type}) => type === wanted);
   const movie = find('moov');
   const media = boxes.find(box => box.type === 'mdat' && box.end > box.body);
   const isFragmented = find('moof') && true;
   const [brand, ...others] = brandsOf(head, find('ftyp'));
   return {
+    ...(movie && (await readIsoTracks(source, movie))),
     container: containerOfBrand(brand),
     containerProfile:
       others.length > 0 ? `${brand} (${others.join(', ')})` : brand,

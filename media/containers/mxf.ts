@@ -78,7 +78,7 @@ export const readMxf: ContainerReader = async (source, head) => {
     containerProfile: items === ATOM ? 'OP-Atom' : pattern,
     ...pictureFactsOf(await source.read(0, HEADER_BYTES)),
     ...(footer > 0
-      ? {promisedBytes: footer + SMALLEST_PARTITION_BYTES}
+      ? {promisedBytes: footer + SMALLEST_PARTITION_BYTES, endMark: footer}
       : {cutOff: !(await isFinished(source))}),
   };
 };

@@ -1,16 +1,18 @@
 import type {ByteSource} from '../bytes/ByteSource';
 import {cachedSource} from '../bytes/cachedSource';
 import {rethrowUnlessDamage} from '../bytes/damage';
+import {readAsf} from './asf';
 import type {ContainerFacts, ContainerReader} from './ContainerFacts';
 import {readIso} from './iso';
 import {readMatroska} from './matroska';
+import {readMusepack} from './musepack';
 import {readMxf} from './mxf';
+import {readOgg} from './ogg';
 import {readAvi, readWave} from './riff';
-import {readAiff, readAsf, readCaf, readDv, readWave64} from './sized';
+import {readAiff, readCaf, readDv, readWave64} from './sized';
 import {
   readFlash,
   readMpegAudio,
-  readOgg,
   readProgramStream,
   readTransportStream,
 } from './streamed';
@@ -33,6 +35,7 @@ const READERS: Record<string, ContainerReader | undefined> = {
   asf: readAsf,
   caf: readCaf,
   dv: readDv,
+  mpc8: readMusepack,
 };
 
 /** `demuxer` is FFmpeg's first name for the format. */

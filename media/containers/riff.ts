@@ -1,5 +1,5 @@
 import type {ByteSource} from '../bytes/ByteSource';
-import {codeAt, viewOf} from '../bytes/bytes';
+import {codeAt, indexOfCode, viewOf} from '../bytes/bytes';
 import type {ContainerReader} from './ContainerFacts';
 import {MAX_IXML_BYTES, tagsOfIxml} from './ixml';
 
@@ -52,12 +52,28 @@ export const readWave: ContainerReader = async (source, head) => {
   };
 };
 
+/** OpenDML lists its indexes. Any other AVI has one, right after the frames. */
+const findLastIndex = async (source: ByteSource, head: Uint8Array) => {
+  const view = viewOf(head);
+  const list = indexOfCode(head, 'indx', 0);
+  const listsIndexes = list >= 0 && head[list + 11] === 0;
+  const count = listsIndexes ? view.getUint32(list + 12, true) : 0;
+  const entry = list + 16 * (count + 1);
+  if (count > 0 && entry + 8 <= head.length) {
+    return Number(view.getBigUint64(entry, true));
+  }
+  const chunks = await readChunks(source, 12);
+  const next = chunks[chunks.map(({id}) => id).lastIndexOf('LIST') + 1];
+  return next?.body < view.getUint32(4, true) ? next.body - 8 : undefined;
+};
+
 /** Past 1 GB, an AVI is a row of RIFF chunks. */
-export const readAvi: ContainerReader = async source => {
+export const readAvi: ContainerReader = async (source, head) => {
   const parts = (await readChunks(source, 0)).filter(({id}) => id === 'RIFF');
   return {
     hasFalseLengths: !endOf(parts[0]),
     containerProfile: parts.length > 1 ? 'OpenDML' : undefined,
     promisedBytes: endOf(parts.pop()),
+    endMark: await findLastIndex(source, head),
   };
 };

@@ -1,7 +1,6 @@
 import {codeAt, viewOf} from '../bytes/bytes';
 import type {ContainerReader} from './ContainerFacts';
 
-const ASF_FILE_PROPERTIES = '\xa1\xdc\xab\x8c\x47\xa9\xcf\x11';
 const MAX_CAF_CHUNKS = 64;
 
 export const readAiff: ContainerReader = (_, head) => ({
@@ -13,18 +12,6 @@ export const readAiff: ContainerReader = (_, head) => ({
 export const readWave64: ContainerReader = (_, head) => {
   const size = Number(viewOf(head).getBigUint64(16, true));
   return {promisedBytes: Number.isSafeInteger(size) ? size : undefined};
-};
-
-export const readAsf: ContainerReader = (_, head) => {
-  const at = codeAt(head, 0, head.length).indexOf(ASF_FILE_PROPERTIES);
-  const isBroadcast = head[at + 88] & 1;
-  if (at < 0 || isBroadcast) {
-    return {};
-  }
-  const [promisedBytes, playTime, prerollMs] = [40, 64, 80].map(offset =>
-    Number(viewOf(head).getBigUint64(at + offset, true)),
-  );
-  return {promisedBytes, durationMs: Math.max(0, playTime / 1e4 - prerollMs)};
 };
 
 export const readCaf: ContainerReader = async source => {

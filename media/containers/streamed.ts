@@ -1,11 +1,22 @@
-import {codeAt, viewOf} from '../bytes/bytes';
-import {sumOf} from '../numbers';
+import {codeAt, indexOfCode, viewOf} from '../bytes/bytes';
 import type {ContainerReader} from './ContainerFacts';
 
 const TRANSPORT_SYNC = 0x47;
+/** The key in an FLV's metadata, with the type of the number that follows. */
+const FLASH_DURATION = '\x08duration\0';
 const [SECTOR_BYTES, END_CODE_BYTES] = [2048, 4];
-const MAX_OGG_PAGE_BYTES = 65307;
-const [OGG_FIRST_PAGE, OGG_LAST_PAGE] = [2, 4];
+
+/** The PIDs whose first packets are marked as scrambled. */
+const scrambledIn = (head: Uint8Array, first: number, packetBytes: number) => {
+  const scrambled: Record<number, string> = {};
+  for (let at = first; head[at] === TRANSPORT_SYNC; at += packetBytes) {
+    const isDamaged = head[at + 1] & 0x80;
+    if (!isDamaged && head[at + 3] & 0x80) {
+      scrambled[((head[at + 1] & 0x1f) << 8) | head[at + 2]] = 'Scrambled';
+    }
+  }
+  return scrambled;
+};
 
 /** Blu-ray and AVCHD put four bytes of time before each packet. */
 export const readTransportStream: ContainerReader = ({sizeBytes}, head) => {
@@ -19,6 +30,7 @@ export const readTransportStream: ContainerReader = ({sizeBytes}, head) => {
   return {
     container: shape?.container,
     cutOff: shape && sizeBytes % shape.packetBytes !== 0,
+    trackEncryptions: shape && scrambledIn(head, shape.sync, shape.packetBytes),
   };
 };
 
@@ -30,51 +42,15 @@ export const readProgramStream: ContainerReader = ({sizeBytes}, head) => {
   return {cutOff: isInSectors && sizeBytes % SECTOR_BYTES > END_CODE_BYTES};
 };
 
-const oggPageAt = (bytes: Uint8Array, at: number) => {
-  const body = at + 27 + bytes[at + 26];
-  const end = body + sumOf(bytes.subarray(at + 27, body));
-  return {flags: bytes[at + 5], serial: codeAt(bytes, at + 14), end};
-};
-
-/** The first page of every stream comes before any other page. */
-const firstOggSerials = (head: Uint8Array) => {
-  const serials = [];
-  let page = oggPageAt(head, 0);
-  for (; page.flags & OGG_FIRST_PAGE; page = oggPageAt(head, page.end)) {
-    serials.push(page.serial);
-  }
-  return serials;
-};
-
-/** A whole file ends with a whole page that is marked as the last. */
-export const readOgg: ContainerReader = async (source, head) => {
-  const start = Math.max(0, source.sizeBytes - MAX_OGG_PAGE_BYTES);
-  const tail = await source.read(start, MAX_OGG_PAGE_BYTES);
-  let at = tail.length;
-  do {
-    at = tail.lastIndexOf('O'.charCodeAt(0), at - 1);
-  } while (at > 0 && codeAt(tail, at, 5) !== 'OggS\0');
-  if (at < 0) {
-    return {};
-  }
-  const {flags, serial, end} = oggPageAt(tail, at);
-  const isChained =
-    codeAt(head, 0) === 'OggS' &&
-    codeAt(tail, at) === 'OggS' &&
-    serial.length === 4 &&
-    !firstOggSerials(head).includes(serial);
-  return {
-    cutOff: !(end <= tail.length && flags & OGG_LAST_PAGE),
-    hasFalseLengths: isChained,
-    isChained,
-  };
-};
-
 /** Each tag is followed by its size, so the last four bytes lead to a tag. */
-export const readFlash: ContainerReader = async ({read, sizeBytes}) => {
+export const readFlash: ContainerReader = async ({read, sizeBytes}, head) => {
   const tagBytes = viewOf(await read(sizeBytes - 4, 4)).getUint32(0);
   const tag = await read(Math.max(0, sizeBytes - 4 - tagBytes), 4);
-  return {cutOff: (viewOf(tag).getUint32(0) & 0xffffff) + 11 !== tagBytes};
+  const stated = indexOfCode(head, FLASH_DURATION, 0);
+  return {
+    cutOff: (viewOf(tag).getUint32(0) & 0xffffff) + 11 !== tagBytes,
+    isLengthGuessed: stated < 0 || !head[stated + FLASH_DURATION.length],
+  };
 };
 
 /** The Xing header in the first frame counts the bytes, and LAME signs it. */

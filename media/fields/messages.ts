@@ -20,6 +20,7 @@ export const labels = phrases('fieldLabel', {
   device: 'Device',
   location: 'Location',
   encoder: 'Encoder',
+  encryption: 'Encryption',
 
   codec: 'Codec',
   codecTag: 'Codec tag',

@@ -24,6 +24,7 @@ export const TRACK_ENTRIES: Entries<Stream> = {
   sizeBytes: {unit: 'bytes'},
   codecTag: {},
   trackId: {...COUNT, format: String},
+  encryption: {},
   encoder: {},
 };
 

@@ -10,6 +10,7 @@ export interface Track extends Omit<
   'codecTag' | 'tags' | 'bitstream'
 > {
   codecTag?: string;
+  tagNumber: number;
   tags: Tags;
   bitstream: BitstreamFacts;
 }

@@ -1,8 +1,10 @@
 import type {Stream} from '../model/mediaInfo';
 import {volumesOf} from './bitrates';
+import {cutOffOf} from './cutOff';
 import {describeAudio} from './describeAudio';
 import {describeVideo} from './describeVideo';
-import {durationsOf, endsEarly} from './durations';
+import {durationsOf} from './durations';
+import {encryptionOf} from './encryption';
 import {framesOf} from './frames';
 import {known, rounded, unlessEmpty} from './known';
 import {pacingOf} from './pacing';
@@ -31,6 +33,7 @@ const identityOf = (track: Track, scan: Scan): Stream => {
       dispositions.filter(name => !/^(default|forced)$/.test(name)),
     ),
     subtitleForm: track.isText ? 'text' : track.isBitmap ? 'bitmap' : undefined,
+    encryption: encryptionOf(track, scan),
     encoder: track.bitstream.encoder ?? tagOf(tags, 'encoder'),
   };
 };
@@ -43,24 +46,8 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     tallyOf(track, pacings[i].packetMs, scan),
   );
   const durations = durationsOf(tallies, scan);
-  const promisedBytes = Math.max(
-    structure.promisedBytes ?? 0,
-    ...tracks.map(({indexed}) => indexed?.endOffset ?? 0),
-  );
-  const isCutOff =
-    scan.zeroTail === 'lost' ||
-    (scan.zeroTail === 'unexplained' && endsEarly(durations, scan)) ||
-    (structure.cutOff ??
-      (promisedBytes > 0
-        ? promisedBytes > sizeBytes
-        : endsEarly(durations, scan)));
-  // A fragment promises only its own bytes, which says nothing of the whole.
-  const isPromiseWhole = promisedBytes > sizeBytes && !structure.isFragmented;
-  const wholeBytes = isCutOff
-    ? isPromiseWhole
-      ? promisedBytes
-      : undefined
-    : sizeBytes;
+  const cutOff = cutOffOf(durations, scan);
+  const wholeBytes = cutOff ? cutOff.wholeBytes : sizeBytes;
   const volumes = volumesOf(
     tallies,
     durations,
@@ -104,5 +91,5 @@ export const describeStreams = (scan: Scan, fileTags: Tags) => {
     return known(stream);
   });
   const {file, startMs} = durations;
-  return {streams, length: file, startMs, isCutOff, wholeBytes};
+  return {streams, length: file, startMs, cutOff};
 };

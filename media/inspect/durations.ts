@@ -1,13 +1,7 @@
 import {sumOf} from '../numbers';
 import {rounded} from './known';
 import {lateStartOf, statedLengthOf} from './lateClock';
-import {
-  fixedBitrateOf,
-  isPictureOrSound,
-  tablesOf,
-  type Scan,
-  type Track,
-} from './Scan';
+import {isPictureOrSound, tablesOf, type Scan, type Track} from './Scan';
 import type {Tally} from './tally';
 import {hasTrait} from './traits';
 
@@ -37,6 +31,23 @@ const extrapolate = (
     : (bytes * (tally?.playMs ?? 0)) / sumOf(tallies.map(each => each?.bytes));
 };
 
+const statedLengthOfTrack = (
+  {durationMs = 0, type}: Track,
+  tally: Tally | undefined,
+  scan: Scan,
+) => {
+  if (!tally || !hasTrait(scan, 'streamsStateEnds')) {
+    return durationMs;
+  }
+  // FFmpeg counts from 0 in an Ogg whose first page of sound is also its last.
+  const mayHideStart =
+    scan.demuxer === 'ogg' && type === 'audio' && scan.isWhole;
+  const lateMs =
+    lateStartOf(tally.startMs) ||
+    lateStartOf(mayHideStart ? durationMs - tally.endMs : 0);
+  return statedLengthOf(durationMs, lateMs, tally.endMs - tally.startMs);
+};
+
 const lengthOfTrack = (
   track: Track,
   tally: Tally | undefined,
@@ -51,13 +62,12 @@ const lengthOfTrack = (
       Math.abs(untilEndMs - tally.playMs) >= tally.playMs / tally.count;
     return {durationMs: isOff && tally.count > 1 ? tally.playMs : untilEndMs};
   }
+  const isLoneSound = scan.tracks.length === 1 && track.type === 'audio';
+  if (isLoneSound && scan.durationMs && hasTrait(scan, 'longPackets')) {
+    return {durationMs: scan.durationMs};
+  }
   if (track.durationMs && !hasTrait(scan, 'noStreamLengths')) {
-    const {startMs = 0, endMs = 0} =
-      (hasTrait(scan, 'streamsStateEnds') && tally) || {};
-    const lateMs = lateStartOf(startMs);
-    return {
-      durationMs: statedLengthOf(track.durationMs, lateMs, endMs - startMs),
-    };
+    return {durationMs: statedLengthOfTrack(track, tally, scan)};
   }
   if (!tally || !isPictureOrSound(track)) {
     return {};
@@ -118,13 +128,11 @@ export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
   // A broadcast's clock starts anywhere, so its times count from its first packet.
   const startMs = hasTrait(scan, 'splices') ? 0 : lateStartOf(firstMs);
   const seenMs = Math.max(...tallies.map(tally => tally?.endMs ?? 0)) - startMs;
-  const file: Length = scan.durationMs
+  const statedMs =
+    scan.structure.isLengthGuessed && lastEndMs ? undefined : scan.durationMs;
+  const file: Length = statedMs
     ? {
-        durationMs: statedLengthOf(
-          scan.durationMs,
-          startMs,
-          lastEndMs || seenMs,
-        ),
+        durationMs: statedLengthOf(statedMs, startMs, lastEndMs || seenMs),
       }
     : {
         durationMs: lastEndMs || scan.tracks[0].durationMs || undefined,
@@ -133,23 +141,4 @@ export const durationsOf = (tallies: (Tally | undefined)[], scan: Scan) => {
   return {tracks, file, startMs, seenMs};
 };
 
-/** Whether the packets stop short of the length that the headers promise. */
-export const endsEarly = (
-  {file: {durationMs = 0}, seenMs}: ReturnType<typeof durationsOf>,
-  scan: Scan,
-) => {
-  const {tracks, demuxer, sizeBytes} = scan;
-  if (tracks.every(fixedBitrateOf)) {
-    return (durationMs * (fixedBitrateOf(tracks[0]) ?? 0)) / 8000 > sizeBytes;
-  }
-  const sawEnd =
-    scan.isWhole ||
-    scan.streamsAtEnd.length > 0 ||
-    Boolean(scan.zeroTail && scan.ranDry);
-  // Monkey's Audio has packets of several seconds, with no stated length.
-  return demuxer === 'flac'
-    ? sawEnd && seenMs < durationMs - 1
-    : (scan.zeroTail ? sawEnd : scan.isWhole) &&
-        demuxer !== 'ape' &&
-        seenMs < 0.98 * durationMs - 250;
-};
+export type Durations = ReturnType<typeof durationsOf>;

@@ -1,4 +1,5 @@
 import type {Stream} from '../model/mediaInfo';
+import {quotientOf} from '../ratio';
 import {rounded} from './known';
 import type {Pacing} from './pacing';
 import {PACKET_FLAGS} from './packets';
@@ -26,7 +27,15 @@ export const framesOf = (
     ? Math.round(countShown(track, scan) / pacing.packetsPerFrame)
     : frameCount;
   const isVariable = isConstant === false;
-  const average = isVariable && count && (1000 * count) / durationMs;
+  // An edit list can cut a frame short, which changes the length and not the rate.
+  const storedRate =
+    scan.isIndex && !scan.structure.isFragmented && track.frameRate;
+  const average =
+    isVariable &&
+    count &&
+    (storedRate
+      ? quotientOf(storedRate) / pacing.packetsPerFrame
+      : (1000 * count) / durationMs);
   const isSure =
     scan.isWhole || hasTrait(scan, 'oneFrameRate') || isConstant === undefined;
   const unsure: (keyof Stream)[] = isVariable

@@ -18,6 +18,9 @@ export const messages = phrases('inspect', {
   cutOff: 'This file is cut off: its end is missing.',
   cutOffAt:
     'This file is cut off: {percent}% of what its headers describe is there.',
+  referenceMovie:
+    'This is a reference movie: its picture or sound is kept in other files.',
+  encrypted: 'Encrypted picture or sound can’t be played or measured.',
   noDuration:
     'The file states no duration, and is too large to be read through for one.',
   guessedTags:

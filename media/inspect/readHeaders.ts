@@ -1,4 +1,4 @@
-import {readTopBoxes} from '../bytes/boxes';
+import {readBoxes} from '../bytes/boxes';
 import {codeAt} from '../bytes/bytes';
 import type {OpenFile} from '../core/Core';
 import {CoreFailure} from '../core/CoreFailure';
@@ -36,7 +36,7 @@ const formatByStart = (head: Uint8Array) =>
 const whyUnreadable = async (file: OpenFile, head: Uint8Array) => {
   const format = formatByStart(head);
   if (format === SIGNATURES[0][0]) {
-    const types = (await readTopBoxes(file)).map(({type}) => type);
+    const types = (await readBoxes(file)).map(({type}) => type);
     if (!types.includes('moov')) {
       return types.includes('moof')
         ? messages.loneSegment()
@@ -53,7 +53,7 @@ const whyUnreadable = async (file: OpenFile, head: Uint8Array) => {
 };
 
 const isBelievable = (
-  {format, probeScore, streams}: HeaderFacts,
+  {format, probeScore, streams, programs}: HeaderFacts,
   head: Uint8Array,
 ) => {
   const hasReadableStream = streams.some(
@@ -65,6 +65,8 @@ const isBelievable = (
     codeAt(head, 257, 5) !== 'ustar' &&
     !streams.every(isAttachment) &&
     (probeScore >= SURE_SCORE ||
+      // A programme's table has a checksum.
+      programs.length > 0 ||
       (hasReadableStream &&
         (probeScore >= LIKELY_SCORE || formatByStart(head))))
   );

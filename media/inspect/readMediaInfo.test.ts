@@ -5,6 +5,7 @@ import {
   encoded,
   FONT_BYTES,
   fullMatroska,
+  H264,
   infoOf,
   ntscClip,
   patchedCopy,
@@ -153,4 +154,41 @@ describe('tags in an older encoding', () => {
       expect(String(info.warnings)).toContain(encoding);
     },
   );
+});
+
+test('a reference movie says that its media is elsewhere', async () => {
+  const path = editedCopy(encoded('mov', `${PICTURE} ${H264}`), bytes => {
+    const movie = bytes.subarray(bytes.lastIndexOf('moov') - 4);
+    const entry = movie.lastIndexOf('url ');
+    const location = Buffer.from('take.mov\0');
+    for (const type of [
+      'moov',
+      'trak',
+      'mdia',
+      'minf',
+      'dinf',
+      'dref',
+      'url ',
+    ]) {
+      const at = movie.lastIndexOf(type, entry) - 4;
+      movie.writeUInt32BE(movie.readUInt32BE(at) + location.length, at);
+    }
+    movie[entry + 7] = 0;
+    return Buffer.concat([
+      movie.subarray(0, entry + 8),
+      location,
+      movie.subarray(entry + 8),
+    ]);
+  });
+  const info = await infoOf(path);
+  expect(info).toMatchObject({durationMs: 400, cutOff: true});
+  expect(String(info.warnings)).toContain('kept in other files');
+});
+
+test('a broadcast stream that only its packets name is found', async () => {
+  const path = encoded('ts', `${PICTURE} ${SOUND} ${H264} -c:a dca -strict -2`);
+  expect((await infoOf(path)).streams[1]).toMatchObject({
+    codec: 'dts',
+    sampleRate: 48000,
+  });
 });

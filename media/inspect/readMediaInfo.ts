@@ -8,11 +8,6 @@ import {messages} from './messages';
 import {originOf} from './origin';
 import {readScan} from './readScan';
 
-const cutOffWarning = (sizeBytes: number, wholeBytes?: number) =>
-  wholeBytes
-    ? messages.cutOffAt({percent: Math.floor((100 * sizeBytes) / wholeBytes)})
-    : messages.cutOff();
-
 /** Reads a video or audio file, of which `head` is the start. */
 export const readMediaInfo = async (
   file: OpenFile,
@@ -24,14 +19,12 @@ export const readMediaInfo = async (
     options,
   );
   const {structure, sizeBytes} = scan;
-  const {streams, length, startMs, isCutOff, wholeBytes} = describeStreams(
-    scan,
-    tags,
-  );
+  const {streams, length, startMs, cutOff} = describeStreams(scan, tags);
   const durationMs = rounded(length.durationMs, 3);
   const origin = originOf(tags, streams);
   const warnings = [
-    isCutOff && cutOffWarning(sizeBytes, wholeBytes),
+    cutOff?.warning,
+    streams.some(({encryption}) => encryption) && messages.encrypted(),
     !durationMs && !scan.isWhole && messages.noDuration(),
     !!guessedEncoding && messages.guessedTags({encoding: guessedEncoding}),
   ];
@@ -42,7 +35,7 @@ export const readMediaInfo = async (
     durationMs,
     startMs: rounded(startMs, 3) || undefined,
     overallBitrate:
-      durationMs && !isCutOff
+      durationMs && !cutOff
         ? rounded((8000 * sizeBytes) / durationMs)
         : undefined,
     fastStart: structure.fastStart,
@@ -54,7 +47,7 @@ export const readMediaInfo = async (
     attachments: attachmentsOf(facts, readTags),
     tags,
     scannedAt: new Date().toISOString(),
-    cutOff: isCutOff || undefined,
+    cutOff: cutOff && true,
     warnings: unlessEmpty(warnings.filter(warning => !!warning)),
     sampled: length.isSampled ? ['durationMs', 'overallBitrate'] : undefined,
   });

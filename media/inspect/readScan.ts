@@ -72,6 +72,7 @@ const trackOf = (
     ...overlookedSubtitles(codecTag, setup),
     ...misreadPcm(stream, codecTag, result.libraryVersion),
     codecTag,
+    tagNumber: stream.codecTag,
     tags,
     bitstream: readBitstream(stream, {
       setup: isMadeUp ? new Uint8Array() : setup,

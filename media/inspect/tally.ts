@@ -70,7 +70,10 @@ const spansOf = (table: PacketTable, packetMs: number, scan: Scan) => {
   const maySplice = hasTrait(scan, 'splices');
   // Broadcast and bare streams store no lengths, and FFmpeg guesses at them.
   const trustsLengths = scan.hasTimestamps && !maySplice;
-  const hasClock = scan.hasTimestamps && !scan.structure.isChained;
+  const hasClock =
+    scan.hasTimestamps &&
+    !scan.structure.isChained &&
+    !hasTrait(scan, 'noClock');
   let span = {startMs: Infinity, endMs: -Infinity};
   const spans = [span];
   for (let i = 0, nextMs = firstMs; i < times.length; i++) {

@@ -15,6 +15,10 @@ const TRAITS = {
   streamsStateEnds: ['ogg', 'flac'],
   /** When the file is cut off, FFmpeg gives the length of what is left. */
   lengthFollowsSize: [...BROADCAST, 'avi', 'ogg'],
+  /** A packet of sound can last seconds, and states no length. */
+  longPackets: ['ape', 'asf', 'mpc8'],
+  /** Packets fill the file to its last byte. */
+  neverPadded: [...BROADCAST, 'dv'],
   /** Nothing could give one frame another length than the rest. */
   oneFrameRate: ['mxf', 'avi', 'dv', 'yuv4mpegpipe'],
   /** FFmpeg's decoding times are guesses. */

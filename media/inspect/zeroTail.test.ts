@@ -10,6 +10,12 @@ describe.each([
   ['m4a', `${NOISE} -movflags faststart`],
   ['mkv', CLIP],
   ['mkv', LARGE_CLIP],
+  ['avi', CLIP],
+  ['avi', LARGE_CLIP],
+  ['asf', CLIP],
+  ['mxf', '-f lavfi -i testsrc2=s=96x64:d=8'],
+  ['ogg', '-f lavfi -i anoisesrc=d=8:seed=1 -c:a flac'],
+  ['opus', NOISE],
   ['flac', NOISE],
   ['mp3', NOISE],
   ['mp3', '-f lavfi -i anoisesrc=d=20:seed=1 -b:a 320k'],
@@ -29,8 +35,12 @@ describe.each([
   });
 });
 
-test('a transport stream that ends in zeros is cut off', async () => {
-  const path = editedCopy(encoded('ts', CLIP), bytes =>
+test.each([
+  ['ts', CLIP],
+  ['mpg', '-f lavfi -i testsrc2=s=96x64:d=8'],
+  ['dv', '-f lavfi -i testsrc2=s=720x576:d=0.4'],
+])('%s that ends in zeros is cut off', async (extension, recipe) => {
+  const path = editedCopy(encoded(extension, recipe), bytes =>
     bytes.fill(0, bytes.length >> 1),
   );
   expect((await infoOf(path)).cutOff).toBe(true);

@@ -1,15 +1,12 @@
 import type {ByteSource} from '../bytes/ByteSource';
+import {isBlank, isBlankBefore} from '../bytes/zeros';
 import {tablesOf, type Scan, type Track} from './Scan';
+import {hasTrait} from './traits';
 
-/** More than a packet of compressed sound. */
-const TAIL_BYTES = 8192;
-const FRAME_HEADER_BYTES = 8;
+const HEADER_BYTES = 8;
 
 /** In these, zeros can be black or silence. */
 const UNCOMPRESSED = /^(pcm|adpcm|rawvideo|[vr]\d\d|yuv4|y41p|ayuv|av(rp|ui))/;
-
-const isBlank = async (file: ByteSource, offset: number, length: number) =>
-  offset >= 0 && (await file.read(offset, length)).every(byte => byte === 0);
 
 const endsBlank = (file: ByteSource, scan: Scan, track: Track) => {
   const {type, codec, indexed} = track;
@@ -20,8 +17,8 @@ const endsBlank = (file: ByteSource, scan: Scan, track: Track) => {
   }
   const lastFrame = tablesOf(scan, track).at(-1)?.positions.at(-1) ?? -1;
   return type === 'video'
-    ? isBlank(file, lastFrame, FRAME_HEADER_BYTES)
-    : type === 'audio' && isBlank(file, end - TAIL_BYTES, TAIL_BYTES);
+    ? isBlank(file, lastFrame, HEADER_BYTES)
+    : type === 'audio' && isBlankBefore(file, end);
 };
 
 /**
@@ -32,13 +29,14 @@ export const zeroTailOf = async (
   file: ByteSource,
   scan: Scan,
 ): Promise<Scan['zeroTail']> => {
-  if (!(await isBlank(file, file.sizeBytes - TAIL_BYTES, TAIL_BYTES))) {
+  if (!(await isBlankBefore(file, file.sizeBytes))) {
     return undefined;
   }
-  const blanks = await Promise.all(
-    scan.tracks.map(track => endsBlank(file, scan, track)),
-  );
-  if (scan.demuxer === 'mpegts' || blanks.includes(true)) {
+  const blanks = await Promise.all([
+    isBlank(file, scan.structure.endMark ?? -1, HEADER_BYTES),
+    ...scan.tracks.map(track => endsBlank(file, scan, track)),
+  ]);
+  if (hasTrait(scan, 'neverPadded') || blanks.includes(true)) {
     return 'lost';
   }
   // In these, the last packets' times show whether any are missing.

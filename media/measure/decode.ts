@@ -14,6 +14,11 @@ import {pictureMeter} from './pictures';
 import {soundMeter} from './sound';
 import {stillnessMeter} from './stillness';
 
+interface Subjects {
+  video?: Stream;
+  programme: Stream[];
+}
+
 const errorsOf = (decoded: DecodedStream[], streamCount: number): Measured => {
   const times = decoded.flatMap(({firstErrorAtMs}) => firstErrorAtMs ?? []);
   return decoded.length < streamCount
@@ -24,10 +29,9 @@ const errorsOf = (decoded: DecodedStream[], streamCount: number): Measured => {
       };
 };
 
-/** Takes every measurement that needs pictures or sound from one decode. */
-export const measureDecoded = async (
+const decodeOnce = async (
   file: OpenFile,
-  {video, programme}: {video?: Stream; programme: Stream[]},
+  {video, programme}: Subjects,
   measurements: readonly Measurement[],
   options?: JobOptions,
 ) => {
@@ -72,5 +76,29 @@ export const measureDecoded = async (
     }),
     pictures?.read(buffers[0]) ?? {},
     countsErrors ? errorsOf(result.streams, streams.length) : {},
+  ]);
+};
+
+/** Takes every measurement that needs pictures or sound from one decode. */
+export const measureDecoded = async (
+  file: OpenFile,
+  subjects: Subjects,
+  measurements: readonly Measurement[],
+  options?: JobOptions,
+) => {
+  const hidesPicture = subjects.video?.encryption !== undefined;
+  const hidesSound = subjects.programme.some(({encryption}) => encryption);
+  const isHidden = (name: Measurement) => {
+    if (name === 'errors') {
+      return hidesPicture || hidesSound;
+    }
+    return SOUND_MEASUREMENTS.includes(name)
+      ? hidesSound
+      : hidesPicture && name !== 'packets';
+  };
+  const possible = measurements.filter(name => !isHidden(name));
+  return merged([
+    await decodeOnce(file, subjects, possible, options),
+    noted(measurements.filter(isHidden), messages.encrypted()),
   ]);
 };

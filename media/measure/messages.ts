@@ -14,6 +14,7 @@ export const messages = phrases('measure', {
     'The matrix or the range is not tagged, so the usual one is assumed.',
   noTimes: 'The timestamps are missing, or start again in mid-stream.',
   unsupported: 'This format cannot be measured.',
+  encrypted: 'The stream is encrypted.',
   noFrames: 'Nothing in the stream could be decoded.',
   apart: 'The chosen tracks do not run side by side.',
   changes: 'The format changes in the middle of the stream.',

@@ -119,6 +119,8 @@ export interface Stream extends VideoDetails, AudioDetails {
   subtitleForm?: 'text' | 'bitmap';
   encoder?: string;
   encoderSettings?: string;
+  /** The scheme, such as `CENC (cbcs)` or `FairPlay`. */
+  encryption?: string;
   tags?: Record<string, string>;
   /** The keys whose values come from a sample of the packets, not from all. */
   sampled?: (keyof Stream)[];

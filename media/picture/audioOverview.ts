@@ -1,5 +1,6 @@
 import type {OpenFile} from '../core/Core';
 import {Failure} from '../failure';
+import {refuseEncrypted} from '../inspect/encryption';
 import type {MediaInfo} from '../model/mediaInfo';
 import type {AudioOverview, FrameProbe} from './FrameProbe';
 import {messages} from './messages';
@@ -16,6 +17,7 @@ export const readAudioOverview = async (
   if (streamIndex === undefined) {
     throw new Failure(messages.noAudio());
   }
+  refuseEncrypted(streams.find(({index}) => index === streamIndex));
   const {result, buffers} = await file.run(
     'readPeaks',
     {stream: streamIndex, count: peakCount},

@@ -1,5 +1,6 @@
 import type {Core, OpenFile} from '../core/Core';
 import {Cancelled, Failure} from '../failure';
+import {refuseEncrypted} from '../inspect/encryption';
 import {mainStream} from '../inspect/mainStream';
 import type {MediaInfo} from '../model/mediaInfo';
 import {
@@ -46,6 +47,7 @@ const startVideo = async (open: () => Promise<OpenFile>, info: MediaInfo) => {
   if (!stream) {
     throw new Failure(messages.noVideo());
   }
+  refuseEncrypted(stream);
   const file = await open();
   const decoding = file.run('openVideo', {stream: stream.index});
   let exactIndex: FrameIndex | undefined;

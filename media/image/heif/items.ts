@@ -1,4 +1,4 @@
-import {boxesIn, readTopBoxes, type Box} from '../../bytes/boxes';
+import {boxesIn, readBoxes, type Box} from '../../bytes/boxes';
 import {codeAt, joinBytes, lengthOf} from '../../bytes/bytes';
 import type {ByteRange, ByteSource} from '../../bytes/ByteSource';
 import {Cursor} from '../../bytes/Cursor';
@@ -100,7 +100,7 @@ const addProperties = (items: Items, iprp: BoxContents[]) => {
 };
 
 export const readHeifFile = async (source: ByteSource): Promise<HeifFile> => {
-  const topBoxes = await readTopBoxes(source);
+  const topBoxes = await readBoxes(source);
   const meta = topBoxes.find(({type}) => type === 'meta');
   if (!meta || meta.end - meta.body > MAX_BLOCK_BYTES) {
     throw damaged('HEIF');
