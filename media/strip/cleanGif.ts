@@ -1,5 +1,6 @@
 import {bytesOfCode, joinBytes, viewOf} from '../bytes/bytes';
 import type {FilePart, OpenFile} from '../core/Core';
+import {damaged} from '../image/failures';
 import {
   APPLICATION,
   payloadOf,
@@ -13,6 +14,7 @@ import type {SurplusKind} from './Findings';
 import {noteTrailer} from './trailer';
 
 const FILE_END = Uint8Array.of(0x3b);
+const MAX_ROOT_BITS = 11;
 const LOOPS: string[] = [APPLICATION.loop, APPLICATION.otherLoop];
 
 const SURPLUS_KINDS = new Map<string, SurplusKind>([
@@ -41,6 +43,11 @@ const spareBytesOf = async (file: OpenFile, frames: GifBlock[]) => {
         : 1,
     rootBits: header.at(-1),
   }));
+  if (
+    streams.some(({rootBits = 0}) => rootBits < 1 || rootBits > MAX_ROOT_BITS)
+  ) {
+    throw damaged('GIF');
+  }
   const {result} = await file.run('measurePackedStreams', {
     packing: 'gif',
     streams,
