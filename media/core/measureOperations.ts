@@ -7,6 +7,8 @@ export interface GraphRequest {
   graph: string;
   series: string[];
   summaries: string[];
+  /** Weights for between the samples. They add the summary `peak`, in dB. */
+  oversampling?: number[][];
 }
 
 export interface GraphReadings {

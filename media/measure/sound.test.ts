@@ -5,7 +5,7 @@ import {
   oneAfterAnother,
   sine,
 } from '../../test/fixtures/measuring';
-import {fixture} from '../../test/support/fixture';
+import {ffmpeg, fixture} from '../../test/support/fixture';
 import {measuredOf} from '../../test/support/measured';
 
 const SILENT = -Infinity;
@@ -64,6 +64,22 @@ describe('EBU Tech 3341 and 3342', () => {
       expect((await measuredOf(path)).truePeakDbtp).toBe(-6);
     },
   );
+
+  test('the true peak of clipped noise is that of FFmpeg’s oversampling', async () => {
+    const path = wav(
+      'anoisesrc=d=2:r=48000:seed=1,volume=3,asoftclip=hard,volume=0.25',
+    );
+    const samples = ffmpeg`-i ${path} -ar 192000 -f f32le -`;
+    const peak = new Float32Array(Uint8Array.from(samples).buffer).reduce(
+      (highest, sample) => Math.max(highest, Math.abs(sample)),
+      0,
+    );
+    expect(peak).toBeGreaterThan(0.4);
+    expect((await measuredOf(path)).truePeakDbtp).toBeCloseTo(
+      20 * Math.log10(peak),
+      1,
+    );
+  });
 });
 
 test.each([22050, 44100, 96000])('reads the same at %d Hz', async rate => {

@@ -8,6 +8,7 @@ import type {Stream} from '../model/mediaInfo';
 import {roundTo} from '../numbers';
 import {merged, noted, type GraphMeter} from './GraphMeter';
 import {messages} from './messages';
+import {oversamplingFor} from './oversampling';
 import {channelCount} from './programme';
 import {routingOf} from './routing';
 import {MIN_STRETCH_SECONDS, stretchesOf} from './stretches';
@@ -15,7 +16,6 @@ import {MIN_STRETCH_SECONDS, stretchesOf} from './stretches';
 const INTEGRATED = 'lavfi.r128.I';
 const RANGE = 'lavfi.r128.LRA';
 const SHORT_TERM = 'lavfi.r128.S';
-const PEAK = 'lavfi.astats.Overall.Peak_level';
 const SILENCE_START = 'lavfi.silence_start';
 const SILENCE_LENGTH = 'lavfi.silence_duration';
 
@@ -26,12 +26,6 @@ const MIN_RANGE_MS = 4000;
 
 /** EBU Tech 3341 reads to a tenth, so what is judged is what is shown. */
 const tenths = (decibels: number) => roundTo(decibels, 1);
-
-/** BS.1770 finds peaks between the samples at about 192 kHz. */
-const truePeakFilters = ({sampleRate = 0}: Stream) => {
-  const rate = Math.max(sampleRate % 11025 ? 192000 : 176400, sampleRate);
-  return `aformat=fltp,aresample=${rate},astats=metadata=1:measure_perchannel=none:measure_overall=Peak_level`;
-};
 
 const loudnessOf = ({summaries}: GraphReadings, lengthMs: number): Measured => {
   const integrated = summaries[INTEGRATED]?.last;
@@ -55,7 +49,7 @@ const loudnessOf = ({summaries}: GraphReadings, lengthMs: number): Measured => {
 };
 
 const truePeakOf = ({summaries}: GraphReadings): Measured => {
-  const {highest, highestAtMs = 0} = summaries[PEAK] ?? {};
+  const {highest, highestAtMs = 0} = summaries.peak ?? {};
   return highest === undefined
     ? noted(['truePeak'], messages.silent())
     : {truePeakDbtp: tenths(highest), truePeakAtMs: Math.max(highestAtMs, 0)};
@@ -76,13 +70,14 @@ export const soundMeter = (
 ): GraphMeter => {
   const wants = (name: Measurement) => measurements.includes(name);
   const {isRouted, isWeighed, note, ...routing} = routingOf(programme);
+  const {sampleRate = 48000} = programme[0];
   const filters = [
     routing.filters,
     // Each frame gets readings of its own, so fewer frames cost less.
-    `asetnsamples=n=${Math.ceil((programme[0].sampleRate ?? 48000) / 10)}:p=0`,
+    `asetnsamples=n=${Math.ceil(sampleRate / 10)}:p=0`,
     wants('loudness') && isWeighed && 'ebur128=metadata=1',
     wants('silence') && `silencedetect=n=-60dB:d=${MIN_STRETCH_SECONDS}`,
-    wants('truePeak') && truePeakFilters(programme[0]),
+    wants('truePeak') && 'aformat=fltp',
   ];
   return {
     measurements,
@@ -90,7 +85,8 @@ export const soundMeter = (
       streams: programme.map(({index}) => index),
       graph: filters.filter(Boolean).join(','),
       series: [SILENCE_START, SILENCE_LENGTH],
-      summaries: [INTEGRATED, RANGE, SHORT_TERM, PEAK],
+      summaries: [INTEGRATED, RANGE, SHORT_TERM],
+      oversampling: wants('truePeak') ? oversamplingFor(sampleRate) : undefined,
     },
     read: (readings, streams) => {
       if (isRouted && channelCount(streams) !== channelCount(programme)) {
