@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {clamp} from '../../media/clamp';
@@ -41,9 +41,15 @@ export const Adjustable = ({
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View {...control} onLayout={onLayout} collapsable={false} style={style}>
+      <View
+        {...control}
+        onLayout={onLayout}
+        collapsable={false}
+        style={[style, !size && look.unmeasured]}>
         {children}
       </View>
     </GestureDetector>
   );
 };
+
+const look = StyleSheet.create({unmeasured: {pointerEvents: 'none'}});
