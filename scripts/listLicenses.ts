@@ -22,7 +22,7 @@ const termsOf = (folder: string) => {
   const {name, version, ...terms} = JSON.parse(read('package.json'));
   const license = terms.license ?? terms.licenses[0].type;
   const credits = readdirSync(folder)
-    .filter(file => /^licen[cs]e/i.test(file))
+    .filter(file => /^licen[cs]e(?!s)/i.test(file))
     .flatMap(file => COPYRIGHT_LINE.exec(read(file))?.[1].trim() ?? []);
   return {name, version, license, credit: credits.join('; ') || undefined};
 };

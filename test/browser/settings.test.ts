@@ -37,5 +37,7 @@ test('About gives the version, the privacy policy and the licences', () =>
     await app.screen.getByRole('radio', {name: 'Licences'}).click();
     expect(await app.button(/^FFmpeg /).innerText()).toContain('LGPL');
     expect(await app.button(/^exifreader /).innerText()).toContain('MPL-2.0');
+    await app.button(/^formik /).click();
+    await app.page.getByText('END OF TERMS AND CONDITIONS').waitFor();
     await app.checkAccessibility();
   }));

@@ -1,38 +1,32 @@
-import {Linking, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {GUTTER} from '../../helpers/theme';
 import {useTranslate} from '../../helpers/useTranslate';
-import {useStoreDispatch} from '../../store/hooks';
-import {showToast} from '../../store/toast';
-import {LIBRARIES} from './libraries';
+import {LIBRARIES, type Library} from './libraries';
+import {LicenseDialog} from './LicenseDialog';
 import {messages} from './messages';
 
 export const Licenses = () => {
   const t = useTranslate();
-  const dispatch = useStoreDispatch();
-  const open = (url: string) =>
-    Linking.openURL(url).catch(() =>
-      dispatch(showToast(messages.linkFailed())),
-    );
+  const [opened, open] = useState<Library>();
   return (
     <>
-      <View style={look.prose}>
-        <Text>{t(messages.lgpl())}</Text>
-        <Text variant="small" color="muted">
-          {t(messages.licensesHint())}
-        </Text>
-      </View>
-      {LIBRARIES.map(({name, license, credit, url}) => (
+      <Text style={look.prose}>{t(messages.lgpl())}</Text>
+      {LIBRARIES.map(library => (
         <ListRow
-          key={name}
-          label={name}
-          detail={credit ? `${license} · ${credit}` : license}
-          onPress={() => open(url)}
+          key={library.name}
+          label={library.name}
+          detail={library.license}
+          onPress={() => open(library)}
         />
       ))}
+      {opened && (
+        <LicenseDialog library={opened} onClose={() => open(undefined)} />
+      )}
     </>
   );
 };
 
-const look = StyleSheet.create({prose: {gap: 8, padding: GUTTER}});
+const look = StyleSheet.create({prose: {padding: GUTTER}});

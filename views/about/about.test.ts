@@ -2,6 +2,8 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {dependencies} from '../../package.json';
 import {ROOT_FOLDER} from '../../scripts/folders';
+import {LIBRARIES} from './libraries';
+import {licenseTextsOf} from './licenseTexts';
 import {privacyHeadings, privacyTexts} from './messages';
 import packages from './packages.json';
 
@@ -22,5 +24,12 @@ test('`npm run licenses` has been run since the last dependency was added', () =
   const missing = Object.entries(dependencies).filter(
     ([name, version]) => !version.startsWith('file:') && !listed.includes(name),
   );
+  expect(missing).toEqual([]);
+});
+
+test('every library has the full text of its licence', () => {
+  const missing = LIBRARIES.flatMap(({license}) =>
+    licenseTextsOf(license),
+  ).filter(({paragraphs}) => paragraphs.length === 0);
   expect(missing).toEqual([]);
 });

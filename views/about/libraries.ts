@@ -1,23 +1,18 @@
 import packages from './packages.json';
 
-interface Library {
+export interface Library {
   name: string;
   license: string;
   credit?: string;
   url: string;
 }
 
-const NATIVE_LIBRARIES: Library[] = [
+const CORE_LIBRARIES: Library[] = [
   {
     name: 'FFmpeg',
     license: 'LGPL-3.0-or-later',
     credit: 'The FFmpeg developers',
     url: 'https://ffmpeg.org/legal.html',
-  },
-  {
-    name: 'FFmpegKitNext',
-    license: 'LGPL-3.0',
-    url: 'https://github.com/arthenica/ffmpeg-kit-next',
   },
   {
     name: 'dav1d',
@@ -38,23 +33,83 @@ const NATIVE_LIBRARIES: Library[] = [
     credit: 'Jean-loup Gailly and Mark Adler',
     url: 'https://zlib.net',
   },
-  {
-    name: 'Skia',
-    license: 'BSD-3-Clause',
-    credit: 'Google',
-    url: 'https://github.com/google/skia',
-  },
-  {
-    name: 'Hermes',
-    license: 'MIT',
-    credit: 'Meta Platforms',
-    url: 'https://github.com/facebook/hermes',
-  },
+];
+
+/** What Gradle and CocoaPods bring with the packages: name, licence, credit, repository. */
+const LINKED_LIBRARIES = [
+  [
+    'AHBottomNavigation',
+    'Apache-2.0',
+    'Aurelien Hubert',
+    'wix-playground/ahbottomnavigation',
+  ],
+  [
+    'AndroidX',
+    'Apache-2.0',
+    'The Android Open Source Project',
+    'androidx/androidx',
+  ],
+  ['BlurView', 'Apache-2.0', 'Dmytro Saviuk', 'Dimezis/BlurView'],
+  ['Boost', 'BSL-1.0', 'The Boost authors', 'boostorg/boost'],
+  [
+    'double-conversion',
+    'BSD-3-Clause',
+    'The V8 project authors',
+    'google/double-conversion',
+  ],
+  ['fast_float', 'MIT', 'The fast_float authors', 'fastfloat/fast_float'],
+  ['fbjni', 'Apache-2.0', 'Meta Platforms', 'facebookincubator/fbjni'],
+  ['FFmpegKitNext', 'LGPL-3.0', 'Arthenica', 'arthenica/ffmpeg-kit-next'],
+  [
+    'FloatingActionButton',
+    'Apache-2.0',
+    'Dmytro Tarianyk',
+    'Clans/FloatingActionButton',
+  ],
+  ['fmt', 'MIT', 'Victor Zverovich and {fmt} contributors', 'fmtlib/fmt'],
+  ['Folly', 'Apache-2.0', 'Meta Platforms', 'facebook/folly'],
+  ['Fresco', 'MIT', 'Meta Platforms', 'facebook/fresco'],
+  ['glog', 'BSD-3-Clause', 'Google', 'google/glog'],
+  ['Hermes', 'MIT', 'Meta Platforms', 'facebook/hermes'],
+  [
+    'HMSegmentedControl',
+    'MIT',
+    'Hesham Abd-Elmegid',
+    'HeshamMegid/HMSegmentedControl',
+  ],
+  ['Kotlin', 'Apache-2.0', 'JetBrains', 'JetBrains/kotlin'],
+  [
+    'Material Components',
+    'Apache-2.0',
+    'The Android Open Source Project',
+    'material-components/material-components-android',
+  ],
+  ['Media3', 'Apache-2.0', 'The Android Open Source Project', 'androidx/media'],
+  ['OkHttp and Okio', 'Apache-2.0', 'Square', 'square/okhttp'],
+  [
+    'Reflow Text Animator',
+    'Apache-2.0',
+    'Shazam Entertainment',
+    'wix-playground/reflow-animator',
+  ],
+  [
+    'SocketRocket',
+    'BSD-3-Clause',
+    'Facebook',
+    'facebookincubator/SocketRocket',
+  ],
+  ['SoLoader', 'Apache-2.0', 'Meta Platforms', 'facebook/SoLoader'],
 ];
 
 /** `npm run licenses` writes packages.json from package.json and the iOS bundle. */
 export const LIBRARIES: Library[] = [
-  ...NATIVE_LIBRARIES,
+  ...CORE_LIBRARIES,
+  ...LINKED_LIBRARIES.map(([name, license, credit, repository]) => ({
+    name,
+    license,
+    credit,
+    url: `https://github.com/${repository}`,
+  })),
   ...packages.map(({name, version, ...terms}) => ({
     ...terms,
     name: `${name} ${version}`,

@@ -6,8 +6,7 @@ export const messages = phrases('about', {
   privacy: 'Privacy Policy',
   licenses: 'Licences',
   lgpl: "Nitpick uses FFmpeg's libraries under the GNU Lesser General Public License, version 3. They are linked dynamically, and you may replace them with your own build.",
-  licensesHint:
-    'Each row opens the source and full licence of a library in your browser.',
+  source: 'View Source',
   linkFailed: "The browser couldn't be opened.",
 });
 

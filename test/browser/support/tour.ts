@@ -168,6 +168,8 @@ export const tourOf = (app: App, stop: (state: string) => Promise<void>) => {
     About: async () => {
       await fromMenu('About');
       await stopAt('About', 'Version');
+      await app.screen.getByRole('radio', {name: 'Licences'}).click();
+      await dialogOf('Licence', /^zlib /);
     },
     Upgrade: async () => {
       await app.refundPurchase();
