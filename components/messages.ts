@@ -20,6 +20,8 @@ export const messages = phrases('common', {
   noMatchText: 'Try fewer or other words.',
   compareWith: 'Compare with…',
   fullScreen: 'Full screen',
+  hidePreview: 'Hide preview',
+  showPreview: 'Show preview',
   noPreview: 'No preview',
   track: 'Track {number}',
   chapter: 'Chapter {number}',

@@ -63,3 +63,18 @@ test("numbers follow the device's region", () =>
       '23,976',
     );
   }));
+
+test('with large text, the preview can give its room to the tables', () =>
+  withApp({textScale: 2}, async app => {
+    const room = async () =>
+      (await app.screen.getByRole('tabpanel').boundingBox())!.height;
+    await app.importFile(episode());
+    await app.button('Play').waitFor();
+    const before = await room();
+    await app.button('Hide preview').click();
+    await app.button('Play').waitFor({state: 'hidden'});
+    expect(await room()).toBeGreaterThan(before + 200);
+    await app.checkAccessibility();
+    await app.button('Show preview').click();
+    await app.button('Play').waitFor();
+  }));

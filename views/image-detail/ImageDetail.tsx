@@ -75,6 +75,9 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
       <DetailLayout
         picture={picture}
         aspect={upright.width / upright.height}
+        badges={
+          <BadgeRow badges={badges.map(value => ({label: value, value}))} />
+        }
         tools={[
           {
             icon: 'eye-invisible',
@@ -91,7 +94,6 @@ const PhotoDetail = ({image, ...file}: ItemProps & {image: ImageMeta}) => {
           },
           tools.export,
         ]}>
-        <BadgeRow badges={badges.map(value => ({label: value, value}))} />
         <ImageTabs {...file} image={image} photo={photo} />
       </DetailLayout>
     </Screen>

@@ -37,6 +37,7 @@ const ClipDetail = ({info, ...file}: ItemProps & {info: MediaInfo}) => {
       <DetailLayout
         picture={<InlinePlayer clip={clip} />}
         aspect={clip.facts?.displayAspect}
+        badges={<MediaBadges report={report} />}
         tools={[
           ...(clip.stream ? [scopes, capture.tool] : []),
           {
@@ -47,7 +48,6 @@ const ClipDetail = ({info, ...file}: ItemProps & {info: MediaInfo}) => {
           },
           tools.export,
         ]}>
-        <MediaBadges report={report} />
         <MediaTabs {...file} clip={clip} />
         {capture.status}
       </DetailLayout>
