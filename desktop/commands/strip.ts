@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setMaxListeners} from 'node:events';
 import {constants, lstatSync, mkdirSync} from 'node:fs';
-import {copyFile, link, rm} from 'node:fs/promises';
+import {copyFile, link, rm, unlink} from 'node:fs/promises';
 import {availableParallelism} from 'node:os';
 import {dirname, join} from 'node:path';
 import {parseArgs} from 'node:util';
@@ -55,7 +55,7 @@ const strip = async (
   // Memory cards have no hard links.
   await link(draftPath, target)
     .catch(() => copyFile(draftPath, target, constants.COPYFILE_EXCL))
-    .finally(draft.discard);
+    .finally(() => unlink(draftPath));
   return {losses: lossesOf(result)};
 };
 
@@ -91,7 +91,7 @@ export const command: Command = {
     let status: number = EXIT.fine;
     await forEachInOrder(
       tasksOf(positionals, values.out),
-      2 * availableParallelism(),
+      4 * availableParallelism(),
       task => strip(core, task, interruption.signal).catch(refusalOf),
       async (outcome, {path, target}) => {
         if ('refusal' in outcome) {

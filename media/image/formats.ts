@@ -2,6 +2,7 @@ import {codeAt} from '../bytes/bytes';
 import {cachedSource} from '../bytes/cachedSource';
 import type {OpenFile} from '../core/Core';
 import {Failure} from '../failure';
+import {HEAD_BYTES} from '../inspect/KindReader';
 import {stopIfCancelled, type JobOptions} from '../job';
 import {damaged} from './failures';
 import {readGif} from './gif/readGif';
@@ -52,8 +53,8 @@ export const readStructure = async (
   opened: OpenFile,
   options: ImageOptions,
 ) => {
-  const file = forJob(opened, options);
-  const head = options.head ?? (await file.read(0, 1024));
+  const head = options.head ?? (await opened.read(0, HEAD_BYTES));
+  const file = forJob(opened, {...options, head});
   const rawFormat = rawFormatOfHead(head);
   if (rawFormat) {
     throw new Failure(messages.unreadRaw({format: rawFormat}));
