@@ -84,6 +84,26 @@ describe('light', () => {
     ]);
   });
 
+  test.each(['yuv420p10le', 'yuv444p10le'])(
+    'HLG in %s has the light of a 1000-nit display',
+    async format => {
+      // BT.2408's reference white, 25% grey, and full red: 1000 × 0.2627 ** 0.2.
+      const scenes = [
+        codes(format, 721, 512),
+        codes(format, 283, 512),
+        codes(format, 295, 387, 960),
+      ];
+      const tags =
+        '-colorspace bt2020nc -color_primaries bt2020 -color_trc arib-std-b67';
+      const {lightOverTime = []} = await measuredOf(lossless(scenes, tags));
+      [203.15, 1000 * (0.25 ** 2 / 3) ** 1.2, 765.4].forEach((nits, scene) => {
+        const {peakNits, averageNits} = lightOverTime[2 * scene];
+        expect(peakNits / nits).toBeCloseTo(1, 2.6);
+        expect(averageNits).toBe(peakNits);
+      });
+    },
+  );
+
   test('SDR has none', async () => {
     const request = {measurements: ['light']} as const;
     const {maxCLL, notes} = await measuredOf(thirtyFpsClip(), request);
