@@ -32,6 +32,7 @@ const scoresOf = async (
   }
   const {psnr, ssim, comparedFrames, changes} = await comparison.scoreVideos({
     offsetFrames,
+    holdsPairs: true,
     onProgress: fraction => showProgress(`${Math.round(100 * fraction)}%`),
   });
   return {psnr, ssim, comparedFrames, changes};

@@ -86,7 +86,9 @@ export interface Comparison {
   facts(options?: {isExact?: boolean}): Promise<ComparisonFacts>;
   /** `timeMs` is on A's clock, and means nothing to photos. */
   pairAt(timeMs: number, options?: PairOptions): Promise<Pair>;
-  /** Decodes both videos once more, so it holds up no other call. */
-  scoreVideos(options?: Shift & JobOptions): Promise<VideoScores>;
+  /** Starts two more decoders, unless it may hold up `pairAt` with `holdsPairs`. */
+  scoreVideos(
+    options?: Shift & JobOptions & {holdsPairs?: boolean},
+  ): Promise<VideoScores>;
   close(): Promise<void>;
 }

@@ -123,6 +123,9 @@ export const openComparison = (
     pairAt,
     scoreVideos: async options => {
       const known = await facts();
+      if (options?.holdsPairs) {
+        return scoreSides([a, b], known, options);
+      }
       const sides = openBoth();
       return scoreSides(sides, known, options).finally(() => closeBoth(sides));
     },
