@@ -90,20 +90,21 @@ const usedContents = async (
   if (digest === undefined || end > file.sizeBytes) {
     throw damaged('WebP');
   }
+  const looksSame = async (count: number, ending: Uint8Array) =>
+    (await digestOf(file, frame, cutBy(count, ending))) === digest;
+  // In a flat area, bytes that are used can be inverted unseen too, but not left out.
   const isUnused = async (count: number) => {
     const inverse = (await file.read(end - count, count)).map(byte => ~byte);
-    return (await digestOf(file, frame, cutBy(count, inverse))) === digest;
+    return (
+      (await looksSame(count, inverse)) && looksSame(count, NEUTRAL_ENDING)
+    );
   };
   if (chunk.length <= SLACK_BYTES || !(await isUnused(SLACK_BYTES))) {
     return [chunk];
   }
   const count = await largestPassing(SLACK_BYTES, chunk.length, isUnused);
-  const trimmed = cutBy(count, NEUTRAL_ENDING);
-  if ((await digestOf(file, frame, trimmed)) !== digest) {
-    throw damaged('WebP');
-  }
   findings.drop('unused', count);
-  return [trimmed, NEUTRAL_ENDING];
+  return [cutBy(count, NEUTRAL_ENDING), NEUTRAL_ENDING];
 };
 
 /** A frame's chunks, without whatever follows the coded data within them. */
