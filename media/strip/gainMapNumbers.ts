@@ -11,13 +11,23 @@ const OPTIONAL = [
   'HDRCapacityMin',
 ];
 
+export const APPLE_GAIN_MAP_ROLE = 'urn:com:apple:photo:2020:aux:hdrgainmap';
+const APPLE_ROLE_TAG = 'apdi:AuxiliaryImageType';
+const APPLE_REQUIRED = [
+  'HDRGainMap:HDRGainMapVersion',
+  'HDRGainMap:HDRGainMapHeadroom',
+];
+const APPLE_OPTIONAL = ['apdi:NativeFormat', 'apdi:StoredFormat'];
+
 const WRITTEN_TAG = new RegExp(
   `^(hdrgm:(Version|BaseRenditionIsHDR|${[...REQUIRED, ...OPTIONAL].join('|')})` +
     '|Container:Directory\\[[12]\\]/Container:Item/Item:(Semantic|Mime|Length))$',
 );
 
 /** The only XMP that a clean copy can have. */
-export const isGainMapTag = (name: string) => WRITTEN_TAG.test(name);
+export const isGainMapTag = (name: string) =>
+  WRITTEN_TAG.test(name) ||
+  [APPLE_ROLE_TAG, ...APPLE_REQUIRED, ...APPLE_OPTIONAL].includes(name);
 
 const declared = (...prefixes: (keyof typeof XMP_NAMESPACES)[]) =>
   prefixes
@@ -28,18 +38,21 @@ const packetOf = (attributes: string, children: string) =>
   bytesOfCode(
     '<?xpacket begin="\xef\xbb\xbf" id="W5M0MpCehiHzreSzNTczkc9d"?>\n' +
       `<x:xmpmeta${declared('x')}><rdf:RDF${declared('rdf')}>` +
-      `<rdf:Description rdf:about=""${declared('hdrgm')} hdrgm:Version="1.0"${attributes}>` +
+      `<rdf:Description rdf:about=""${attributes}>` +
       `${children}</rdf:Description></rdf:RDF></x:xmpmeta>\n<?xpacket end="w"?>\n`,
   );
 
+const adobePacketOf = (attributes: string, children: string) =>
+  packetOf(`${declared('hdrgm')} hdrgm:Version="1.0"${attributes}`, children);
+
 /** For the main picture: says only that there is a gain map. */
-export const announcingXmp = () => packetOf('', '');
+export const announcingXmp = () => adobePacketOf('', '');
 
 /** For the main picture: says that a gain map of this length follows it. */
 export const directoryXmp = (gainMapBytes: number) => {
   const item = (attributes: string) =>
     `<rdf:li rdf:parseType="Resource"><Container:Item ${attributes} Item:Mime="image/jpeg"/></rdf:li>`;
-  return packetOf(
+  return adobePacketOf(
     declared('Container', 'Item'),
     '<Container:Directory><rdf:Seq>' +
       item('Item:Semantic="Primary"') +
@@ -69,7 +82,21 @@ export const gainMapXmp = (xmp: Tags) => {
       children += `<${tag}><rdf:Seq>${items.join('')}</rdf:Seq></${tag}>`;
     }
   }
-  return packetOf(attributes, children);
+  return adobePacketOf(attributes, children);
+};
+
+/** Apple's kind. Older photos have the headroom only in their maker note, and get none. */
+export const appleGainMapXmp = (xmp: Tags) => {
+  const tags = [...APPLE_REQUIRED, ...APPLE_OPTIONAL.filter(tag => tag in xmp)];
+  const element = (tag: string, value: string | number) =>
+    `<${tag}>${value}</${tag}>`;
+  return tags.every(tag => Number(xmp[tag]) > 0)
+    ? packetOf(
+        declared('HDRGainMap', 'apdi'),
+        element(APPLE_ROLE_TAG, APPLE_GAIN_MAP_ROLE) +
+          tags.map(tag => element(tag, Number(xmp[tag]))).join(''),
+      )
+    : undefined;
 };
 
 /** The two version fields of ISO 21496-1, which are all that a main picture has. */

@@ -143,6 +143,18 @@ describe('a colour profile', () => {
 });
 
 describe('a gain map', () => {
+  const appleXmp = xmpOf(
+    `xmlns:a="http://ns.apple.com/HDRGainMap/1.0/" a:HDRGainMapVersion="131072" a:HDRGainMapHeadroom="3.75" a:Note="${MARK}"`,
+  );
+  const appleHeadroom = '<HDRGainMap:HDRGainMapHeadroom>3.75<';
+
+  test('of Apple’s kind stays in JPEG', async () => {
+    const result = await stripBytes(gainMapJpeg(1, [xmpSegment(appleXmp)]));
+    expect(result.copy.toString('latin1')).not.toMatch(/PRIVATE|Exif|hdrgm/);
+    expect(result.copy.includes(appleHeadroom)).toBe(true);
+    expect(lossesOf(result)).toEqual([]);
+  });
+
   test('in JPEG is cleaned, turned with the picture and indexed afresh', async () => {
     const result = await stripBytes(gainMapJpeg(6));
     const {copy, after} = result;
@@ -177,6 +189,14 @@ describe('a gain map', () => {
       ],
       'HDRCapacityMax="2.5"',
     ],
+    [
+      'Apple',
+      () => [
+        hevcItem(['auxl', 1], role('urn:com:apple:photo:2020:aux:hdrgainmap')),
+        xmpItem(appleXmp, 8),
+      ],
+      appleHeadroom,
+    ],
   ])('of %s’s kind stays in HEIC', async (_, items, numbers) => {
     const {copy, after} = await stripBytes(privateHeic(1, ...items()));
     expect([copy.includes(MARK), copy.includes(numbers)]).toEqual([
@@ -188,7 +208,7 @@ describe('a gain map', () => {
 
   test.each([
     [
-      'Apple’s in HEIC',
+      'Apple’s older kind in HEIC',
       () =>
         privateHeic(
           1,
@@ -199,7 +219,7 @@ describe('a gain map', () => {
         ),
     ],
     [
-      'Apple’s in JPEG',
+      'Apple’s older kind in JPEG',
       () =>
         gainMapJpeg(1, [
           xmpSegment(

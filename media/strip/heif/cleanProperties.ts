@@ -6,7 +6,7 @@ import {cleanProfile} from '../cleanProfile';
 import type {Findings, NeededKind} from '../Findings';
 import {messages} from '../messages';
 import {cleanAv1Setup, cleanHevcSetup} from './codedUnits';
-import {ADOBE_GAIN_MAP_ROLE} from './gainMap';
+import {GAIN_MAP_ROLES} from './gainMap';
 
 /** Those that are kept as they are, cut to their proper length. */
 const PLAIN_PROPERTIES = new Map<string, [NeededKind, number]>([
@@ -36,7 +36,7 @@ const cleanColor = (body: Uint8Array, findings: Findings) => {
 };
 
 export const isNeededRole = (role: string) =>
-  ALPHA_ROLES.includes(role) || role === ADOBE_GAIN_MAP_ROLE;
+  ALPHA_ROLES.includes(role) || GAIN_MAP_ROLES.includes(role);
 
 const cleanRole = (body: Uint8Array) => {
   const role = roleIn(body);

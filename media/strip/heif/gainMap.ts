@@ -7,9 +7,16 @@ import {
 } from '../../image/heif/items';
 import {isXmp, roleOf} from '../../image/heif/properties';
 import {readTags} from '../../image/tags/readTags';
-import {announcingXmp, gainMapRecord, gainMapXmp} from '../gainMapNumbers';
+import {
+  announcingXmp,
+  APPLE_GAIN_MAP_ROLE,
+  appleGainMapXmp,
+  gainMapRecord,
+  gainMapXmp,
+} from '../gainMapNumbers';
 
-export const ADOBE_GAIN_MAP_ROLE = 'urn:com:photo:aux:hdrgainmap';
+const ADOBE_ROLE = 'urn:com:photo:aux:hdrgainmap';
+export const GAIN_MAP_ROLES = [ADOBE_ROLE, APPLE_GAIN_MAP_ROLE];
 
 /** Items to keep, with new data for those that hold the numbers. */
 type GainMapItems = [Item, Uint8Array?][];
@@ -30,35 +37,50 @@ const isoItems = async (
   return record ? [[item, Uint8Array.of(0, ...record)]] : [];
 };
 
-const adobeItems = async (
+const xmpItemOf = ({items}: HeifFile, picture: Item) =>
+  items.find(item => isXmp(item) && targetsOf(item, 'cdsc').includes(picture));
+
+/** A map that is an auxiliary picture, with its numbers in XMP. */
+const auxiliaryItems = async (
   file: ByteSource,
-  {items, primary}: HeifFile,
+  heif: HeifFile,
+  role: string,
+  rewrite: typeof gainMapXmp,
 ): Promise<GainMapItems> => {
-  const xmpOf = (picture: Item) =>
-    items.find(
-      item => isXmp(item) && targetsOf(item, 'cdsc').includes(picture),
-    );
-  const map = items.find(
+  const map = heif.items.find(
     item =>
-      roleOf(item) === ADOBE_GAIN_MAP_ROLE &&
-      targetsOf(item, 'auxl').includes(primary),
+      roleOf(item) === role && targetsOf(item, 'auxl').includes(heif.primary),
   );
-  const [numbers, announcement] = [map && xmpOf(map), xmpOf(primary)];
-  if (!map || !numbers || !announcement) {
+  const numbers = map && xmpItemOf(heif, map);
+  if (!map || !numbers) {
     return [];
   }
-  const packet = gainMapXmp(
-    (await readTags({xmp: [await readItem(file, numbers)]})).xmp,
-  );
-  return packet
-    ? [[map], [announcement, announcingXmp()], [numbers, packet]]
+  const tags = await readTags({xmp: [await readItem(file, numbers)]});
+  const packet = rewrite(tags.xmp);
+  return packet ? [[map], [numbers, packet]] : [];
+};
+
+const adobeItems = async (
+  file: ByteSource,
+  heif: HeifFile,
+): Promise<GainMapItems> => {
+  const announcement = xmpItemOf(heif, heif.primary);
+  const items = await auxiliaryItems(file, heif, ADOBE_ROLE, gainMapXmp);
+  return announcement && items.length > 0
+    ? [...items, [announcement, announcingXmp()]]
     : [];
 };
 
-/** Apple's own kind is not among them: its numbers are in the maker note. */
 export const gainMapItems = async (file: ByteSource, heif: HeifFile) =>
   new Map(
-    [...(await isoItems(file, heif)), ...(await adobeItems(file, heif))].map(
-      ([item, data]) => [item, data],
-    ),
+    [
+      ...(await isoItems(file, heif)),
+      ...(await adobeItems(file, heif)),
+      ...(await auxiliaryItems(
+        file,
+        heif,
+        APPLE_GAIN_MAP_ROLE,
+        appleGainMapXmp,
+      )),
+    ].map(([item, data]) => [item, data]),
   );

@@ -12,6 +12,7 @@ import {Directory} from '../../image/tiff/Directory';
 import type {Size} from '../../model/picture';
 import type {Cleaning} from '../Cleaner';
 import {
+  appleGainMapXmp,
   directoryXmp,
   gainMapRecord,
   gainMapXmp,
@@ -34,9 +35,9 @@ export const cleanGainMap = async (
   {offset, segments}: ExtraPicture,
   main: Size,
 ) => {
-  const xmp = gainMapXmp(
-    (await readTags({xmp: bodiesOf(segments, 'xmp')})).xmp,
-  );
+  const tags = await readTags({xmp: bodiesOf(segments, 'xmp')});
+  const adobeXmp = gainMapXmp(tags.xmp);
+  const xmp = adobeXmp ?? appleGainMapXmp(tags.xmp);
   const [record] = bodiesOf(segments, 'isoGainMap').map(gainMapRecord);
   if (!xmp && !record) {
     return undefined;
@@ -63,7 +64,9 @@ export const cleanGainMap = async (
       ...coded,
     ];
     const announcements = [
-      ...(xmp ? [segmentOfKind('xmp', directoryXmp(lengthOf(parts)))] : []),
+      ...(adobeXmp
+        ? [segmentOfKind('xmp', directoryXmp(lengthOf(parts)))]
+        : []),
       ...(record ? [segmentOfKind('isoGainMap', ISO_VERSIONS)] : []),
     ];
     return {parts, announcements, offset, end: picture.end};
