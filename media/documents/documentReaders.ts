@@ -9,16 +9,23 @@ const ZIP_STARTS = ['PK\x03\x04', 'PK\x05\x06', 'PK\x07\x08', 'PK00PK'];
 
 /** Viewers look this far for the header, past a server's or mailer's lines. */
 const PDF_HEADER_WITHIN = 1024;
+const MAC_BINARY_BYTES = 128;
 
 const startsWith = (starts: string[]) => (head: Uint8Array) =>
   starts.some(start => codeAt(head, 0, start.length) === start);
 
+const PDF_AFTER_TEXT =
+  /^%PDF-|((^\xef\xbb\xbf|^ +|[\r\n])%PDF-\d\.\d|%PDF-\d\.\d ?[\r\n]+%[\x80-\xff])[^]*\d obj/;
+
+/** Any other binary start is that of a file which only holds a PDF. */
 const isPdf = (head: Uint8Array) => {
   const start = head.subarray(0, PDF_HEADER_WITHIN);
   const firstZero = start.indexOf(0);
-  return /^%PDF-|(^\xef\xbb\xbf|^ +|[\r\n])%PDF-\d\.\d[^]*\d obj/.test(
-    codeAt(start, 0, firstZero < 0 ? start.length : firstZero),
-  );
+  return firstZero === 0
+    ? head[1] > 0 && codeAt(head, MAC_BINARY_BYTES, 5) === '%PDF-'
+    : PDF_AFTER_TEXT.test(
+        codeAt(start, 0, firstZero < 0 ? start.length : firstZero),
+      );
 };
 
 /** A near miss, such as a CBR named .cbz, is refused by its name. */

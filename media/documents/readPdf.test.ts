@@ -129,11 +129,14 @@ it('does not call a file unencrypted when its end is missing', async () => {
   expect(String(pdf.warnings)).toContain('cut off');
 });
 
-it("reads past a server's lines before the header", async () => {
-  const lines = Buffer.from('HTTP/1.1 200 OK\r\n\r\n');
-  expect(await read(Buffer.concat([lines, pdfOf(THREE_PAGES)]))).toEqual(
-    await read(pdfOf(THREE_PAGES)),
-  );
+it.each([
+  ["a server's lines", 'HTTP/1.1 200 OK\r\n\r\n'],
+  ['stray output', '{"status": "ok"}'],
+  ['a MacBinary wrapper', '\0\x09sheet.pdf'.padEnd(128, '\0')],
+])('reads past %s before the header', async (_, before) => {
+  expect(
+    await read(Buffer.concat([Buffer.from(before), pdfOf(THREE_PAGES)])),
+  ).toEqual(await read(pdfOf(THREE_PAGES)));
 });
 
 it('gives no count or size that the file does not bear out', async () => {
