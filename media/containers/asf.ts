@@ -21,14 +21,16 @@ export const readAsf: ContainerReader = (_, head) => {
   if (at < 0 || isBroadcast) {
     return {encryption};
   }
-  const [promisedBytes, packets, playTime, prerollMs] = [40, 56, 64, 80].map(
-    offset => numberAt(at + offset),
+  const [packets, playTime, prerollMs] = [56, 64, 80].map(offset =>
+    numberAt(at + offset),
   );
   const packetBytes = view.getUint32(at + 92, true);
+  // Tag editors leave the stated size of the whole file stale.
+  const dataEnd = headerBytes + DATA_HEADER_BYTES + packets * packetBytes;
   return {
     encryption,
-    promisedBytes,
+    promisedBytes: dataEnd,
     durationMs: Math.max(0, playTime / 1e4 - prerollMs),
-    endMark: headerBytes + DATA_HEADER_BYTES + (packets - 1) * packetBytes,
+    endMark: dataEnd - packetBytes,
   };
 };

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {
+  editedCopy,
   encoded,
   infoOf,
   PICTURE,
@@ -66,4 +67,13 @@ test('Musepack lasts as long as its samples, less those of its run-in', () => {
     'latin1',
   );
   expect(readMusepack(sourceOfBytes(head), head)).toEqual({durationMs: 490});
+});
+
+test('a WMA is whole though a tag editor has left its stated size stale', async () => {
+  const path = editedCopy(encoded('wma', tone(1)), bytes => {
+    const properties = bytes.indexOf('a1dcab8c47a9cf11', 0, 'hex');
+    bytes.writeUInt32LE(bytes.length + 500, properties + 40);
+    return bytes;
+  });
+  expect((await infoOf(path)).cutOff).toBeUndefined();
 });
