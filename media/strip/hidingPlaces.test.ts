@@ -172,7 +172,7 @@ test.each([
 });
 
 test('but not in the flat alpha of a WebP, whose last bytes only seem unused', async () => {
-  const plain = ffmpeg`-f lavfi -i color=s=1000x752,format=rgba,geq=r=200:g=0:b=0:a=128
+  const plain = ffmpeg`-f lavfi -i color=s=1001x753,format=rgba,geq=r=200:g=0:b=0:a=128
     -frames:v 1 -c:v libwebp -pix_fmt yuva420p -f image2pipe -`;
   expect(await copyOf(plain)).toEqual(plain);
 });
