@@ -38,8 +38,11 @@ export const useZoom = (
   );
 
   return useMemo(() => {
-    const change = (next: (known: Geometry) => Viewpoint) => {
-      const changed = geometry ? next(geometry) : FIT;
+    const change = (
+      next: (known: Geometry) => Viewpoint,
+      beforeLayout = FIT,
+    ) => {
+      const changed = geometry ? next(geometry) : beforeLayout;
       live.set(changed);
       settle(changed);
     };
@@ -53,13 +56,15 @@ export const useZoom = (
       scale: view.scale ?? (geometry ? fitScaleOf(geometry) : 1),
       fit: () => change(() => FIT),
       scaleTo: (scale: number, about?: Point) =>
-        change(known =>
-          scaledTo(
-            known,
-            view,
-            scale,
-            about ?? {x: known.frame.width / 2, y: known.frame.height / 2},
-          ),
+        change(
+          known =>
+            scaledTo(
+              known,
+              view,
+              scale,
+              about ?? {x: known.frame.width / 2, y: known.frame.height / 2},
+            ),
+          {...FIT, scale},
         ),
       /** Looks one step further in a direction, such as `{x: -1, y: 0}`. */
       pan: ({x, y}: Point) =>
