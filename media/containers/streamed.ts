@@ -1,10 +1,12 @@
 import {codeAt, indexOfCode, viewOf} from '../bytes/bytes';
+import {startOfZeroTail} from '../bytes/zeros';
 import type {ContainerReader} from './ContainerFacts';
 
 const TRANSPORT_SYNC = 0x47;
 /** The key in an FLV's metadata, with the type of the number that follows. */
 const FLASH_DURATION = '\x08duration\0';
-const [SECTOR_BYTES, END_CODE_BYTES] = [2048, 4];
+const SECTOR_BYTES = 2048;
+const END_CODE = '\0\0\x01\xb9';
 
 /** The PIDs whose first packets are marked as scrambled. */
 const scrambledIn = (head: Uint8Array, first: number, packetBytes: number) => {
@@ -35,11 +37,17 @@ export const readTransportStream: ContainerReader = ({sizeBytes}, head) => {
 };
 
 /** A DVD's packs each fill a sector. Other program streams promise nothing. */
-export const readProgramStream: ContainerReader = ({sizeBytes}, head) => {
+export const readProgramStream: ContainerReader = async (source, head) => {
   const isInSectors = [0, 1, 2, 3].every(
     i => codeAt(head, i * SECTOR_BYTES) === '\0\0\x01\xba',
   );
-  return {cutOff: isInSectors && sizeBytes % SECTOR_BYTES > END_CODE_BYTES};
+  // Discs pad with zeros after the end code.
+  const dataEnd = await startOfZeroTail(source);
+  const last = await source.read(dataEnd - END_CODE.length, END_CODE.length);
+  return {
+    cutOff: isInSectors && source.sizeBytes % SECTOR_BYTES > END_CODE.length,
+    endMark: codeAt(last, 0) === END_CODE ? undefined : dataEnd,
+  };
 };
 
 /** Each tag is followed by its size, so the last four bytes lead to a tag. */

@@ -18,7 +18,7 @@ const TRAITS = {
   /** A packet of sound can last seconds, and states no length. */
   longPackets: ['ape', 'asf', 'mpc8'],
   /** Packets fill the file to its last byte. */
-  neverPadded: [...BROADCAST, 'dv'],
+  neverPadded: ['mpegts', 'dv'],
   /** Nothing could give one frame another length than the rest. */
   oneFrameRate: ['mxf', 'avi', 'dv', 'yuv4mpegpipe'],
   /** FFmpeg's decoding times are guesses. */

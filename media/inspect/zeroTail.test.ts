@@ -46,6 +46,14 @@ test.each([
   expect((await infoOf(path)).cutOff).toBe(true);
 });
 
+test('zeros after the end code of a program stream are padding', async () => {
+  const ending = Buffer.from('000001b9'.padEnd(10 * 4096, '0'), 'hex');
+  const path = editedCopy(encoded('mpg', NOISE), bytes =>
+    Buffer.concat([bytes, ending]),
+  );
+  expect((await infoOf(path)).cutOff).toBeUndefined();
+});
+
 test.each([
   ['wav', '-f lavfi -i anullsrc=d=1'],
   [
