@@ -19,7 +19,7 @@ export interface Layer<Part> extends Size {
   codec: 'jpeg' | 'png' | 'webp' | 'gif' | 'tiff' | 'hevc' | 'av1';
   /** FFmpeg's name. JPEG needs one: gray, rgb24, or rgba for four inks. */
   pixelFormat?: string;
-  /** For a JPEG of four inks: the value that means none of one. */
+  /** For four inks: the value that means none of one. */
   blankInk?: number;
   tiles: Tile<Part>[];
 }

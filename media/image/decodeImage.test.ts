@@ -21,6 +21,7 @@ import {
 } from '../../test/fixtures/photos/pictures';
 import {core} from '../../test/support/core';
 import {damagedCopiesOf, FUZZ} from '../../test/support/damage';
+import {ffmpeg} from '../../test/support/fixture';
 import {cornersOf, drawn, pixelOf, stored} from '../../test/support/photos';
 import {withOpenFile} from '../core/Core';
 import {Cancelled, Failure} from '../failure';
@@ -84,6 +85,26 @@ test('inks become RGB', async () => {
   expectNear(pixelOf(await drawn(INK_JPEG), 4, 4), [200, 40, 40, 255]);
 });
 
+test('16-bit inks of a TIFF become RGB', async () => {
+  const fields = {
+    256: 1,
+    257: 1,
+    258: {shorts: [16, 16, 16, 16]},
+    262: 5,
+    277: 4,
+  };
+  const inks = bytes([0, 0, 204, 204, 204, 204, 55, 55]);
+  const photo = tiffOf([tiffPage(8, fields)], inks);
+  expectNear(pixelOf(await drawn(photo), 0, 0), [200, 40, 40, 255]);
+});
+
+test('the JPEG in an RGB TIFF holds RGB, whatever its channels are called', async () => {
+  const jpeg = ffmpeg`-f lavfi -i nullsrc=s=64x48,format=yuvj444p,lutyuv=200:100:50
+    -frames:v 1 -q:v 1 -vf setsar=0 -flags bitexact -f mjpeg -`;
+  const photo = tiffOf([tiffPage(jpeg.length, {259: 7})], jpeg);
+  expectNear(pixelOf(await drawn(photo), 9, 9), [200, 100, 50]);
+});
+
 test('an ICC profile is applied', async () => {
   const photo = tiffOf(
     [tiffPage(3, {256: 1, 257: 1, 34675: iccProfile()})],
@@ -108,6 +129,8 @@ test('HEIC’s crop and alpha picture are applied', async () => {
 
 test.each([
   [{256: 30000, 257: 30000}, '268 megapixels'],
+  [{258: 4, 262: 1, 266: 2, 277: 1}, 'reversed bit order'],
+  [{262: 3, 277: 2}, 'palette with alpha'],
   [{259: 50000}, 'stored as TIFF (Zstandard)'],
 ])(
   'a picture that can’t be decoded is refused by name (%#)',

@@ -50,5 +50,15 @@ export const undecodableCodingOf = (page: Directory) => {
   if (![1, 2, 4, 8, 16].includes(bits) || page.number(TAG.sampleFormat) === 3) {
     return `${bits}-bit TIFF`;
   }
+  // FFmpeg makes a wrong picture of these two, with no error.
+  if (bits > 1 && bits < 8 && page.number(TAG.fillOrder) === 2) {
+    return `${bits}-bit TIFF in reversed bit order`;
+  }
+  if (
+    colorModelOf(page) === 'indexed' &&
+    page.number(TAG.samplesPerPixel) > 1
+  ) {
+    return 'TIFF (palette with alpha)';
+  }
   return colorModelOf(page) === 'lab' ? 'TIFF (Lab)' : undefined;
 };

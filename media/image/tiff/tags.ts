@@ -50,7 +50,13 @@ export const TAG = {
 
 export const COMPRESSION = {none: 1, oldJpeg: 6, jpeg: 7, deflate: 8} as const;
 
-export const PHOTOMETRIC = {gray: 1, rgb: 2, palette: 3, yCbCr: 6} as const;
+export const PHOTOMETRIC = {
+  gray: 1,
+  rgb: 2,
+  palette: 3,
+  inks: 5,
+  yCbCr: 6,
+} as const;
 
 /** The tags that FFmpeg decodes by, with the most values that each needs. */
 export const DECODING_TAGS = new Map<number, number>([

@@ -1,3 +1,4 @@
+import {bytesOfCode} from '../../bytes/bytes';
 import type {FilePart} from '../../core/Core';
 import type {Layer} from '../../core/imageOperations';
 import type {Size} from '../../model/picture';
@@ -12,7 +13,7 @@ import {
   withBlocksAfter,
   type Block,
 } from './pages';
-import {COMPRESSION, DECODING_TAGS, TAG} from './tags';
+import {COMPRESSION, DECODING_TAGS, PHOTOMETRIC, TAG} from './tags';
 
 export const hasJpegBlocks = (page: Directory) =>
   page.number(TAG.compression) === COMPRESSION.jpeg ||
@@ -38,22 +39,39 @@ const fileOf = (page: Directory, blocks: Block[]): FilePart[] => {
   ];
 };
 
-/** The shared tables end with a marker, and each block starts with one. */
+const JPEG_START = '\xff\xd8';
+/** Without Adobe's marker, a decoder takes any three channels for Y′CbCr. */
+const RGB_MARKER = '\xff\xee\0\x0eAdobe\0\x64\0\0\0\0\0';
+
+/** The shared tables are a JPEG of their own, and so is each block. */
 const jpegOf = (page: Directory, {range}: Block): FilePart[] => {
-  const tables = page.fields.get(TAG.jpegTables)?.value;
-  return tables
-    ? [
-        tables.subarray(0, -2),
-        {offset: range.offset + 2, length: Math.max(range.length - 2, 0)},
-      ]
-    : [range];
+  // Old-style JPEG is Y′CbCr whatever its page says.
+  const isRgb =
+    page.number(TAG.compression) === COMPRESSION.jpeg &&
+    page.number(TAG.photometric) === PHOTOMETRIC.rgb;
+  const tables = page.fields.get(TAG.jpegTables)?.value ?? new Uint8Array();
+  return [
+    bytesOfCode(JPEG_START + (isRgb ? RGB_MARKER : '')),
+    tables.subarray(2, -2),
+    {offset: range.offset + 2, length: Math.max(range.length - 2, 0)},
+  ];
 };
+
+const hasDeepInks = (page: Directory) =>
+  page.number(TAG.photometric) === PHOTOMETRIC.inks &&
+  page.number(TAG.bitsPerSample) === 16 &&
+  page.number(TAG.samplesPerPixel) === 4;
 
 /**
  * FFmpeg reads only a classic TIFF's first page, and that only in strips. So
  * it is given each page, or each tile, as a small file of that kind.
  */
 export const tiffLayer = (page: Directory): Layer<FilePart> => {
+  // FFmpeg converts only 8-bit inks, and would show deeper ones as they are.
+  if (hasDeepInks(page)) {
+    const asRgba = page.withShorts(TAG.photometric, PHOTOMETRIC.rgb);
+    return {...tiffLayer(asRgba), pixelFormat: 'rgba', blankInk: 0};
+  }
   const size = sizeOf(page);
   const blocks = blocksOf(page);
   const isJpeg = hasJpegBlocks(page) && planeCountOf(page) === 1;
