@@ -107,7 +107,9 @@ test('a file that is unreadable, changed or moved says so, and keeps its row', (
     await reopen();
     await app.button('Duration 00:00:03.000').waitFor();
 
-    await app.button('Back').click();
+    // The player may still be fetching the file, which a restart ends.
+    await waitForRecents(app, ['export.mp4']);
+    await app.restart();
     renameSync(path, `${path}.moved`);
     await row(app, 'export.mp4').click();
     await app.see('The file has been moved, renamed or deleted.');

@@ -198,11 +198,12 @@ describe('for a Pro user', () => {
   test('steps and typed timecodes follow drop-frame from the file’s start', async () => {
     await open(numberedDropFrame());
     await app.see('00:00:59;20');
+    await waitForNumber(part('picture'), 0);
     await press('Shift+ArrowRight');
     await app.see('00:01:00;02');
     await app.button('Previous frame').click();
     await app.see('00:00:59;29');
-    expect(await numberSeenAt(part('picture'))).toBe(9);
+    await waitForNumber(part('picture'), 9);
 
     await app.button(/go to$/).click();
     const field = app.page.getByRole('textbox', {name: 'Timecode'});
