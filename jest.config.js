@@ -45,6 +45,7 @@ module.exports = {
       ...onNode,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/browser/support/retryOnce.ts'],
       globalSetup: '<rootDir>/test/browser/support/startServer.ts',
       globalTeardown: '<rootDir>/test/browser/support/stopServer.ts',
     },
